@@ -1,0 +1,144 @@
+import { isRecord, STATUS_BY_ERROR_CODE, type ErrorBody } from '@tapcrib/domain'
+import type { Fetch } from '../services/system'
+import { ApiError, type Failure } from './ApiError'
+
+const DEFAULT_TIMEOUT_MS = 10_000
+
+type HttpMethod = 'GET' | 'POST' | 'PATCH' | 'DELETE'
+
+export interface RequestOptions {
+    /** Properties with the value undefined are omitted. */
+    query?: object
+    /** Sent as JSON, unless it is a `FormData`. */
+    body?: object
+    headers?: Record<string, string>
+    timeoutMs?: number
+    signal?: AbortSignal
+}
+
+export interface ApiClient {
+    /** Resolves to the JSON body, or to null for status 204. Rejects with an `ApiError`. */
+    sendRequest: <Body = null>(
+        method: HttpMethod,
+        path: string,
+        options?: RequestOptions,
+    ) => Promise<Body>
+}
+
+export interface ApiClientOptions {
+    apiUrl: string
+    fetch: Fetch
+    getToken: () => string | null
+    /** Called after each request of the current session, with null for a success. */
+    onResult: (failure: Failure | null) => void
+}
+
+type RequestResult = { body: unknown; failure: null } | { failure: Failure }
+
+export function createApiClient({
+    apiUrl,
+    fetch,
+    getToken,
+    onResult,
+}: ApiClientOptions): ApiClient {
+    async function sendRequest<Body>(
+        method: HttpMethod,
+        path: string,
+        options: RequestOptions = {},
+    ): Promise<Body> {
+        const token = getToken()
+        const result = await fetchResult(
+            fetch,
+            apiUrl + path + buildQueryString(options.query),
+            buildRequestInit(method, token, options),
+            options,
+        )
+        // A cancelled request, or one from an earlier session, says nothing about the current state.
+        if (!options.signal?.aborted && token === getToken()) {
+            onResult(result.failure)
+        }
+        if (result.failure) {
+            throw new ApiError(result.failure)
+        }
+        return result.body as Body
+    }
+
+    return { sendRequest }
+}
+
+function buildQueryString(query: object = {}): string {
+    const entries = Object.entries(query)
+        .filter(([, value]) => value !== undefined)
+        .map(([name, value]) => [name, String(value)])
+    return entries.length > 0
+        ? `?${new URLSearchParams(entries).toString()}`
+        : ''
+}
+
+function buildRequestInit(
+    method: HttpMethod,
+    token: string | null,
+    { body, headers: customHeaders }: RequestOptions,
+): RequestInit {
+    const headers = { ...customHeaders }
+    if (token !== null) {
+        headers.Authorization = `Bearer ${token}`
+    }
+    if (body === undefined || body instanceof FormData) {
+        return { method, headers, body }
+    }
+    headers['Content-Type'] = 'application/json'
+    return { method, headers, body: JSON.stringify(body) }
+}
+
+async function fetchResult(
+    fetch: Fetch,
+    url: string,
+    init: RequestInit,
+    { timeoutMs = DEFAULT_TIMEOUT_MS, signal }: RequestOptions,
+): Promise<RequestResult> {
+    const timeout = new AbortController()
+    const timer = setTimeout(() => {
+        timeout.abort()
+    }, timeoutMs)
+    try {
+        const response = await fetch(url, {
+            ...init,
+            signal: signal
+                ? AbortSignal.any([signal, timeout.signal])
+                : timeout.signal,
+        })
+        if (!response.ok) {
+            return { failure: await readFailure(response) }
+        }
+        // A captive portal's HTML page fails to parse here, and counts as offline.
+        const body: unknown =
+            response.status === 204 ? null : await response.json()
+        return { body, failure: null }
+    } catch (error) {
+        const code = timeout.signal.aborted ? 'timeout' : 'offline'
+        return { failure: { code, message: String(error) } }
+    } finally {
+        clearTimeout(timer)
+    }
+}
+
+async function readFailure(response: Response): Promise<Failure> {
+    const body: unknown = await response.json().catch(() => null)
+    if (!isErrorBody(body)) {
+        const message = `Status ${response.status} without an API error body`
+        return { code: 'unavailable', message }
+    }
+    const retryAfter = response.headers.get('Retry-After')
+    return retryAfter
+        ? { ...body, retryAfterSeconds: Number(retryAfter) }
+        : body
+}
+
+function isErrorBody(body: unknown): body is ErrorBody {
+    return (
+        isRecord(body) &&
+        typeof body.code === 'string' &&
+        Object.hasOwn(STATUS_BY_ERROR_CODE, body.code)
+    )
+}

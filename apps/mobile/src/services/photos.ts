@@ -1,0 +1,45 @@
+import type { ComponentType, Ref } from 'react'
+import type { StyleProp, ViewStyle } from 'react-native'
+import type { PermissionStatus } from './system'
+
+export interface CameraHandle {
+    /** Returns the URI of a temporary full-size photo. */
+    takePhoto: () => Promise<string>
+}
+
+export interface CameraViewProps {
+    readonly ref: Ref<CameraHandle>
+    readonly isTorchOn: boolean
+    readonly onReady: () => void
+    readonly onError: () => void
+    readonly style: StyleProp<ViewStyle>
+}
+
+export interface CameraService {
+    requestPermission: () => Promise<PermissionStatus>
+    View: ComponentType<CameraViewProps>
+}
+
+export type PickPhotosResult =
+    /** `uris` is empty if the user cancelled. */
+    { status: 'picked'; uris: string[] } | { status: 'denied' }
+
+export interface PhotoService {
+    pickFromLibrary: (maxCount: number) => Promise<PickPhotosResult>
+    /** Returns the URI of a temporary, upright JPEG within the photo limits. */
+    resizePhoto: (uri: string) => Promise<string>
+    /** Deletes the downloaded images from memory and disk. */
+    clearImageCache: () => Promise<void>
+}
+
+/** Photo files by media key, in a directory that the system does not purge. */
+export interface PhotoFileService {
+    saveFile: (photoKey: string, sourceUri: string) => Promise<void>
+    /** Returns null if there is no file. The URI is valid until the app restarts. */
+    getFileUri: (photoKey: string) => string | null
+    /** Returns a part for a `FormData` body. */
+    openFile: (photoKey: string) => Promise<Blob>
+    listKeys: () => string[]
+    /** Does nothing if there is no file. */
+    deleteFile: (photoKey: string) => Promise<void>
+}
