@@ -1,0 +1,3 @@
+export { CameraView } from './CameraView'
+export { DatePicker } from './DatePicker'
+export { useCameraHandle } from './useCameraHandle'

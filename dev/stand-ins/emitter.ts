@@ -1,0 +1,26 @@
+import type { Unsubscribe } from '@tapcrib/mobile/services/system'
+
+export interface Emitter<Value> {
+    subscribe: (listener: (value: Value) => void) => Unsubscribe
+    /** Returns false if there is no listener. */
+    emit: (value: Value) => boolean
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+    const listeners = new Set<(value: Value) => void>()
+    return {
+        subscribe: (listener) => {
+            listeners.add(listener)
+            return () => {
+                listeners.delete(listener)
+            }
+        },
+        emit: (value) => {
+            const currentListeners = [...listeners]
+            for (const listener of currentListeners) {
+                listener(value)
+            }
+            return currentListeners.length > 0
+        },
+    }
+}

@@ -1,0 +1,11 @@
+export {
+    createStandIns,
+    type Controls,
+    type StandInCameraProps,
+    type StandInOptions,
+    type StandIns,
+} from './createStandIns'
+export type { DeviceRecords, DeviceSettings } from './deviceState'
+export { RANDOM_TAG_UID, type TagDefect } from './nfc'
+export { createSamplePhotoUri } from './samplePhoto'
+export { createTagUid } from './tagUid'
