@@ -7,15 +7,18 @@ const UUID_PATTERN = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/
 const TIME_PATTERN = /^T\d{2}:\d{2}:\d{2}(?:\.\d+)?(?:Z|[+-]\d{2}:\d{2})$/
 const UNPAIRED_SURROGATE = /[\ud800-\udfff]/u
 
-/** Rejects numbers and objects, which yup would otherwise convert to strings. */
+/**
+ * Rejects numbers and objects, which yup would otherwise convert to strings.
+ * yup reads `coerce` from the original instance, so it has no effect on a copy.
+ */
 export const stringField = yup
     .string()
-    .clone({ coerce: false })
+    .withMutation((schema) => schema.clone({ coerce: false }))
     .typeError('${path} must be a string')
 
 export const booleanField = yup
     .boolean()
-    .clone({ coerce: false })
+    .withMutation((schema) => schema.clone({ coerce: false }))
     .typeError('${path} must be a boolean')
 
 /** Returns a string schema that applies `normalise` before it validates. */
