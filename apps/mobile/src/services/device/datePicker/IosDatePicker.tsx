@@ -1,0 +1,85 @@
+import DateTimePicker from '@react-native-community/datetimepicker'
+import { formatIsoDate } from '@tapcrib/domain'
+import { useState, type ReactNode } from 'react'
+import { Modal, ScrollView, StyleSheet } from 'react-native'
+import { Button, Dialog, useTheme } from 'react-native-paper'
+import type { DatePickerProps } from '../../system'
+import { getPickerDates } from './getPickerDates'
+
+export function IosDatePicker({
+    value,
+    minDate,
+    maxDate,
+    language,
+    confirmLabel,
+    cancelLabel,
+    onPick,
+    onDismiss,
+}: DatePickerProps): ReactNode {
+    const theme = useTheme()
+    const [selectedDate, setSelectedDate] = useState(value)
+    const dates = getPickerDates({ value: selectedDate, minDate, maxDate })
+
+    // A native Modal shows above a transparentModal route; the root Portal does not.
+    return (
+        <Modal transparent animationType="fade" onRequestClose={onDismiss}>
+            <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+                <Dialog.Title numberOfLines={1} adjustsFontSizeToFit>
+                    {dates.value.toLocaleDateString(language, {
+                        weekday: 'short',
+                        day: 'numeric',
+                        month: 'short',
+                        year: 'numeric',
+                    })}
+                </Dialog.Title>
+                <Dialog.ScrollArea style={styles.scrollArea}>
+                    <ScrollView
+                        alwaysBounceVertical={false}
+                        contentContainerStyle={styles.calendar}
+                    >
+                        <DateTimePicker
+                            {...dates}
+                            testID="calendar"
+                            mode="date"
+                            display="inline"
+                            locale={language}
+                            accentColor={theme.colors.primary}
+                            themeVariant={theme.dark ? 'dark' : 'light'}
+                            onValueChange={(_event, date) => {
+                                setSelectedDate(formatIsoDate(date))
+                            }}
+                        />
+                    </ScrollView>
+                </Dialog.ScrollArea>
+                <Dialog.Actions style={styles.actions}>
+                    <Button contentStyle={styles.button} onPress={onDismiss}>
+                        {cancelLabel}
+                    </Button>
+                    <Button
+                        contentStyle={styles.button}
+                        onPress={() => {
+                            onPick(formatIsoDate(dates.value))
+                        }}
+                    >
+                        {confirmLabel}
+                    </Button>
+                </Dialog.Actions>
+            </Dialog>
+        </Modal>
+    )
+}
+
+const styles = StyleSheet.create({
+    // The calendar needs a width of 320, which the default margins do not leave on small phones.
+    dialog: {
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: 344,
+        maxHeight: '90%',
+        marginHorizontal: 0,
+    },
+    scrollArea: { paddingHorizontal: 0, marginBottom: 8 },
+    calendar: { alignItems: 'center' },
+    actions: { flexWrap: 'wrap', paddingHorizontal: 12, paddingBottom: 12 },
+    button: { minHeight: 48, minWidth: 64 },
+})

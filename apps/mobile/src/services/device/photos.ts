@@ -1,0 +1,57 @@
+import { MAX_PHOTO_EDGE_PIXELS, PHOTO_QUALITY_PERCENT } from '@tapcrib/domain'
+import { Image } from 'expo-image'
+import {
+    ImageManipulator,
+    SaveFormat,
+    type ImageRef,
+} from 'expo-image-manipulator'
+import { launchImageLibraryAsync } from 'expo-image-picker'
+import type { PhotoService } from '../photos'
+
+export const photos: PhotoService = {
+    // The system picker needs no permission, so the result is never `denied`.
+    async pickFromLibrary(maxCount) {
+        // A selectionLimit of 0 means no limit.
+        if (maxCount < 1) {
+            return { status: 'picked', uris: [] }
+        }
+        const { assets } = await launchImageLibraryAsync({
+            mediaTypes: ['images'],
+            allowsMultipleSelection: maxCount > 1,
+            selectionLimit: maxCount,
+        })
+        // Android's fallback for the photo picker ignores selectionLimit.
+        const uris = (assets ?? []).slice(0, maxCount).map(({ uri }) => uri)
+        return { status: 'picked', uris }
+    },
+
+    // A small photo is encoded too, which converts HEIC and removes the GPS metadata.
+    async resizePhoto(uri) {
+        const context = ImageManipulator.manipulate(uri)
+        let originalImage: ImageRef | undefined
+        let resizedImage: ImageRef | undefined
+        try {
+            originalImage = await context.renderAsync()
+            const { width, height } = originalImage
+            if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS) {
+                const longEdge = width >= height ? 'width' : 'height'
+                resizedImage = await context
+                    .resize({ [longEdge]: MAX_PHOTO_EDGE_PIXELS })
+                    .renderAsync()
+            }
+            const file = await (resizedImage ?? originalImage).saveAsync({
+                format: SaveFormat.JPEG,
+                compress: PHOTO_QUALITY_PERCENT / 100,
+            })
+            return file.uri
+        } finally {
+            resizedImage?.release()
+            originalImage?.release()
+            context.release()
+        }
+    },
+
+    async clearImageCache() {
+        await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])
+    },
+}
