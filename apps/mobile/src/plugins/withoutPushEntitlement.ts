@@ -1,0 +1,13 @@
+import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins'
+
+/**
+ * Removes the push entitlement that expo-notifications adds; all notifications are local.
+ * List it before expo-notifications, because mods run in reverse order.
+ */
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+    withEntitlementsPlist(config, (modConfig) => {
+        delete modConfig.modResults['aps-environment']
+        return modConfig
+    })
+
+export default withoutPushEntitlement
