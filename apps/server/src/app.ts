@@ -1,0 +1,72 @@
+import { MAX_BODY_BYTES } from '@tapcrib/domain'
+import Fastify, { type FastifyInstance } from 'fastify'
+import type { Pool } from 'pg'
+import type { Clock } from './clock'
+import type { AppConfig } from './config'
+import type { Mailer } from './mailer'
+import { registerAccountRoutes } from './modules/account/routes'
+import { registerActionRoutes } from './modules/actions/routes'
+import { registerAuthRoutes } from './modules/auth/routes'
+import { registerConflictRoutes } from './modules/conflicts/routes'
+import { registerEventRoutes } from './modules/events/routes'
+import { registerHealthRoutes } from './modules/health/routes'
+import { registerInviteRoutes } from './modules/invites/routes'
+import { registerItemRoutes } from './modules/items/routes'
+import { registerMaintenanceRoutes } from './modules/maintenance/routes'
+import { registerMemberRoutes } from './modules/members/routes'
+import { registerOrganisationRoutes } from './modules/organisations/routes'
+import { registerSiteRoutes } from './modules/sites/routes'
+import { registerSyncRoutes } from './modules/sync/routes'
+import { registerAccessControl } from './plugins/accessControl'
+import { registerErrorHandler, sendError } from './plugins/errorHandler'
+import { registerHttpDefaults } from './plugins/httpDefaults'
+import { serialiseError } from './plugins/logging'
+
+export interface Dependencies {
+    config: AppConfig
+    /** From `createPool`. The caller closes it. */
+    pool: Pool
+    clock: Clock
+    mailer: Mailer
+}
+
+declare module 'fastify' {
+    interface FastifyInstance {
+        dependencies: Dependencies
+    }
+}
+
+export async function buildApp(
+    dependencies: Dependencies,
+): Promise<FastifyInstance> {
+    const { logLevel, trustProxy } = dependencies.config
+    const app = Fastify({
+        logger: { level: logLevel, serializers: { err: serialiseError } },
+        trustProxy,
+        bodyLimit: MAX_BODY_BYTES,
+        frameworkErrors: sendError,
+        // Fastify's own 503 lacks the API's error body, so requests are served until the last connection closes.
+        return503OnClosing: false,
+    })
+    app.decorate('dependencies', dependencies)
+
+    registerErrorHandler(app)
+    await registerHttpDefaults(app)
+    registerAccessControl(app)
+
+    registerAccountRoutes(app)
+    registerActionRoutes(app)
+    registerAuthRoutes(app)
+    registerConflictRoutes(app)
+    registerEventRoutes(app)
+    registerHealthRoutes(app)
+    registerInviteRoutes(app)
+    registerItemRoutes(app)
+    registerMaintenanceRoutes(app)
+    registerMemberRoutes(app)
+    registerOrganisationRoutes(app)
+    registerSiteRoutes(app)
+    registerSyncRoutes(app)
+
+    return app
+}

@@ -1,0 +1,37 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
+import type { PoolClient } from 'pg'
+import * as schema from './schema'
+
+/** Drizzle on one pooled connection, inside a transaction. */
+export type Database = NodePgDatabase<typeof schema>
+
+function memoise<Key extends object, Value>(
+    createValue: (key: Key) => Value,
+): (key: Key) => Value {
+    const values = new WeakMap<Key, Value>()
+    return (key) => {
+        const value = values.get(key) ?? createValue(key)
+        values.set(key, value)
+        return value
+    }
+}
+
+export const getDatabase = memoise((client: PoolClient): Database =>
+    drizzle(client, { schema, casing: 'snake_case' }),
+)
+
+/** Drizzle binds a prepared statement to its connection, so `prepare` runs once per connection. */
+export function defineStatement<Statement>(
+    prepare: (db: Database) => Statement,
+): (db: Database) => Statement {
+    return memoise(prepare)
+}
+
+/** Returns the row of a statement that always yields one, such as an aggregate. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+    const [row] = rows
+    if (row === undefined || rows.length > 1) {
+        throw new RangeError(`Expected 1 row, received ${rows.length}`)
+    }
+    return row
+}

@@ -1,0 +1,25 @@
+import { fileURLToPath } from 'node:url'
+import { drizzle } from 'drizzle-orm/node-postgres'
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import pg from 'pg'
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(
+    new URL('migrations', import.meta.url),
+)
+
+/** Applies pending migrations as the login user, who then owns the tables. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+    const client = new pg.Client(databaseUrl)
+    await client.connect()
+    try {
+        // Serialises processes that start together. Disconnecting releases the lock.
+        await client.query(
+            `select pg_advisory_lock(hashtext('tapcrib.migrations'))`,
+        )
+        await migrate(drizzle(client), {
+            migrationsFolder: MIGRATIONS_DIRECTORY,
+        })
+    } finally {
+        await client.end()
+    }
+}

@@ -1,0 +1,7 @@
+export * from './accounts'
+export * from './actions'
+export * from './events'
+export * from './items'
+export * from './media'
+export * from './organisations'
+export * from './relations'

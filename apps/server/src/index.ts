@@ -1,0 +1,7 @@
+export { buildApp, type Dependencies } from './app'
+export { systemClock, type Clock } from './clock'
+export { parseConfig, type AppConfig, type Config } from './config'
+export { migrateDatabase } from './db/migrate'
+export { createPool } from './db/pool'
+export { createSmtpMailer, type Mail, type Mailer } from './mailer'
+export { startServer } from './server'

@@ -1,0 +1,15 @@
+import closeWithGrace from 'close-with-grace'
+import { parseConfig } from './config'
+import { startServer } from './server'
+
+const SHUTDOWN_TIMEOUT_MS = 15_000
+
+const app = await startServer(parseConfig(process.env))
+
+closeWithGrace(
+    { delay: SHUTDOWN_TIMEOUT_MS, logger: app.log },
+    async ({ err, signal }) => {
+        app.log[err ? 'fatal' : 'info']({ err, signal }, 'Shutting down')
+        await app.close()
+    },
+)

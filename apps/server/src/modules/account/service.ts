@@ -1,0 +1,85 @@
+import {
+    listFieldChanges,
+    type Membership,
+    type MeResponse,
+    type UpdateProfileInput,
+} from '@tapcrib/domain'
+import { eq } from 'drizzle-orm'
+import type { MemberContext, UserContext, WriteContext } from '../../context'
+import { bypassRowSecurity } from '../../db/rowSecurity'
+import { members, signInCodes, users } from '../../db/schema'
+import { getUtcOffsetMinutes } from '../../timeZones'
+import { reloadMembership } from '../auth/sessions'
+import { recordOrganisationEvents } from '../events/recordEvents'
+import { deactivateMember } from '../members/service'
+import { lockOrganisation } from '../organisations/lock'
+import { lockUser } from './queries'
+
+export function buildMembership({
+    member,
+    organisation,
+    now,
+}: Omit<MemberContext, 'db'>): Membership {
+    return {
+        member,
+        organisation,
+        utcOffsetMinutes: getUtcOffsetMinutes(now, organisation.timeZone),
+    }
+}
+
+export function getProfile({
+    member,
+    organisation,
+    now,
+}: UserContext): MeResponse {
+    return member && organisation
+        ? buildMembership({ member, organisation, now })
+        : { member: null, organisation: null }
+}
+
+export async function updateProfile(
+    context: WriteContext,
+    { displayName }: UpdateProfileInput,
+): Promise<Membership> {
+    const { db, member } = context
+    const changes = listFieldChanges(member, { displayName }, ['displayName'])
+    if (changes.length > 0) {
+        await db
+            .update(members)
+            .set({ displayName })
+            .where(eq(members.id, member.id))
+        await recordOrganisationEvents(context, [
+            { type: 'member_edited', holderId: member.id, changes },
+        ])
+    }
+    return buildMembership({ ...context, member: { ...member, displayName } })
+}
+
+/** Erases the email address and the sessions. Member rows keep their display names for the audit log. */
+export async function deleteAccount(
+    { db, now, user }: UserContext,
+    deviceId: string,
+): Promise<void> {
+    await bypassRowSecurity(db)
+    // Sign-in also locks the code before the user.
+    await db.delete(signInCodes).where(eq(signInCodes.email, user.email))
+    const member = await lockUser(db, user.id)
+    if (member) {
+        const lock = await lockOrganisation(db, member.orgId)
+        const membership = await reloadMembership(db, member)
+        if (lock && membership) {
+            await deactivateMember(
+                { db, now, deviceId, ...membership, ...lock },
+                membership.member,
+                'member_left',
+            )
+        }
+        // `reloadMembership` restricted the transaction to the member.
+        await bypassRowSecurity(db)
+    }
+    await db
+        .update(members)
+        .set({ userId: null, email: null })
+        .where(eq(members.userId, user.id))
+    await db.delete(users).where(eq(users.id, user.id))
+}

@@ -1,0 +1,3 @@
+import { allowAnyone } from '../../../test/accessTable'
+
+export const accessCases = [{ route: 'GET /health', expected: allowAnyone() }]

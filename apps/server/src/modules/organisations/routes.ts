@@ -1,0 +1,63 @@
+import { rm } from 'node:fs/promises'
+import {
+    createOrganisationSchema,
+    updateOrganisationSchema,
+} from '@tapcrib/domain'
+import type { FastifyInstance } from 'fastify'
+import { getDeviceId, getIdParam, validateInput } from '../../http/input'
+import { runAsUser, writeAsMember } from '../../http/transactions'
+import {
+    createOrganisation,
+    deleteOrganisation,
+    getMediaDirectory,
+    updateOrganisation,
+} from './service'
+
+export function registerOrganisationRoutes(app: FastifyInstance): void {
+    app.post('/orgs', { config: { access: 'user' } }, (request) =>
+        runAsUser(request, (context) =>
+            createOrganisation(
+                context,
+                validateInput(createOrganisationSchema, request.body),
+                getDeviceId(request),
+            ),
+        ),
+    )
+
+    app.patch(
+        '/orgs/:id',
+        { config: { access: 'manageOrganisation' } },
+        (request) =>
+            writeAsMember(request, (context) =>
+                updateOrganisation(
+                    context,
+                    getIdParam(request),
+                    validateInput(updateOrganisationSchema, request.body),
+                ),
+            ),
+    )
+
+    app.delete(
+        '/orgs/:id',
+        { config: { access: 'manageOrganisation' } },
+        async (request, reply) => {
+            await writeAsMember(request, (context) =>
+                deleteOrganisation(context, getIdParam(request)),
+            )
+            // Files go after the commit, because a rollback could not restore them.
+            const directory = getMediaDirectory(
+                app.dependencies.config,
+                getIdParam(request),
+            )
+            await rm(directory, { recursive: true, force: true }).catch(
+                (error: unknown) => {
+                    request.log.error(
+                        { err: error, directory },
+                        'Deleting the media directory failed',
+                    )
+                },
+            )
+            return reply.code(204).send()
+        },
+    )
+}

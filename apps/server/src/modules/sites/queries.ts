@@ -1,0 +1,77 @@
+import type { Site, SiteSummary } from '@tapcrib/domain'
+import { count, eq, ne } from 'drizzle-orm'
+import { selectInputRows, writeRows } from '../../db/bulk'
+import type { Database } from '../../db/database'
+import { items, sites } from '../../db/schema'
+import { ConflictError } from '../../http/errors'
+
+const siteColumns = {
+    id: sites.id,
+    orgId: sites.orgId,
+    name: sites.name,
+    archived: sites.archived,
+}
+
+/** Two sites of an organisation cannot have the same key. */
+export function buildSiteNameKey(name: string): string {
+    return name.normalize().toLowerCase()
+}
+
+export function listSites(db: Database): Promise<Site[]> {
+    return db.select(siteColumns).from(sites).orderBy(sites.nameKey)
+}
+
+export async function listSiteSummaries(db: Database): Promise<SiteSummary[]> {
+    const counts = await db
+        .select({ siteId: items.siteId, itemCount: count() })
+        .from(items)
+        .where(ne(items.status, 'retired'))
+        .groupBy(items.siteId)
+    const countBySiteId = new Map(
+        counts.map((row) => [row.siteId, row.itemCount]),
+    )
+    const allSites = await listSites(db)
+    return allSites.map((site) => ({
+        ...site,
+        itemCount: countBySiteId.get(site.id) ?? 0,
+    }))
+}
+
+export async function findSite(
+    db: Database,
+    siteId: string,
+): Promise<Site | undefined> {
+    const [site] = await db
+        .select(siteColumns)
+        .from(sites)
+        .where(eq(sites.id, siteId))
+    return site
+}
+
+export async function insertSites(
+    db: Database,
+    newSites: Site[],
+): Promise<void> {
+    const rows = newSites.map((site) => ({
+        ...site,
+        nameKey: buildSiteNameKey(site.name),
+    }))
+    await writeRows(db.insert(sites).select(selectInputRows(sites)), rows)
+}
+
+/** Throws a 409 unless `homeSiteId` is null or names an active site. */
+export async function assertHomeSiteAvailable(
+    db: Database,
+    homeSiteId: string | null,
+): Promise<void> {
+    if (homeSiteId === null) {
+        return
+    }
+    const site = await findSite(db, homeSiteId)
+    if (!site || site.archived) {
+        throw new ConflictError(
+            'site_unavailable',
+            `homeSiteId ${homeSiteId} is not an active site`,
+        )
+    }
+}

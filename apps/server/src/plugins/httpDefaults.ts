@@ -1,0 +1,38 @@
+import compress from '@fastify/compress'
+import cors from '@fastify/cors'
+import helmet from '@fastify/helmet'
+import type { FastifyInstance } from 'fastify'
+
+export async function registerHttpDefaults(
+    app: FastifyInstance,
+): Promise<void> {
+    app.addHook('onRequest', (_request, reply, done) => {
+        reply.header('Cache-Control', 'no-store')
+        done()
+    })
+    await app.register(helmet)
+    await app.register(cors, {
+        origin: app.dependencies.config.corsOrigins,
+        methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+        exposedHeaders: ['Retry-After'],
+        maxAge: 3600,
+        strictPreflight: false,
+    })
+    await app.register(compress, {
+        encodings: ['br', 'gzip'],
+        globalDecompression: false,
+    })
+    acceptEmptyJsonBody(app)
+}
+
+/** Many HTTP clients send `Content-Type: application/json` on requests without a body. */
+function acceptEmptyJsonBody(app: FastifyInstance): void {
+    const parseJson = app.getDefaultJsonParser('error', 'error')
+    app.addContentTypeParser<string>(
+        'application/json',
+        { parseAs: 'string' },
+        (request, body, done) => {
+            void parseJson(request, body || '{}', done)
+        },
+    )
+}

@@ -1,0 +1,62 @@
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { milliseconds } from 'date-fns/milliseconds'
+import { afterAll, afterEach, inject, vi } from 'vitest'
+import { buildApp } from '../app'
+import { createPool } from '../db/pool'
+import { createDatabase, runSql } from './databases'
+
+/** The clock's value at the start of each test. */
+export const NOW = '2027-03-10T09:00:00.000Z'
+export const TODAY = '2027-03-10'
+export const TOMORROW = '2027-03-11'
+
+/** Builds an app on a database of its own. Call it once, at the top of a test file. */
+export async function createTestServer() {
+    const database = await createDatabase(
+        `template ${inject('templateDatabaseName')}`,
+    )
+    const mediaDirectory = await mkdtemp(join(tmpdir(), 'tapcrib-media-'))
+    const pool = createPool(database.url)
+    const mailer = { sendMail: vi.fn() }
+    let now = new Date(NOW)
+    const app = await buildApp({
+        config: {
+            mediaDirectory,
+            trustProxy: 'loopback',
+            corsOrigins: ['https://app.example'],
+            logLevel: process.env.LOG_LEVEL ?? 'silent',
+        },
+        pool,
+        clock: { getNow: () => now },
+        mailer,
+    })
+
+    afterEach(() => {
+        now = new Date(NOW)
+        mailer.sendMail.mockReset()
+    })
+    afterAll(async () => {
+        await app.close()
+        await pool.end()
+        await database.dropDatabase()
+        await rm(mediaDirectory, { recursive: true })
+    })
+
+    return {
+        app,
+        pool,
+        mailer,
+        database,
+        mediaDirectory,
+        setTime(timestamp) {
+            now = new Date(timestamp)
+        },
+        advanceTime(duration) {
+            now = new Date(now.getTime() + milliseconds(duration))
+        },
+        /** Bypasses row-level security. */
+        runSql: (text, values) => runSql(database.url, text, values),
+    }
+}
