@@ -31,6 +31,9 @@ import {
 } from './photos'
 import { createSystem, createTokenStorage, type SystemControls } from './system'
 
+/** The phone's pragmas that apply to an in-memory database. */
+export const CONNECTION_PRAGMAS = 'pragma foreign_keys = on'
+
 export interface StandInCameraProps extends CameraViewProps {
     readonly isBroken: boolean
 }
@@ -136,7 +139,7 @@ export async function createStandIns(
 
 async function openMemoryDatabase(): Promise<Database> {
     const sqlJs = await initSqlJs()
-    return drizzle(new sqlJs.Database())
+    return drizzle(new sqlJs.Database().run(CONNECTION_PRAGMAS))
 }
 
 function MissingComponent(): never {

@@ -1,4 +1,5 @@
 export {
+    CONNECTION_PRAGMAS,
     createStandIns,
     type Controls,
     type StandInCameraProps,

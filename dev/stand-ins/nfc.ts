@@ -56,7 +56,11 @@ export function createNfc({ settings, records }: DeviceState): {
     function openSession(session: Session): void {
         endNfcSession('cancelled')
         setSession(session)
-        void Promise.resolve().then(endSessionIfUnavailable)
+        void Promise.resolve().then(() => {
+            if (!isAvailable()) {
+                endNfcSession('failed')
+            }
+        })
     }
 
     function closeSession(session: Session): void {
@@ -71,10 +75,8 @@ export function createNfc({ settings, records }: DeviceState): {
         return session !== null
     }
 
-    function endSessionIfUnavailable(): void {
-        if (settings.getState().nfcAvailability !== 'ready') {
-            endNfcSession('failed')
-        }
+    function isAvailable(): boolean {
+        return settings.getState().nfcAvailability === 'ready'
     }
 
     function startReadSession(options: ReadSessionOptions): Unsubscribe {
@@ -138,8 +140,6 @@ export function createNfc({ settings, records }: DeviceState): {
         })
     }
 
-    settings.subscribeToKey('nfcAvailability', endSessionIfUnavailable)
-
     return {
         service: {
             get hasSystemSheet() {
@@ -160,7 +160,7 @@ export function createNfc({ settings, records }: DeviceState): {
         },
         controls: {
             tapTag: (tagUid, defect) => {
-                const session = currentSession
+                const session = isAvailable() ? currentSession : null
                 session?.handleTap(normaliseTagUid(tagUid), defect)
                 return session !== null
             },
