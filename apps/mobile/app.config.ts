@@ -69,19 +69,6 @@ const LIBRARY_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
         },
     ],
     [
-        '@react-native-community/datetimepicker',
-        {
-            android: {
-                datePicker: {
-                    colorAccent: {
-                        light: colors.light.primary,
-                        dark: colors.dark.primary,
-                    },
-                },
-            },
-        },
-    ],
-    [
         'expo-splash-screen',
         {
             image: './assets/splash-icon.png',
@@ -146,6 +133,10 @@ export default function buildConfig(): ExpoConfig {
         plugins: [
             './src/plugins/withoutPushEntitlement',
             ['./src/plugins/withTagLinks', { host: linkHost }],
+            [
+                './src/plugins/withAccentColor',
+                { light: colors.light.primary, dark: colors.dark.primary },
+            ],
             ...LIBRARY_PLUGINS,
         ],
     }
