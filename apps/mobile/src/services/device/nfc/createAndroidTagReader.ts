@@ -43,16 +43,16 @@ export function createAndroidTagReader(): TagReader {
 
         readTags({ isSingleRead, onRead }, signal) {
             const singleRead = new Promise<TagRead>((resolve, reject) => {
-                NfcManager.setEventListener(
-                    NfcEvents.DiscoverTag,
-                    (tag: TagEvent) => {
-                        const read = parseTagRead(tag)
-                        if (isSingleRead) {
-                            resolve(read)
-                        }
+                function handleTag(tag: TagEvent): void {
+                    const read = parseTagRead(tag)
+                    if (isSingleRead) {
+                        resolve(read)
+                    }
+                    if (!signal.aborted) {
                         onRead(read)
-                    },
-                )
+                    }
+                }
+                NfcManager.setEventListener(NfcEvents.DiscoverTag, handleTag)
                 enableReaderMode().catch(reject)
             })
             return waitForReader(singleRead, { signal })

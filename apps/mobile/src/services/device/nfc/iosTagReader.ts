@@ -12,6 +12,7 @@ import { TAG_TIMEOUT_MS, waitForReader } from './waitForReader'
 const BUSY_RETRY_COUNT = 4
 const BUSY_RETRY_DELAY_MS = 1000
 const CLOSE_TIMEOUT_MS = 5000
+const RENDER_DELAY_MS = 100
 const REDETECTION_INTERVAL_MS = 1500
 
 export const iosTagReader: TagReader = {
@@ -40,10 +41,7 @@ async function openSession(
         if (!(error instanceof NfcError.SystemBusy) || retryCount === 0) {
             throw error
         }
-        const delay = new Promise((resolve) =>
-            setTimeout(resolve, BUSY_RETRY_DELAY_MS),
-        )
-        await waitForReader(delay, { signal })
+        await waitForReader(waitMilliseconds(BUSY_RETRY_DELAY_MS), { signal })
         return openSession(prompt, signal, retryCount - 1)
     }
 }
@@ -69,6 +67,8 @@ async function readTags(
         )
         if (isNewDetection(read)) {
             onRead(read)
+            // getPrompt may depend on React state that onRead has just set.
+            await waitInSession(waitMilliseconds(RENDER_DELAY_MS))
             await waitInSession(NfcManager.setAlertMessageIOS(getPrompt()))
         }
         if (isSingleRead) {
@@ -112,4 +112,8 @@ function closeSession(errorMessage?: string): Promise<void> {
             : NfcManager.invalidateSessionWithErrorIOS(errorMessage),
         { timeoutMs: CLOSE_TIMEOUT_MS },
     )
+}
+
+function waitMilliseconds(delayMs: number): Promise<void> {
+    return new Promise((resolve) => setTimeout(resolve, delayMs))
 }
