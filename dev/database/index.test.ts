@@ -1,3 +1,5 @@
+import { once } from 'node:events'
+import { createServer } from 'node:net'
 import { afterEach, beforeEach, describe, expect, it } from 'vitest'
 import {
     createDatabaseIfMissing,
@@ -30,6 +32,16 @@ describe('createDatabaseIfMissing', () => {
         await createDatabaseIfMissing(database.url)
 
         expect((await queryDatabase(database.url, 'select')).rowCount).toBe(1)
+    })
+
+    it('says what to set when PostgreSQL does not answer', async () => {
+        const server = createServer((socket) => socket.destroy())
+        await once(server.listen(0, '127.0.0.1').unref(), 'listening')
+        const url = `postgres://127.0.0.1:${server.address().port}/tapcrib`
+
+        await expect(createDatabaseIfMissing(url)).rejects.toThrow(
+            'set DATABASE_URL',
+        )
     })
 
     it('keeps the data of an existing database', async () => {

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto'
 import pg from 'pg'
 import { readEnvironment } from '../environment'
+import { SetupError } from '../environment/SetupError'
 
 // These are the conventional credentials of a local development server.
 const DEFAULT_ROLE = 'postgres'
@@ -14,23 +15,15 @@ export interface TemporaryDatabase {
     drop: () => Promise<void>
 }
 
-export class DatabaseConnectionError extends Error {
-    constructor(databaseUrl: string, cause: unknown) {
-        const { host, username } = new URL(databaseUrl)
-        const reason =
-            cause instanceof pg.DatabaseError ? cause.message : 'no response'
-        super(
-            `Cannot connect to PostgreSQL at ${host} as "${username}": ${reason}.\n` +
-                'Start PostgreSQL, or set DATABASE_URL in the environment or in .env (see .env.example).',
-            { cause },
-        )
-        this.name = 'DatabaseConnectionError'
-    }
-}
-
 /** Returns `DATABASE_URL` from the environment or the root `.env`, or the default. */
 export function getDatabaseUrl(): string {
-    return readEnvironment().DATABASE_URL || DEFAULT_DATABASE_URL
+    const databaseUrl = readEnvironment().DATABASE_URL || DEFAULT_DATABASE_URL
+    if (!URL.canParse(databaseUrl) || !getDatabaseName(databaseUrl)) {
+        throw new SetupError(
+            'DATABASE_URL must have the form postgres://USER:PASSWORD@HOST:PORT/DATABASE',
+        )
+    }
+    return databaseUrl
 }
 
 export async function createDatabaseIfMissing(
@@ -79,13 +72,24 @@ export async function queryDatabase<Row extends pg.QueryResultRow>(
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     })
     await client.connect().catch((error: unknown) => {
-        throw new DatabaseConnectionError(databaseUrl, error)
+        throw buildConnectionError(databaseUrl, error)
     })
     try {
         return await client.query<Row>(statement, values)
     } finally {
         await client.end()
     }
+}
+
+function buildConnectionError(databaseUrl: string, cause: unknown): SetupError {
+    const { host, username } = new URL(databaseUrl)
+    // The AggregateError for a host with several addresses has an empty message.
+    const reason = (cause instanceof Error && cause.message) || 'no response'
+    return new SetupError(
+        `Cannot connect to PostgreSQL at ${host} as "${username}": ${reason}.\n` +
+            'Start PostgreSQL, or set DATABASE_URL in the environment or in .env (see .env.example).',
+        { cause },
+    )
 }
 
 function queryServer(

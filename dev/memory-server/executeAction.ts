@@ -4,50 +4,54 @@ import {
     type Action,
     type ActionContext,
     type AppliedAction,
+    type PushResult,
     type Refusal,
+    type RefusedAction,
 } from '@tapcrib/domain'
-import {
-    createId,
-    getLocalDate,
-    isActiveSite,
-    type ActionOutcome,
-    type MemberScope,
-} from './store'
+import { createId, getLocalDate, isActiveSite, type MemberScope } from './store'
 
 /** Applies `action` once. Only a refusal of a `queued` action is stored, as a conflict. */
 export function executeAction(
     scope: MemberScope,
     action: Action,
     origin: 'direct' | 'queued',
-): ActionOutcome {
-    const { store, tenant } = scope
-    const firstOutcome = tenant.outcomesByActionId.get(action.id)
-    if (firstOutcome) {
-        return firstOutcome
+): PushResult {
+    const { tenant, actor } = scope
+    const { id } = action
+    const stored = tenant.actionsById.get(id)
+    if (stored) {
+        const isRetry =
+            stored.actorId === actor.id &&
+            stored.action.type === action.type &&
+            stored.action.itemId === action.itemId
+        return isRetry
+            ? stored.result
+            : { id, status: 'invalid', fields: { id: 'id is already used' } }
     }
-    const state = tenant.itemsById.get(action.itemId) ?? null
-    const result = store.forcedRefusalReason
-        ? {
-              isApplied: false as const,
-              refusal: {
-                  reason: store.forcedRefusalReason,
-                  itemName: state?.item.name,
-              },
-          }
+    const outcome = evaluateAction(scope, action)
+    if (outcome.isApplied) {
+        saveAppliedAction(scope, action, outcome)
+    } else if (origin === 'queued') {
+        saveConflict(scope, action, outcome.refusal)
+    }
+    const result: PushResult = outcome.isApplied
+        ? { id, status: 'applied', revision: tenant.revision }
+        : { id, status: 'conflict', ...outcome.refusal }
+    if (outcome.isApplied || origin === 'queued') {
+        tenant.actionsById.set(id, { actorId: actor.id, action, result })
+    }
+    return result
+}
+
+function evaluateAction(
+    scope: MemberScope,
+    action: Action,
+): AppliedAction | RefusedAction {
+    const state = scope.tenant.itemsById.get(action.itemId) ?? null
+    const reason = scope.store.forcedRefusalReason
+    return reason
+        ? { isApplied: false, refusal: { reason, itemName: state?.item.name } }
         : applyAction(state, action, buildActionContext(scope))
-    if (result.isApplied) {
-        return saveAppliedAction(scope, action, result)
-    }
-    const outcome: ActionOutcome = {
-        id: action.id,
-        status: 'conflict',
-        ...result.refusal,
-    }
-    if (origin === 'queued') {
-        tenant.outcomesByActionId.set(action.id, outcome)
-        saveConflict(scope, action, result.refusal)
-    }
-    return outcome
 }
 
 function buildActionContext({
@@ -80,12 +84,17 @@ function saveAppliedAction(
     { tenant, actor }: MemberScope,
     action: Action,
     { state, events, changedReport }: AppliedAction,
-): ActionOutcome {
+): void {
     tenant.revision += 1
-    const { id, itemId } = action
+    const { itemId } = action
     const { revision, photosByKey } = tenant
     tenant.itemsById.set(itemId, { ...state, revision })
-    tenant.events.push(...events)
+    // An event shows the current name of its item.
+    tenant.events = [...tenant.events, ...events].map((event) =>
+        event.itemId === itemId
+            ? { ...event, itemName: state.item.name }
+            : event,
+    )
     for (const photoKey of getAttachedPhotoKeys(action)) {
         photosByKey.set(photoKey, {
             ownerId: actor.id,
@@ -93,9 +102,6 @@ function saveAppliedAction(
             record: { id: changedReport?.id ?? itemId, itemId },
         })
     }
-    const outcome: ActionOutcome = { id, status: 'applied', revision }
-    tenant.outcomesByActionId.set(id, outcome)
-    return outcome
 }
 
 function saveConflict(

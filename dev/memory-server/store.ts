@@ -2,6 +2,7 @@ import { tzOffset } from '@date-fns/tz'
 import {
     EMPTY_EVENT_DETAILS,
     getDateAtOffset,
+    type Action,
     type AuditEvent,
     type Conflict,
     type Invite,
@@ -38,7 +39,11 @@ interface Photo {
     file?: Blob
 }
 
-export type ActionOutcome = Exclude<PushResult, { status: 'invalid' }>
+interface StoredAction {
+    actorId: string
+    action: Action
+    result: PushResult
+}
 
 /** The rows of one organisation. Lists are in insertion order. */
 export interface Tenant {
@@ -52,7 +57,7 @@ export interface Tenant {
     events: AuditEvent[]
     conflicts: Conflict[]
     itemsById: Map<string, StoredItem>
-    outcomesByActionId: Map<string, ActionOutcome>
+    actionsById: Map<string, StoredAction>
     photosByKey: Map<string, Photo>
 }
 
@@ -99,7 +104,7 @@ export function createTenant(store: Store, organisation: Organisation): Tenant {
         events: [],
         conflicts: [],
         itemsById: new Map(),
-        outcomesByActionId: new Map(),
+        actionsById: new Map(),
         photosByKey: new Map(),
     }
     store.tenantsById.set(organisation.id, tenant)

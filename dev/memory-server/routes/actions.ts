@@ -54,9 +54,12 @@ export function executeDirectAction(
     if (!action.isValid) {
         throw createInputError(action.fields)
     }
-    const outcome = executeAction(scope, action.value, 'direct')
-    if (outcome.status === 'conflict') {
-        const { reason, itemName } = outcome
+    const result = executeAction(scope, action.value, 'direct')
+    if (result.status === 'invalid') {
+        throw createInputError(result.fields)
+    }
+    if (result.status === 'conflict') {
+        const { reason, itemName } = result
         const errorBody = toErrorBody({ reason, itemName })
         throw new RequestError(errorBody.code, errorBody)
     }

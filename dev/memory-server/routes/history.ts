@@ -1,4 +1,5 @@
 import {
+    buildItemSearchText,
     eventQuerySchema,
     hasPermission,
     isSearchMatch,
@@ -58,8 +59,16 @@ function isEventMatch(
         isFilterMatch(filter.type, event.type) &&
         date >= fromDate &&
         date <= toDate &&
-        isSearchMatch([event.itemName, event.note].join(' '), search)
+        isSearchMatch(buildEventSearchText(tenant, event), search)
     )
+}
+
+function buildEventSearchText(tenant: Tenant, event: AuditEvent): string {
+    const state = tenant.itemsById.get(event.itemId ?? '')
+    const memberNames = tenant.members
+        .filter(({ id }) => id === event.actorId || id === event.holderId)
+        .map(({ displayName }) => displayName)
+    return [state && buildItemSearchText(state.item), ...memberNames].join(' ')
 }
 
 function listMaintenanceReports(

@@ -10,6 +10,7 @@ import {
 } from '@tapcrib/domain'
 import { addHours } from 'date-fns/addHours'
 import { parseOrThrow, RequestError, requireAllowed } from '../errors'
+import { isRedeemable, logInviteEvent, revokeInvites } from '../invites'
 import { toSinglePage } from '../lists'
 import {
     defineMemberRoute,
@@ -18,12 +19,7 @@ import {
     type RouteRequest,
     type UserScope,
 } from '../route'
-import {
-    createId,
-    logOrganisationEvent,
-    type MemberScope,
-    type Store,
-} from '../store'
+import { createId, type MemberScope, type Store } from '../store'
 import {
     getMembership,
     insertMember,
@@ -72,10 +68,8 @@ function createInvite(scope: MemberScope, { body }: RouteRequest): Invite {
 }
 
 function revokeInvite(scope: MemberScope, request: RouteRequest): void {
-    const { tenant } = scope
-    const invite = getRequestedRow(listInvites(scope), request)
-    tenant.invites = tenant.invites.filter((other) => other !== invite)
-    logInviteEvent(scope, 'invite_revoked', invite)
+    const { id } = getRequestedRow(listInvites(scope), request)
+    revokeInvites(scope, (invite) => invite.id === id)
 }
 
 function redeemInvite(
@@ -100,10 +94,6 @@ function redeemInvite(
     throw new RequestError('not_found', { reason: 'invite_not_valid' })
 }
 
-function isRedeemable(store: Store, { usedBy, expiresAt }: Invite): boolean {
-    return usedBy === null && expiresAt > store.getNow().toISOString()
-}
-
 /** Writes the next number with the characters of the invite alphabet as digits. */
 function createInviteCode(store: Store): string {
     const radix = INVITE_CODE_ALPHABET.length
@@ -114,15 +104,4 @@ function createInviteCode(store: Store): string {
         .replace(/./g, (digit) =>
             INVITE_CODE_ALPHABET.charAt(parseInt(digit, radix)),
         )
-}
-
-function logInviteEvent(
-    scope: MemberScope,
-    type: 'invite_created' | 'invite_revoked',
-    { role, homeSiteId }: Invite,
-): void {
-    logOrganisationEvent(scope, type, {
-        siteId: homeSiteId,
-        changes: [{ field: 'role', oldValue: null, newValue: role }],
-    })
 }

@@ -14,6 +14,7 @@ import {
     RequestError,
     requireAllowed,
 } from '../errors'
+import { revokeInvites } from '../invites'
 import { sortByName, toSinglePage } from '../lists'
 import {
     defineMemberRoute,
@@ -118,8 +119,7 @@ export function deactivateMember(
     member: Member,
     eventType: 'member_removed' | 'member_left',
 ): void {
-    requireOtherOwner(scope.tenant, member)
-    revokeInvitesOf(scope.tenant, member)
+    prepareDemotion(scope, member)
     member.active = false
     updateOwnerId(scope.tenant)
     logOrganisationEvent(scope, eventType, { holderId: member.id })
@@ -140,8 +140,7 @@ function updateMember(scope: MemberScope, request: RouteRequest): Member {
     requireUsableHomeSite(tenant, homeSiteId)
     const isDemotion = ROLES.indexOf(role) > ROLES.indexOf(member.role)
     if (isDemotion) {
-        requireOtherOwner(tenant, member)
-        revokeInvitesOf(tenant, member)
+        prepareDemotion(scope, member)
     }
     editMember(scope, member, { role, homeSiteId })
     return member
@@ -156,16 +155,11 @@ function listActiveMembers(tenant: Tenant): Member[] {
     return tenant.members.filter((member) => member.active)
 }
 
-function requireOtherOwner(tenant: Tenant, member: Member): void {
-    if (isLastOwner(member, tenant.members)) {
+function prepareDemotion(scope: MemberScope, member: Member): void {
+    if (isLastOwner(member, scope.tenant.members)) {
         throw new RequestError('conflict', { reason: 'last_owner' })
     }
-}
-
-function revokeInvitesOf(tenant: Tenant, member: Member): void {
-    tenant.invites = tenant.invites.filter(
-        (invite) => invite.createdBy !== member.id,
-    )
+    revokeInvites(scope, (invite) => invite.createdBy === member.id)
 }
 
 function updateOwnerId(tenant: Tenant): void {

@@ -8,6 +8,7 @@ import {
     type SiteSummary,
 } from '@tapcrib/domain'
 import { parseOrThrow, RequestError } from '../errors'
+import { revokeInvites } from '../invites'
 import { sortByName, toSinglePage } from '../lists'
 import { defineMemberRoute, getRequestedRow, type RouteRequest } from '../route'
 import {
@@ -78,9 +79,7 @@ function updateSite(scope: MemberScope, request: RouteRequest): Site {
         if (reason) {
             throw new RequestError('conflict', { reason })
         }
-        tenant.invites = tenant.invites.filter(
-            (invite) => invite.homeSiteId !== siteId,
-        )
+        revokeInvites(scope, (invite) => invite.homeSiteId === siteId)
     }
     const changes = listFieldChanges(site, editedSite, ['name'])
     if (changes.length > 0) {
@@ -108,20 +107,16 @@ function findArchiveBlocker(
     site: Site,
 ): OrganisationErrorReason | null {
     const { members, sites } = scope.tenant
+    if (sites.every((other) => other === site || other.archived)) {
+        return 'last_active_site'
+    }
     if (countUnretiredItems(scope, site) > 0) {
         return 'site_has_items'
     }
-    if (
-        members.some(
-            ({ active, homeSiteId }) => active && homeSiteId === site.id,
-        )
-    ) {
-        return 'site_is_home_site'
-    }
-    const hasOtherSite = sites.some(
-        (other) => other !== site && !other.archived,
+    const isHomeSite = members.some(
+        ({ active, homeSiteId }) => active && homeSiteId === site.id,
     )
-    return hasOtherSite ? null : 'last_active_site'
+    return isHomeSite ? 'site_is_home_site' : null
 }
 
 function countUnretiredItems(scope: MemberScope, site: Site): number {

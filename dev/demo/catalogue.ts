@@ -1,0 +1,148 @@
+/** In `serialPattern`, # is a digit and ? is a letter. */
+export const CATALOGUE = [
+    {
+        category: 'Power tools',
+        serialPattern: '0###-####',
+        names: [
+            'Rotary hammer 18 V',
+            'Circular saw 190 mm',
+            'Angle grinder 125 mm',
+            'Angle grinder 230 mm',
+            'Cordless drill 18 V',
+            'Combi drill 12 V',
+            'Impact driver 18 V',
+            'Impact wrench 1/2 in',
+            'Jigsaw',
+            'Reciprocating saw',
+            'Mitre saw 254 mm',
+            'Table saw 250 mm',
+            'Plunge saw with rail',
+            'Tile cutter',
+            'Core drill',
+            'Demolition hammer 11 kg',
+            'Wall chaser',
+            'Oscillating multi-tool',
+            'Orbital sander',
+            'Belt sander',
+            'Drywall screwdriver',
+            'Framing nailer',
+            'Finish nailer',
+            'Electric planer 82 mm',
+            'Plunge router',
+            'Heat gun',
+            'Paddle mixer',
+        ],
+    },
+    {
+        category: 'Measuring',
+        serialPattern: '#########',
+        names: [
+            'Rotary laser level',
+            'Laser distance meter',
+            'Cross-line laser',
+            'Optical level with tripod',
+            'Total station',
+            'Cable detector',
+            'Moisture meter',
+            'Thermal camera',
+            'Multimeter',
+            'Inspection camera',
+            'Digital spirit level 1.2 m',
+        ],
+    },
+    {
+        category: 'Plant',
+        serialPattern: '??-#####',
+        names: [
+            'Generator 3 kW',
+            'Generator 6 kW',
+            'Plate compactor',
+            'Trench rammer',
+            'Concrete mixer 130 l',
+            'Concrete vibrator',
+            'Cut-off saw 350 mm',
+            'Air compressor 50 l',
+            'Submersible pump',
+            'Dehumidifier',
+            'Fan heater 9 kW',
+            'Inverter welder 160 A',
+        ],
+    },
+    {
+        category: 'Access',
+        serialPattern: '####',
+        names: [
+            'Extension ladder 7 m',
+            'Step ladder 2 m',
+            'Step ladder 3 m',
+            'Telescopic ladder 3.8 m',
+            'Roof ladder 5 m',
+            'Podium steps',
+            'Scaffold tower 6 m',
+            'Folding work platform',
+        ],
+    },
+    {
+        category: 'Power and light',
+        serialPattern: '####-?',
+        names: [
+            'Cable reel 50 m',
+            'Cable reel 25 m',
+            'Site transformer 3.3 kVA',
+            'Distribution board 32 A',
+            'Tripod floodlight',
+            'Cordless work light',
+            'Battery charger, 4 bays',
+        ],
+    },
+    {
+        category: 'Hand tools',
+        serialPattern: null,
+        names: [
+            'Torque wrench 200 Nm',
+            'Bolt cutter 900 mm',
+            'Sledgehammer 5 kg',
+            'Pipe wrench 600 mm',
+            'Socket set 1/2 in',
+            'Block splitter',
+            'Chain hoist 1 t',
+        ],
+    },
+    {
+        category: 'Safety',
+        serialPattern: '?#######',
+        names: [
+            'Safety harness',
+            'Fall arrest block 10 m',
+            'Gas detector',
+            'Powered respirator',
+        ],
+    },
+    {
+        category: 'Cleaning',
+        serialPattern: '##-0###',
+        names: [
+            'Wet and dry vacuum',
+            'Dust extractor, class M',
+            'Pressure washer',
+            'Air scrubber',
+        ],
+    },
+] as const
+
+export type ItemName = (typeof CATALOGUE)[number]['names'][number]
+
+export const UNTAGGED_ITEM_NAMES: ItemName[] = [
+    'Sledgehammer 5 kg',
+    'Pipe wrench 600 mm',
+    'Cable reel 25 m',
+    'Folding work platform',
+    'Air scrubber',
+]
+
+/** These are registered a week ago instead of on the first day. */
+export const NEW_ITEM_NAMES: ItemName[] = [
+    'Cordless drill 18 V',
+    'Finish nailer',
+    'Air scrubber',
+]
