@@ -56,6 +56,14 @@ export async function createTestServer() {
         advanceTime(duration) {
             now = new Date(now.getTime() + milliseconds(duration))
         },
+        /** Returns the content of every table as one string. */
+        async dumpTables() {
+            const [{ dump }] = await runSql(
+                database.url,
+                `select schema_to_xml('public', false, false, '') as dump`,
+            )
+            return dump
+        },
         /** Bypasses row-level security. */
         runSql: (text, values) => runSql(database.url, text, values),
     }

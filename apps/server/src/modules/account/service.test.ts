@@ -1,0 +1,123 @@
+import { describe, expect, it } from 'vitest'
+import { readRows, requestCode, signInUser } from '../../test/client'
+import { addMember, createOwner } from '../../test/fixtures'
+import { createTestServer } from '../../test/testServer'
+
+const server = await createTestServer()
+
+describe('GET /me', () => {
+    it('returns nulls without a membership', async () => {
+        const user = await signInUser(server)
+
+        expect((await user.get('/me')).body).toEqual({
+            member: null,
+            organisation: null,
+        })
+    })
+
+    it.each([
+        ['2027-03-27T12:00:00Z', 60],
+        ['2027-03-28T12:00:00Z', 120],
+    ])(
+        'returns the membership with the UTC offset at %s',
+        async (timestamp, utcOffsetMinutes) => {
+            const owner = await createOwner(server)
+
+            server.setTime(timestamp)
+
+            expect((await owner.get('/me')).body).toEqual({
+                member: owner.member,
+                organisation: owner.organisation,
+                utcOffsetMinutes,
+            })
+        },
+    )
+})
+
+describe('PATCH /me', () => {
+    it('changes the display name and logs both values', async () => {
+        const owner = await createOwner(server)
+        const worker = await addMember(server, owner, 'site')
+
+        const response = await worker.patch('/me', { displayName: 'Sam Koch' })
+
+        expect(response.body).toEqual((await worker.get('/me')).body)
+        expect(
+            await readRows(owner, '/events', { type: 'member_edited' }),
+        ).toMatchObject([
+            {
+                holderId: worker.member.id,
+                changes: [
+                    {
+                        field: 'displayName',
+                        oldValue: 'Sam Weber',
+                        newValue: 'Sam Koch',
+                    },
+                ],
+            },
+        ])
+    })
+})
+
+describe('DELETE /me', () => {
+    it('erases the email address from every table', async () => {
+        const worker = await addMember(
+            server,
+            await createOwner(server),
+            'site',
+        )
+        await requestCode(server, worker.email)
+
+        await worker.delete('/me')
+
+        const dump = await server.dumpTables()
+        expect(dump).toContain(worker.member.id)
+        expect(dump).not.toContain(worker.email)
+    })
+
+    it('revokes every session', async () => {
+        const user = await signInUser(server)
+        const secondSession = await signInUser(server, user.email)
+
+        await user.delete('/me')
+
+        expect((await secondSession.get('/me')).status).toBe(401)
+    })
+
+    it('keeps the display name for the audit log', async () => {
+        const owner = await createOwner(server)
+        const worker = await addMember(server, owner, 'site')
+
+        await worker.delete('/me')
+
+        expect(await readRows(owner, '/members')).toContainEqual({
+            ...worker.member,
+            userId: null,
+            email: null,
+            active: false,
+        })
+        expect(
+            await readRows(owner, '/events', { type: 'member_left' }),
+        ).toMatchObject([{ holderId: worker.member.id }])
+    })
+
+    it('refuses the last owner', async () => {
+        const owner = await createOwner(server)
+
+        expect(await owner.delete('/me')).toMatchObject({
+            status: 409,
+            body: { reason: 'last_owner' },
+        })
+    })
+
+    it('passes ownerId to another owner', async () => {
+        const owner = await createOwner(server)
+        const secondOwner = await addMember(server, owner, 'owner')
+
+        await owner.delete('/me')
+
+        expect((await secondOwner.get('/me')).body.organisation.ownerId).toBe(
+            secondOwner.member.id,
+        )
+    })
+})

@@ -1,0 +1,157 @@
+import { describe, expect, it } from 'vitest'
+import { readRows } from '../../test/client'
+import {
+    addMember,
+    buildAction,
+    buildAssignment,
+    buildCreateAction,
+    changeItem,
+    createItem,
+    createOwner,
+    createSite,
+    FAULT_REPORT,
+    pushActions,
+} from '../../test/fixtures'
+import { createTestServer } from '../../test/testServer'
+
+const server = await createTestServer()
+
+async function listTypes(client, query) {
+    return (await readRows(client, '/events', query)).map(({ type }) => type)
+}
+
+describe('filters', async () => {
+    const owner = await createOwner(server)
+    const office = await addMember(server, owner, 'office', {
+        displayName: 'Petra Lang',
+    })
+    const worker = await addMember(server, owner, 'site', {
+        displayName: 'Jörg Weiß',
+    })
+    const [fromSiteId, toSiteId] = [
+        await createSite(owner),
+        await createSite(owner),
+    ]
+    const drill = await createItem(owner)
+    await changeItem(office, drill, 'assign', buildAssignment(worker))
+    await changeItem(worker, drill, 'maintenance', FAULT_REPORT)
+    const saw = await createItem(owner, { name: 'Saw', siteId: fromSiteId })
+    await changeItem(owner, saw, 'move', { toSiteId })
+    await owner.post('/items', { id: saw.id, name: 'Jigsaw' })
+
+    it.each([
+        ['item', { itemId: saw.id }, ['edited', 'moved', 'created']],
+        ['origin site', { siteId: fromSiteId }, ['moved', 'created']],
+        ['destination site', { siteId: toSiteId }, ['edited', 'moved']],
+        ['actor', { actorId: worker.member.id }, ['maintenance_opened']],
+        ['holder', { holderId: worker.member.id }, ['assigned']],
+        [
+            'member',
+            { memberId: worker.member.id },
+            ['maintenance_opened', 'assigned'],
+        ],
+        ['type', { type: 'created' }, ['created', 'created']],
+        ['item name', { search: 'JIG' }, ['edited', 'moved', 'created']],
+        ['actor and item name', { search: 'drill petra' }, ['assigned']],
+        ['holder and actor name', { search: 'weiss lang' }, ['assigned']],
+    ])('selects by %s', async (_description, query, expected) => {
+        expect(await listTypes(office, query)).toEqual(expected)
+    })
+
+    it("returns the item's current name", async () => {
+        expect(
+            await readRows(owner, '/events', { type: 'moved' }),
+        ).toMatchObject([{ itemName: 'Jigsaw', fromSiteId, toSiteId }])
+    })
+
+    it('hides organisation events from an office worker', async () => {
+        expect(await listTypes(owner, { type: 'member_joined' })).toHaveLength(
+            2,
+        )
+        expect(await listTypes(office, { type: 'member_joined' })).toEqual([])
+    })
+
+    it('shows a site worker only the events of items they may read', async () => {
+        expect(await listTypes(worker)).toEqual([
+            'maintenance_opened',
+            'assigned',
+            'created',
+        ])
+    })
+})
+
+describe('order', async () => {
+    const owner = await createOwner(server)
+    const item = await createItem(owner)
+    await pushActions(owner, [
+        buildAction('retire_item', item.id, {}, { at: '2027-03-09T09:00:00Z' }),
+    ])
+
+    it('is by timestamp for the organisation', async () => {
+        expect(await listTypes(owner, { limit: 1 })).toEqual([
+            'created',
+            'site_created',
+            'organisation_created',
+            'retired',
+        ])
+    })
+
+    it('is the applied order for one item', async () => {
+        expect(await listTypes(owner, { itemId: item.id, limit: 1 })).toEqual([
+            'retired',
+            'created',
+        ])
+    })
+})
+
+it('returns each of many events with one timestamp exactly once', async () => {
+    const owner = await createOwner(server)
+    const actions = Array.from({ length: 25 }, () => buildCreateAction(owner))
+    await pushActions(owner, actions.slice(0, 10))
+    await pushActions(owner, actions.slice(10))
+
+    const events = await readRows(owner, '/events', {
+        type: 'created',
+        limit: 4,
+    })
+
+    expect(events.map(({ itemId }) => itemId)).toEqual(
+        actions.map(({ itemId }) => itemId).reverse(),
+    )
+})
+
+it('includes the whole local day of a daylight-saving change', async () => {
+    const owner = await createOwner(server)
+    const timestamps = [
+        '2027-03-28T22:00:00.000Z',
+        '2027-03-28T21:59:59.999Z',
+        '2027-03-27T23:00:00.000Z',
+        '2027-03-27T22:59:59.999Z',
+    ]
+    server.setTime('2027-04-01T00:00:00Z')
+    await pushActions(
+        owner,
+        timestamps.map((at) => ({ ...buildCreateAction(owner), at })),
+    )
+
+    const events = await readRows(owner, '/events', {
+        fromDate: '2027-03-28',
+        toDate: '2027-03-28',
+    })
+
+    expect(events.map(({ at }) => at)).toEqual(timestamps.slice(1, 3))
+})
+
+it('accepts the widest date range west of UTC', async () => {
+    const owner = await createOwner(server)
+    await owner.patch(`/orgs/${owner.organisation.id}`, {
+        timeZone: 'America/Los_Angeles',
+    })
+
+    expect(
+        await listTypes(owner, {
+            fromDate: '1000-01-01',
+            toDate: '9999-12-31',
+        }),
+    ).toHaveLength(3)
+})
