@@ -128,6 +128,13 @@ export default defineConfig(
         },
     },
     {
+        // Drizzle's migrator is typed for one driver, but uses only their base class.
+        files: ['apps/mobile/src/db/migrateDatabase.ts'],
+        rules: {
+            '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
+        },
+    },
+    {
         files: [...TEST_FILES, '**/*.{js,mjs,cjs}'],
         extends: [tseslint.configs.disableTypeChecked],
         languageOptions: { globals: globals.node },

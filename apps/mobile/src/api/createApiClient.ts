@@ -1,6 +1,5 @@
-import { isRecord, STATUS_BY_ERROR_CODE, type ErrorBody } from '@tapcrib/domain'
 import type { Fetch } from '../services/system'
-import { ApiError, type Failure } from './ApiError'
+import { ApiError, isFailure, type Failure } from './ApiError'
 
 const DEFAULT_TIMEOUT_MS = 10_000
 
@@ -29,7 +28,7 @@ export interface ApiClientOptions {
     apiUrl: string
     fetch: Fetch
     getToken: () => string | null
-    /** Called after each request of the current session, with null for a success. */
+    /** Called after each request that was not cancelled, with null for a success. */
     onResult: (failure: Failure | null) => void
 }
 
@@ -53,10 +52,11 @@ export function createApiClient({
             buildRequestInit(method, token, options),
             options,
         )
-        // A cancelled request, or one from an earlier session, says nothing about the current state.
-        if (!options.signal?.aborted && token === getToken()) {
-            onResult(result.failure)
+        if (options.signal?.aborted || token !== getToken()) {
+            const message = `${method} ${path} was cancelled, or its session ended`
+            throw new ApiError({ code: 'offline', message })
         }
+        onResult(result.failure)
         if (result.failure) {
             throw new ApiError(result.failure)
         }
@@ -125,7 +125,7 @@ async function fetchResult(
 
 async function readFailure(response: Response): Promise<Failure> {
     const body: unknown = await response.json().catch(() => null)
-    if (!isErrorBody(body)) {
+    if (!isFailure(body)) {
         const message = `Status ${response.status} without an API error body`
         return { code: 'unavailable', message }
     }
@@ -133,12 +133,4 @@ async function readFailure(response: Response): Promise<Failure> {
     return retryAfter
         ? { ...body, retryAfterSeconds: Number(retryAfter) }
         : body
-}
-
-function isErrorBody(body: unknown): body is ErrorBody {
-    return (
-        isRecord(body) &&
-        typeof body.code === 'string' &&
-        Object.hasOwn(STATUS_BY_ERROR_CODE, body.code)
-    )
 }

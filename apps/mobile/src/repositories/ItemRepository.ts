@@ -1,5 +1,6 @@
 import type {
     Action,
+    AuditEvent,
     CategoryCount,
     HolderCount,
     Item,
@@ -46,6 +47,8 @@ export interface ItemRepository {
     listMaintenanceReports: (
         query: MaintenanceFilter & PageRequest,
     ) => Promise<Page<MaintenanceReportSummary>>
+    /** Returns the events of the actions that wait in the outbox, newest first. */
+    listPendingEvents: () => Promise<AuditEvent[]>
     /** Takes validated actions and returns one result for each. An accepted action is durable. */
     submitActions: (actions: Action[]) => Promise<SubmitResult[]>
 }

@@ -1,0 +1,187 @@
+import type { IsoTimestamp, PushResult } from '@tapcrib/domain'
+import { and, desc, eq, ne, type SQL } from 'drizzle-orm'
+import type { Database } from '../services/services'
+import { isAnyOf } from './bulk'
+import { outbox } from './schema'
+
+export type OutboxEntry = typeof outbox.$inferSelect
+
+export function insertEntry(
+    database: Database,
+    entry: Pick<
+        OutboxEntry,
+        'memberId' | 'email' | 'itemName' | 'action' | 'queuedAt'
+    >,
+): void {
+    const { id, itemId } = entry.action
+    database
+        .insert(outbox)
+        .values({ ...entry, id, itemId, status: 'waiting' })
+        .run()
+}
+
+/** Returns the waiting and refused entries of the user with `email`, oldest first. */
+export function listUnsentEntries(
+    database: Database,
+    email: string,
+): OutboxEntry[] {
+    return listEntries(
+        database,
+        and(eq(outbox.email, email), ne(outbox.status, 'applied')),
+    )
+}
+
+/** Returns the entries that are replayed over the snapshots of `itemIds`, oldest first. */
+export function listPendingEntries(
+    database: Database,
+    memberId: string,
+    itemIds: string[],
+): OutboxEntry[] {
+    return listEntries(
+        database,
+        and(
+            eq(outbox.memberId, memberId),
+            ne(outbox.status, 'refused'),
+            isAnyOf(outbox.itemId, itemIds),
+        ),
+    )
+}
+
+export function listWaitingEntries(
+    database: Database,
+    memberId: string,
+    limit: number,
+): OutboxEntry[] {
+    return database
+        .select()
+        .from(outbox)
+        .where(hasStatus(memberId, 'waiting'))
+        .orderBy(outbox.sequence)
+        .limit(limit)
+        .all()
+}
+
+/** Returns one item id for each entry of the user with `email` that has `status`. */
+export function listEntryItemIds(
+    database: Database,
+    email: string,
+    status: OutboxEntry['status'],
+): string[] {
+    return database
+        .select({ itemId: outbox.itemId })
+        .from(outbox)
+        .where(and(eq(outbox.email, email), eq(outbox.status, status)))
+        .all()
+        .map((row) => row.itemId)
+}
+
+export function findLastWaitingTimestamp(
+    database: Database,
+    memberId: string,
+): IsoTimestamp | undefined {
+    return database
+        .select({ action: outbox.action })
+        .from(outbox)
+        .where(hasStatus(memberId, 'waiting'))
+        .orderBy(desc(outbox.sequence))
+        .limit(1)
+        .get()?.action.at
+}
+
+export function savePushResult(
+    database: Database,
+    entryId: string,
+    result: PushResult,
+): void {
+    database
+        .update(outbox)
+        .set(toEntryOutcome(result))
+        .where(eq(outbox.id, entryId))
+        .run()
+}
+
+export function deleteAppliedEntries(
+    database: Database,
+    memberId: string,
+): void {
+    database.delete(outbox).where(hasStatus(memberId, 'applied')).run()
+}
+
+export function requeueAppliedEntries(
+    database: Database,
+    memberId: string,
+): void {
+    database
+        .update(outbox)
+        .set({ status: 'waiting', revision: null })
+        .where(hasStatus(memberId, 'applied'))
+        .run()
+}
+
+/** Refuses what the user with `email` queued under a membership other than `memberId`. */
+export function refuseFormerMemberEntries(
+    database: Database,
+    email: string,
+    memberId: string | undefined,
+): void {
+    database
+        .update(outbox)
+        .set({ status: 'refused', reason: 'membership_ended' })
+        .where(
+            and(
+                eq(outbox.email, email),
+                eq(outbox.status, 'waiting'),
+                memberId ? ne(outbox.memberId, memberId) : undefined,
+            ),
+        )
+        .run()
+}
+
+export function deleteRefusedEntries(
+    database: Database,
+    entryIds: string[],
+): void {
+    database
+        .delete(outbox)
+        .where(and(eq(outbox.status, 'refused'), isAnyOf(outbox.id, entryIds)))
+        .run()
+}
+
+export function deleteUserEntries(database: Database, email: string): void {
+    database.delete(outbox).where(eq(outbox.email, email)).run()
+}
+
+function listEntries(
+    database: Database,
+    condition: SQL | undefined,
+): OutboxEntry[] {
+    return database
+        .select()
+        .from(outbox)
+        .where(condition)
+        .orderBy(outbox.sequence)
+        .all()
+}
+
+function hasStatus(
+    memberId: string,
+    status: OutboxEntry['status'],
+): SQL | undefined {
+    return and(eq(outbox.memberId, memberId), eq(outbox.status, status))
+}
+
+function toEntryOutcome(result: PushResult): Partial<OutboxEntry> {
+    switch (result.status) {
+        case 'applied':
+            return { status: 'applied', revision: result.revision }
+        case 'invalid':
+            return { status: 'refused', reason: 'invalid' }
+        case 'conflict':
+            return {
+                status: 'refused',
+                reason: result.reason,
+                taggedItemName:
+                    result.reason === 'tag_used' ? result.itemName : null,
+            }
+    }
+}

@@ -1,0 +1,53 @@
+import type { ItemSnapshot } from '@tapcrib/domain'
+import { count, eq } from 'drizzle-orm'
+import type { Database } from '../services/services'
+import { insertRows, isAnyOf } from './bulk'
+import { snapshots } from './schema'
+
+/** Marks a snapshot that a lookup fetched ahead of the pull. */
+export const PROVISIONAL_REVISION = 0
+
+export function listSnapshots(
+    database: Database,
+    itemIds: string[],
+): ItemSnapshot[] {
+    return database
+        .select({ snapshot: snapshots.snapshot })
+        .from(snapshots)
+        .where(isAnyOf(snapshots.itemId, itemIds))
+        .all()
+        .map((row) => row.snapshot)
+}
+
+export function listProvisionalItemIds(database: Database): string[] {
+    return database
+        .select({ itemId: snapshots.itemId })
+        .from(snapshots)
+        .where(eq(snapshots.revision, PROVISIONAL_REVISION))
+        .all()
+        .map((row) => row.itemId)
+}
+
+export function countSnapshots(database: Database): number {
+    return (
+        database.select({ rowCount: count() }).from(snapshots).get()
+            ?.rowCount ?? 0
+    )
+}
+
+export function saveSnapshots(database: Database, items: ItemSnapshot[]): void {
+    const rows = items.map((snapshot) => ({
+        itemId: snapshot.item.id,
+        revision: snapshot.revision,
+        snapshot,
+    }))
+    deleteSnapshots(
+        database,
+        rows.map((row) => row.itemId),
+    )
+    insertRows(database, snapshots, rows)
+}
+
+export function deleteSnapshots(database: Database, itemIds: string[]): void {
+    database.delete(snapshots).where(isAnyOf(snapshots.itemId, itemIds)).run()
+}

@@ -1,0 +1,109 @@
+import { and, desc, eq, inArray, ne, notInArray } from 'drizzle-orm'
+import type { Database } from '../services/services'
+import { isAnyOf } from './bulk'
+import { uploads } from './schema'
+
+export type Upload = typeof uploads.$inferSelect
+
+const IS_UPLOADED = eq(uploads.status, 'uploaded')
+const IS_RETRYABLE = inArray(uploads.status, ['waiting', 'failed'])
+
+export function insertUpload(
+    database: Database,
+    upload: Omit<Upload, 'sequence' | 'status'>,
+): void {
+    database
+        .insert(uploads)
+        .values({ ...upload, status: 'waiting' })
+        .onConflictDoNothing()
+        .run()
+}
+
+export function listUnsentUploads(database: Database, email: string): Upload[] {
+    return database
+        .select()
+        .from(uploads)
+        .where(and(eq(uploads.email, email), ne(uploads.status, 'uploaded')))
+        .orderBy(uploads.sequence)
+        .all()
+}
+
+/** Lists `waiting` before `failed`, so that one failing photo does not block the others. */
+export function listRetryableUploads(
+    database: Database,
+    memberId: string,
+): Upload[] {
+    return database
+        .select()
+        .from(uploads)
+        .where(and(eq(uploads.memberId, memberId), IS_RETRYABLE))
+        .orderBy(desc(uploads.status), uploads.sequence)
+        .all()
+}
+
+/** Returns the keys of all photos whose file must stay on disk. */
+export function listUploadKeys(database: Database): string[] {
+    return database
+        .select({ photoKey: uploads.photoKey })
+        .from(uploads)
+        .all()
+        .map((row) => row.photoKey)
+}
+
+export function setUploadStatus(
+    database: Database,
+    photoKey: string,
+    status: Upload['status'],
+): void {
+    database
+        .update(uploads)
+        .set({ status })
+        .where(eq(uploads.photoKey, photoKey))
+        .run()
+}
+
+/** Stops what the user with `email` queued under a membership other than `memberId`. */
+export function rejectFormerMemberUploads(
+    database: Database,
+    email: string,
+    memberId: string | undefined,
+): void {
+    database
+        .update(uploads)
+        .set({ status: 'rejected' })
+        .where(
+            and(
+                eq(uploads.email, email),
+                IS_RETRYABLE,
+                memberId ? ne(uploads.memberId, memberId) : undefined,
+            ),
+        )
+        .run()
+}
+
+export function deleteUploads(database: Database, photoKeys: string[]): void {
+    database.delete(uploads).where(isAnyOf(uploads.photoKey, photoKeys)).run()
+}
+
+/** Deletes the finished uploads except the newest `keepCount`, and returns their keys. */
+export function deleteFinishedUploads(
+    database: Database,
+    keepCount: number,
+): string[] {
+    const newestKeys = database
+        .select({ photoKey: uploads.photoKey })
+        .from(uploads)
+        .where(IS_UPLOADED)
+        .orderBy(desc(uploads.sequence))
+        .limit(keepCount)
+    return database
+        .delete(uploads)
+        .where(and(IS_UPLOADED, notInArray(uploads.photoKey, newestKeys)))
+        .returning({ photoKey: uploads.photoKey })
+        .all()
+        .map((row) => row.photoKey)
+}
+
+export function deleteUserUploads(database: Database, email: string): void {
+    database.delete(uploads).where(eq(uploads.email, email)).run()
+}

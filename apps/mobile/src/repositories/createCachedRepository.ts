@@ -1,0 +1,84 @@
+import {
+    getDateAtOffset,
+    toErrorBody,
+    type Action,
+    type AuditEvent,
+    type IsoDate,
+} from '@tapcrib/domain'
+import { getCachedDirectory } from '../db/cacheInfo'
+import {
+    countItems,
+    listCategories,
+    listHolders,
+    listItems,
+} from '../db/itemQueries'
+import { listEntryItemIds } from '../db/outbox'
+import { listMaintenanceReports } from '../db/reportQueries'
+import { queueActions } from '../sync/queueActions'
+import { replayItems } from '../sync/replay'
+import {
+    findCachedItem,
+    lookUpItem,
+    lookUpTag,
+    type CacheContext,
+} from './cacheLookups'
+import type { ItemRepository, SubmitResult } from './ItemRepository'
+
+/** Creates the repository for offline storage on. Only a cache miss sends a request. */
+export function createCachedRepository(context: CacheContext): ItemRepository {
+    const { database, clock, getOwner } = context
+
+    function getToday(): IsoDate {
+        return getDateAtOffset(clock.getNow(), getOwner().utcOffsetMinutes)
+    }
+
+    return {
+        getDirectory: () => Promise.resolve(getCachedDirectory(database)),
+        listItems: (query) =>
+            Promise.resolve(listItems(database, query, getToday())),
+        countItems: (query) =>
+            Promise.resolve(countItems(database, query, getToday())),
+        listCategories: () => Promise.resolve(listCategories(database)),
+        listHolders: () => Promise.resolve(listHolders(database, getToday())),
+        findItem: (itemId) => lookUpItem(context, itemId),
+        findItemByTag: (tagUid) => lookUpTag(context, tagUid),
+        listMaintenanceReports: (query) =>
+            Promise.resolve(listMaintenanceReports(database, query)),
+        listPendingEvents: () => Promise.resolve(listPendingEvents(context)),
+        submitActions: (actions) =>
+            Promise.resolve(submitActions(context, actions)),
+    }
+}
+
+function listPendingEvents({ database, getOwner }: CacheContext): AuditEvent[] {
+    const owner = getOwner()
+    return replayItems(
+        database,
+        owner,
+        listEntryItemIds(database, owner.email, 'waiting'),
+    )
+        .flatMap(({ events }) => events.filter((event) => event.pendingSync))
+        .sort((first, second) => Date.parse(second.at) - Date.parse(first.at))
+}
+
+function submitActions(
+    context: CacheContext,
+    actions: Action[],
+): SubmitResult[] {
+    const { database, clock, getOwner } = context
+    const refusals = queueActions(
+        database,
+        getOwner(),
+        actions,
+        clock.getNow().toISOString(),
+    )
+    return actions.map(({ itemId }, index) => {
+        const refusal = refusals[index]
+        return refusal
+            ? { isAccepted: false, failure: toErrorBody(refusal) }
+            : {
+                  isAccepted: true,
+                  detail: findCachedItem(context, itemId) ?? null,
+              }
+    })
+}

@@ -1,0 +1,11 @@
+const FIRST_RETRY_DELAY_MS = 2000
+const MAX_RETRY_DELAY_MS = 60_000
+
+/** Returns a capped exponential delay. Jitter spreads the retries of a crew that regains signal together. */
+export function getRetryDelayMs(failureCount: number): number {
+    const delayMs = Math.min(
+        FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1),
+        MAX_RETRY_DELAY_MS,
+    )
+    return delayMs * (0.5 + Math.random() / 2)
+}
