@@ -1,11 +1,18 @@
+import { ExpoRoot } from 'expo-router'
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
+import { AppProviders } from './context/AppProviders'
 import type { Services } from './services/services'
+
+const routes = require.context('./app', true, /\.tsx$/)
 
 interface AppProps {
     readonly services: Services
 }
 
 export function App({ services }: AppProps): ReactNode {
-    return <Text>Tapcrib {services.appVersion}</Text>
+    return (
+        <AppProviders services={services}>
+            <ExpoRoot context={routes} />
+        </AppProviders>
+    )
 }

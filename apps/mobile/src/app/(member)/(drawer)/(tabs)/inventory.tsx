@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { InventoryScreen } from '../../../../screens/inventory/InventoryScreen'
+
+export default function InventoryRoute(): ReactNode {
+    return <InventoryScreen />
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { OverdueScreen } from '../../screens/inventory/OverdueScreen'
+
+export default function OverdueRoute(): ReactNode {
+    return <OverdueScreen />
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { JoinScreen } from '../../screens/onboarding/JoinScreen'
+
+export default function JoinRoute(): ReactNode {
+    return <JoinScreen />
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { SignInScreen } from '../../screens/auth/SignInScreen'
+
+export default function SignInRoute(): ReactNode {
+    return <SignInScreen />
+}

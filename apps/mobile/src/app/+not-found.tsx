@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { HomeRedirect } from '../components/navigation/HomeRedirect'
+
+export default function NotFoundRoute(): ReactNode {
+    return <HomeRedirect />
+}

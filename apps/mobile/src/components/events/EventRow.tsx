@@ -1,0 +1,64 @@
+import type { AuditEvent } from '@tapcrib/domain'
+import type { ReactNode } from 'react'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
+import { useDateFormat } from '../../i18n/useDateFormat'
+import { joinParts } from '../../utils/joinParts'
+import { AppText } from '../AppText'
+import { IconCircle } from '../layout/IconCircle'
+import { ListRow } from '../layout/ListRow'
+import { WaitingBadge } from '../sync/WaitingBadge'
+import { describeEvent } from './describeEvent'
+import { useEventWording } from './EventWording'
+
+interface EventRowProps {
+    readonly event: AuditEvent
+    /** `history` is a list of one item's events. `log` names the item and site, under a day heading. */
+    readonly variant: 'history' | 'log'
+    readonly onPress?: () => void
+}
+
+export function EventRow({
+    event,
+    variant,
+    onPress,
+}: EventRowProps): ReactNode {
+    const wording = useEventWording()
+    const isNarrow = useIsNarrow()
+    const { formatTime, formatDateTime } = useDateFormat()
+    const { icon, tone, title, shortTitle, details } = describeEvent(
+        event,
+        wording,
+    )
+    const isLog = variant === 'log'
+    const time = isLog ? formatTime(event.at) : formatDateTime(event.at)
+    const actorName = wording.getMemberName(event.actorId)
+
+    const subtitle = joinParts([
+        isLog ? actorName : wording.t('events.by', { member: actorName }),
+        isLog &&
+            event.itemId !== null &&
+            event.type !== 'moved' &&
+            wording.getSiteName(event.siteId),
+        isNarrow && time,
+    ])
+    const timeText = !isNarrow && (
+        <AppText variant="bodySmall" tone="muted">
+            {time}
+        </AppText>
+    )
+
+    return (
+        <ListRow
+            title={isLog ? title : shortTitle}
+            subtitle={subtitle}
+            detail={details.map((detail) => (
+                <AppText key={detail} variant="bodyMedium" tone="muted">
+                    {detail}
+                </AppText>
+            ))}
+            leading={<IconCircle icon={icon} tone={tone} />}
+            trailing={event.pendingSync ? <WaitingBadge /> : timeText}
+            onPress={onPress}
+        />
+    )
+}

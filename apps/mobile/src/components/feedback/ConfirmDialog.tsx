@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet } from 'react-native'
+import { Dialog, Portal } from 'react-native-paper'
+import { AppText } from '../AppText'
+import { TextButton } from '../controls/TextButton'
+
+interface ConfirmDialogProps {
+    readonly title: string
+    /** Names the consequence. */
+    readonly message: string
+    readonly confirmLabel: string
+    readonly cancelLabel?: string
+    readonly isDestructive?: boolean
+    readonly isBusy?: boolean
+    readonly onConfirm: () => unknown
+    readonly onCancel: () => void
+    readonly children?: ReactNode
+}
+
+/** The dialog is open while it is mounted. */
+export function ConfirmDialog({
+    title,
+    message,
+    confirmLabel,
+    cancelLabel,
+    isDestructive,
+    isBusy,
+    onConfirm,
+    onCancel,
+    children,
+}: ConfirmDialogProps): ReactNode {
+    const { t } = useTranslation()
+
+    return (
+        <Portal>
+            <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+                <Dialog.Title>{title}</Dialog.Title>
+                <ScrollView contentContainerStyle={styles.content}>
+                    <AppText variant="bodyMedium" tone="muted">
+                        {message}
+                    </AppText>
+                    {children}
+                </ScrollView>
+                <Dialog.Actions style={styles.actions}>
+                    <TextButton
+                        label={cancelLabel ?? t('common.cancel')}
+                        onPress={onCancel}
+                    />
+                    <TextButton
+                        label={confirmLabel}
+                        tone={isDestructive ? 'danger' : 'primary'}
+                        isBusy={isBusy}
+                        onPress={onConfirm}
+                    />
+                </Dialog.Actions>
+            </Dialog>
+        </Portal>
+    )
+}
+
+const styles = StyleSheet.create({
+    dialog: { maxHeight: '85%' },
+    content: { paddingHorizontal: 24, paddingBottom: 16, gap: 12 },
+    actions: {
+        flexWrap: 'wrap',
+        columnGap: 8,
+        paddingHorizontal: 16,
+        paddingBottom: 16,
+    },
+})

@@ -1,0 +1,48 @@
+import { useNavigation } from 'expo-router'
+import {
+    usePreventRemove,
+    type NavigationAction,
+} from 'expo-router/react-navigation'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+import { ConfirmDialog } from '../feedback/ConfirmDialog'
+
+interface DiscardGuardProps {
+    readonly hasUnsavedChanges: boolean
+}
+
+/** Asks before the screen closes, by a button, a gesture or Android back. */
+export function DiscardGuard({
+    hasUnsavedChanges,
+}: DiscardGuardProps): ReactNode {
+    const { t } = useTranslation()
+    const navigation = useNavigation()
+    const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+        null,
+    )
+
+    usePreventRemove(hasUnsavedChanges, ({ data }) => {
+        Keyboard.dismiss()
+        setBlockedAction(data.action)
+    })
+
+    return (
+        blockedAction && (
+            <ConfirmDialog
+                title={t('common.discard.title')}
+                message={t('common.discard.message')}
+                confirmLabel={t('common.discard.confirm')}
+                cancelLabel={t('common.discard.cancel')}
+                isDestructive
+                onConfirm={() => {
+                    setBlockedAction(null)
+                    navigation.dispatch(blockedAction)
+                }}
+                onCancel={() => {
+                    setBlockedAction(null)
+                }}
+            />
+        )
+    )
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { PAGE_MARGIN } from '../../theme/theme'
+
+/** The height of an `ActionBar`, and room for a field's error message. */
+const KEYBOARD_CLEARANCE = 136
+
+interface FormScrollViewProps {
+    /** A sheet moves above the keyboard as a whole, so its content needs no scrolling for it. */
+    readonly isOnSheet?: boolean
+    readonly children: ReactNode
+}
+
+/** The body of a form. It keeps the focused field visible above the keyboard. */
+export function FormScrollView({
+    isOnSheet,
+    children,
+}: FormScrollViewProps): ReactNode {
+    const scrollProps = {
+        keyboardShouldPersistTaps: 'handled',
+        contentContainerStyle: styles.content,
+        children,
+    } as const
+
+    return isOnSheet ? (
+        <ScrollView {...scrollProps} />
+    ) : (
+        <KeyboardAwareScrollView
+            {...scrollProps}
+            bottomOffset={KEYBOARD_CLEARANCE}
+        />
+    )
+}
+
+const styles = StyleSheet.create({
+    content: {
+        paddingHorizontal: PAGE_MARGIN,
+        paddingTop: 4,
+        paddingBottom: 12,
+        gap: 12,
+    },
+})

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react'
+import {
+    useController,
+    type Control,
+    type FieldPath,
+    type FieldValues,
+} from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { HelperText, TextInput, type TextInputProps } from 'react-native-paper'
+import { RADIUS, useAppTheme } from '../../theme/theme'
+
+interface FormTextFieldProps<
+    Values extends FieldValues,
+    Output,
+> extends Readonly<
+    Omit<TextInputProps, 'label' | 'value' | 'error' | 'maxLength' | 'ref'>
+> {
+    readonly control: Control<Values, unknown, Output>
+    readonly name: FieldPath<Values>
+    readonly label: string
+    readonly hint?: string
+    /** The schema's limit, which the error message names. Longer input is not cut off. */
+    readonly maxLength?: number
+    /** The error message for an empty or malformed value. */
+    readonly invalidMessage?: string
+    readonly isOnSheet?: boolean
+}
+
+export function FormTextField<Values extends FieldValues, Output>({
+    control,
+    name,
+    label,
+    hint,
+    maxLength,
+    invalidMessage,
+    isOnSheet,
+    style,
+    ...inputProps
+}: FormTextFieldProps<Values, Output>): ReactNode {
+    const { t } = useTranslation()
+    const { colors } = useAppTheme()
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState: { error },
+    } = useController({ control, name })
+
+    function getErrorMessage(errorType: string): string {
+        if (errorType === 'max' && maxLength !== undefined) {
+            return t('errors.tooLong', { count: maxLength })
+        }
+        return errorType === 'characters'
+            ? t('errors.badCharacters')
+            : (invalidMessage ?? t('errors.required'))
+    }
+
+    const helperText = error ? getErrorMessage(error.type) : hint
+
+    return (
+        <View>
+            <TextInput
+                {...inputProps}
+                ref={ref}
+                mode="outlined"
+                label={label}
+                aria-label={label}
+                value={typeof value === 'string' ? value : ''}
+                onChangeText={onChange}
+                onBlur={onBlur}
+                error={error !== undefined}
+                outlineStyle={styles.outline}
+                style={[
+                    isOnSheet && { backgroundColor: colors.elevation.level1 },
+                    style,
+                ]}
+            />
+            {helperText !== undefined && (
+                <HelperText type={error ? 'error' : 'info'} aria-live="polite">
+                    {helperText}
+                </HelperText>
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    outline: { borderRadius: RADIUS.field },
+})

@@ -1,0 +1,53 @@
+import { useIsFocused } from 'expo-router'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Snackbar } from 'react-native-paper'
+import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { snackbarDismissed } from '../../store/slices/snackbar'
+import { PAGE_MARGIN, RADIUS } from '../../theme/theme'
+
+interface BottomOverlayProps {
+    readonly floatingButton?: ReactNode
+}
+
+/** Stacks the floating button and the snackbar above the footer of the focused screen. */
+export function BottomOverlay({
+    floatingButton,
+}: BottomOverlayProps): ReactNode {
+    const dispatch = useAppDispatch()
+    const isFocused = useIsFocused()
+    const { text, messageCount } = useAppSelector((state) => state.snackbar)
+
+    return (
+        <View style={styles.overlay}>
+            {floatingButton && (
+                <View style={styles.floatingButton}>{floatingButton}</View>
+            )}
+            {isFocused && text !== null && (
+                <Snackbar
+                    key={messageCount}
+                    visible
+                    duration={Snackbar.DURATION_SHORT}
+                    onDismiss={() => dispatch(snackbarDismissed())}
+                    wrapperStyle={styles.snackbarWrapper}
+                    style={styles.snackbar}
+                >
+                    {text}
+                </Snackbar>
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    overlay: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        bottom: 0,
+        pointerEvents: 'box-none',
+    },
+    floatingButton: { alignSelf: 'flex-end', margin: PAGE_MARGIN },
+    snackbarWrapper: { position: 'relative', paddingBottom: 0 },
+    snackbar: { margin: 12, marginTop: 0, borderRadius: RADIUS.field },
+})

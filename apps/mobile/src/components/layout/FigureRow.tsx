@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { useLanguage } from '../../i18n/useLanguage'
+import { RADIUS, useAppTheme, type Tone } from '../../theme/theme'
+import { AppText } from '../AppText'
+
+export interface Figure {
+    label: string
+    /** Undefined while loading. */
+    value: number | undefined
+    tone?: Tone
+    isSelected?: boolean
+    onPress?: () => void
+}
+
+interface FigureRowProps {
+    readonly figures: Figure[]
+}
+
+/** Large numbers side by side, for use in a `TonalCard`. */
+export function FigureRow({ figures }: FigureRowProps): ReactNode {
+    return (
+        <View style={styles.row}>
+            {figures.map((figure) => (
+                <FigureCell key={figure.label} {...figure} />
+            ))}
+        </View>
+    )
+}
+
+function FigureCell({
+    label,
+    value,
+    tone,
+    isSelected,
+    onPress,
+}: Readonly<Figure>): ReactNode {
+    const { colors } = useAppTheme()
+    const language = useLanguage()
+    const valueText = value?.toLocaleString(language) ?? '–'
+
+    const content = (
+        <>
+            <AppText variant="labelMedium" tone="muted">
+                {label}
+            </AppText>
+            <AppText
+                variant="headlineMedium"
+                tone={tone}
+                maxFontSizeMultiplier={1.3}
+            >
+                {valueText}
+            </AppText>
+        </>
+    )
+
+    return onPress ? (
+        <TouchableRipple
+            borderless
+            role="button"
+            aria-label={`${label}: ${valueText}`}
+            aria-selected={isSelected}
+            onPress={onPress}
+            style={[
+                styles.cell,
+                isSelected && { backgroundColor: colors.secondaryContainer },
+            ]}
+        >
+            {content}
+        </TouchableRipple>
+    ) : (
+        <View
+            accessible
+            aria-label={`${label}: ${valueText}`}
+            style={styles.cell}
+        >
+            {content}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', padding: 8 },
+    cell: {
+        flexGrow: 1,
+        minWidth: 56,
+        alignItems: 'center',
+        padding: 4,
+        borderRadius: RADIUS.tile,
+    },
+})

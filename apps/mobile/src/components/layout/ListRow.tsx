@@ -1,0 +1,120 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { PAGE_MARGIN, useAppTheme } from '../../theme/theme'
+import { AppText, type TextTone } from '../AppText'
+
+export interface ListRowProps {
+    readonly title: string
+    readonly titleVariant?: 'titleMedium' | 'bodyLarge'
+    readonly titleTone?: TextTone
+    readonly subtitle?: ReactNode
+    /** Shown below the subtitle. */
+    readonly detail?: ReactNode
+    readonly leading?: ReactNode
+    readonly trailing?: ReactNode
+    /** A control beside the row, with its own press target. */
+    readonly action?: ReactNode
+    readonly role?: 'button' | 'radio' | 'checkbox' | 'switch'
+    readonly isChecked?: boolean
+    /** For a row that fills a card. */
+    readonly isSpacious?: boolean
+    readonly onPress?: () => void
+    readonly onLongPress?: () => void
+}
+
+export function ListRow({
+    title,
+    titleVariant = 'bodyLarge',
+    titleTone,
+    subtitle,
+    detail,
+    leading,
+    trailing,
+    action,
+    role = 'button',
+    isChecked,
+    isSpacious,
+    onPress,
+    onLongPress,
+}: ListRowProps): ReactNode {
+    const { colors } = useAppTheme()
+    const isHighlighted = isChecked && role !== 'switch'
+
+    const content = (
+        <View
+            style={[
+                styles.content,
+                isSpacious && styles.spacious,
+                action ? styles.beforeAction : null,
+            ]}
+        >
+            {leading}
+            <View style={styles.texts}>
+                <AppText
+                    variant={titleVariant}
+                    tone={titleTone}
+                    numberOfLines={3}
+                    style={styles.title}
+                >
+                    {title}
+                </AppText>
+                {subtitle ? (
+                    <AppText
+                        variant="bodyMedium"
+                        tone="muted"
+                        numberOfLines={3}
+                    >
+                        {subtitle}
+                    </AppText>
+                ) : null}
+                {detail}
+            </View>
+            {trailing}
+        </View>
+    )
+
+    return (
+        <View
+            style={[
+                styles.row,
+                isHighlighted && { backgroundColor: colors.secondaryContainer },
+            ]}
+        >
+            {onPress ? (
+                <TouchableRipple
+                    role={role}
+                    aria-checked={isChecked}
+                    onPress={onPress}
+                    onLongPress={onLongPress}
+                    style={styles.main}
+                >
+                    {content}
+                </TouchableRipple>
+            ) : (
+                <View accessible style={styles.main}>
+                    {content}
+                </View>
+            )}
+            {action && <View style={styles.action}>{action}</View>}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    main: { flex: 1 },
+    content: {
+        minHeight: 56,
+        paddingHorizontal: PAGE_MARGIN,
+        paddingVertical: 8,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 16,
+    },
+    spacious: { paddingVertical: 16 },
+    beforeAction: { paddingRight: 4 },
+    texts: { flex: 1, gap: 2 },
+    title: { lineHeight: 22 },
+    action: { paddingRight: 4 },
+})

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react'
+import { Modal } from 'react-native'
+import { SheetFrame, type SheetContentProps } from './SheetFrame'
+
+interface ModalSheetProps extends SheetContentProps {
+    readonly onDismiss: () => void
+}
+
+/** A sheet that belongs to the current screen, and is open while it is mounted. */
+export function ModalSheet(props: ModalSheetProps): ReactNode {
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            onRequestClose={props.onDismiss}
+        >
+            <SheetFrame {...props} />
+        </Modal>
+    )
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react'
+import { Image, StyleSheet, View } from 'react-native'
+import logo from '../../../assets/icon.png'
+import { AppText } from '../AppText'
+
+interface PageIntroProps {
+    readonly title: string
+    readonly text: string
+    /** For a screen without a header. */
+    readonly hasLogo?: boolean
+}
+
+/** The large heading of a sign-in or set-up screen. */
+export function PageIntro({ title, text, hasLogo }: PageIntroProps): ReactNode {
+    return (
+        <View style={styles.intro}>
+            {hasLogo && <Image source={logo} style={styles.logo} aria-hidden />}
+            <AppText
+                variant={hasLogo ? 'displaySmall' : 'headlineMedium'}
+                role="heading"
+                maxFontSizeMultiplier={1.3}
+            >
+                {title}
+            </AppText>
+            <AppText variant="bodyLarge" tone="muted">
+                {text}
+            </AppText>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    intro: { gap: 8, paddingTop: 8, paddingBottom: 20 },
+    logo: {
+        width: 72,
+        height: 72,
+        borderRadius: 20,
+        marginTop: 44,
+        marginBottom: 20,
+    },
+})

@@ -1,0 +1,79 @@
+import { useNavigation } from 'expo-router'
+import { DrawerActions } from 'expo-router/react-navigation'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useCloseScreen } from '../../hooks/useCloseScreen'
+import { AppText } from '../AppText'
+import { IconAction } from '../controls/IconAction'
+
+const NAVIGATION_ICONS = {
+    back: 'arrow-left',
+    close: 'close',
+    menu: 'menu',
+} as const
+
+interface ScreenHeaderProps {
+    readonly title?: string
+    readonly navigation?: keyof typeof NAVIGATION_ICONS
+    /** Replaces the default action of the navigation button. */
+    readonly onNavigate?: () => void
+    /** Controls at the trailing edge. */
+    readonly children?: ReactNode
+}
+
+export function ScreenHeader({
+    title,
+    navigation = 'back',
+    onNavigate,
+    children,
+}: ScreenHeaderProps): ReactNode {
+    const { t } = useTranslation()
+    const navigator = useNavigation()
+    const closeScreen = useCloseScreen()
+
+    function openDrawer(): void {
+        navigator.dispatch(DrawerActions.openDrawer())
+    }
+
+    return (
+        <View style={styles.header}>
+            <IconAction
+                icon={NAVIGATION_ICONS[navigation]}
+                label={t(`common.${navigation}`)}
+                onPress={
+                    onNavigate ??
+                    (navigation === 'menu' ? openDrawer : closeScreen)
+                }
+            />
+            {title !== undefined && (
+                <AppText
+                    variant="titleLarge"
+                    role="heading"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.3}
+                    style={styles.title}
+                >
+                    {title}
+                </AppText>
+            )}
+            <View style={styles.trailing}>{children}</View>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    header: {
+        minHeight: 56,
+        paddingHorizontal: 4,
+        flexDirection: 'row',
+        alignItems: 'center',
+    },
+    title: { marginHorizontal: 8, flexShrink: 1 },
+    trailing: {
+        flexGrow: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+    },
+})

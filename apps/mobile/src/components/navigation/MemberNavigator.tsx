@@ -1,0 +1,33 @@
+import { Stack, type NativeStackNavigationOptions } from 'expo-router'
+import type { ReactNode } from 'react'
+import { MemberProvider } from '../../context/MemberContext'
+import { useAppSelector } from '../../store/hooks'
+import { selectMembership } from '../../store/slices/session'
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false }
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+    headerShown: false,
+    presentation: 'transparentModal',
+    animation: 'fade',
+    animationDuration: 150,
+    contentStyle: { backgroundColor: 'transparent' },
+}
+
+export function MemberNavigator(): ReactNode {
+    const membership = useAppSelector(selectMembership)
+
+    return (
+        membership && (
+            <MemberProvider membership={membership}>
+                <Stack
+                    screenOptions={({ route }) =>
+                        route.name.startsWith('(sheet)')
+                            ? SHEET_OPTIONS
+                            : SCREEN_OPTIONS
+                    }
+                />
+            </MemberProvider>
+        )
+    )
+}

@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useLanguagePreference } from '../../i18n/useLanguage'
+import { useAppSelector } from '../../store/hooks'
+import { selectMembership, selectToken } from '../../store/slices/session'
+
+/** Each session state has one route group. Routes outside the groups are public. */
+export function RootNavigator(): ReactNode {
+    const isSignedIn = useAppSelector((state) => selectToken(state) !== null)
+    const isMember = useAppSelector((state) => selectMembership(state) !== null)
+    useLanguagePreference()
+
+    return (
+        <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isMember}>
+                <Stack.Screen name="(member)" />
+            </Stack.Protected>
+            <Stack.Protected guard={isSignedIn && !isMember}>
+                <Stack.Screen name="(onboarding)/welcome" />
+                <Stack.Screen name="(onboarding)/create-organisation" />
+                <Stack.Screen name="(onboarding)/join" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+                <Stack.Screen name="(signed-out)/sign-in" />
+                <Stack.Screen name="(signed-out)/enter-code" />
+            </Stack.Protected>
+        </Stack>
+    )
+}

@@ -1,0 +1,46 @@
+import type { IsoTimestamp } from '@tapcrib/domain'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useDateFormat } from '../../i18n/useDateFormat'
+import { Notice } from '../feedback/Notice'
+import { PageBlock } from '../layout/PageBlock'
+
+interface StoredDataNoticeProps {
+    /** An infinite query whose pages come from `fetchWithFallback`. */
+    readonly query: {
+        currentData?: { pages: { storedAt?: IsoTimestamp }[] }
+        error?: unknown
+        fulfilledTimeStamp?: number
+    }
+}
+
+/** Says when the displayed data was loaded, if the server cannot be reached now. */
+export function StoredDataNotice({ query }: StoredDataNoticeProps): ReactNode {
+    const { t } = useTranslation()
+    const { formatDateTime } = useDateFormat()
+    const { currentData, error, fulfilledTimeStamp } = query
+    const fulfilledAt =
+        error && fulfilledTimeStamp
+            ? new Date(fulfilledTimeStamp).toISOString()
+            : undefined
+    const loadedAt = currentData?.pages[0]?.storedAt ?? fulfilledAt
+
+    return (
+        loadedAt !== undefined && (
+            <PageBlock style={styles.block}>
+                <Notice
+                    tone="neutral"
+                    icon="cloud-off-outline"
+                    title={t('common.lastLoaded', {
+                        time: formatDateTime(loadedAt),
+                    })}
+                />
+            </PageBlock>
+        )
+    )
+}
+
+const styles = StyleSheet.create({
+    block: { paddingVertical: 8 },
+})

@@ -1,0 +1,33 @@
+import type { inventory as english } from '../en/inventory'
+
+export const inventory: typeof english = {
+    search: 'Name, Seriennr., Person',
+    untagged: 'Ohne Tag',
+    allCategories: 'Alle Kategorien',
+    empty: {
+        title: 'Noch keine Geräte – scanne einen Tag',
+        hint: 'Klebe einen Tag auf ein Werkzeug und halte dein Handy daran.',
+        importList: 'Liste importieren',
+        readerTitle: 'Noch keine Geräte',
+        readerHint:
+            'Geräte erscheinen hier, sobald ein Admin sie anlegt oder hierher verlegt.',
+    },
+    noResults: {
+        title: 'Keine Geräte gefunden',
+        hint: 'Versuche andere Wörter, einen anderen Standort oder weniger Filter.',
+    },
+    nothingOverdue: {
+        title: 'Nichts ist überfällig',
+        hint: 'Alle ausgegebenen Geräte sind in der Frist.',
+    },
+    myTools: {
+        withMe: 'Bei mir',
+        dueToday: 'Heute fällig',
+        later: 'Später',
+        returnItem: '{{item}} zurückgeben',
+        emptyTitle: 'Du hast keine Werkzeuge',
+        emptyHint:
+            'Werkzeuge, die an dich ausgegeben sind, stehen hier mit ihrer Frist.',
+        openInventory: 'Bestand öffnen',
+    },
+}

@@ -1,0 +1,54 @@
+import type { scan as english } from '../en/scan'
+
+export const scan: typeof english = {
+    tapTag: 'Tag scannen',
+    holdHint: 'Halte die Rückseite deines Handys an den Sticker',
+    pressHint: 'Tippe und halte dann dein Handy an den Sticker',
+    alreadyListening:
+        'Bereit. Halte dein Handy an den Sticker, Tippen ist nicht nötig.',
+    systemPrompt: 'Halte die Oberkante deines iPhones an den Sticker.',
+    recent: 'Zuletzt gescannt',
+    overdue_one: '{{count}} Gerät ist überfällig',
+    overdue_other: '{{count, number}} Geräte sind überfällig',
+    openNfcSettings: 'NFC-Einstellungen öffnen',
+    disabled: {
+        title: 'NFC ist ausgeschaltet',
+        hint: 'Schalte es ein, um Geräte per Scan zu erkennen. Bis dahin kannst du nach ihnen suchen.',
+    },
+    unsupported: {
+        title: 'Dieses Handy kann keine NFC-Tags lesen',
+        hint: 'Du findest trotzdem jedes Gerät über Name, Seriennummer oder Person.',
+    },
+    not_registered: {
+        title: 'Tag nicht registriert',
+        text: 'Bitte einen Admin, ihn zu registrieren, oder suche das Werkzeug über den Namen.',
+    },
+    not_cached: {
+        title: 'Tag noch nicht auf diesem Handy',
+        text: 'Er wurde vielleicht nach dem letzten Abgleich registriert. Versuche es erneut, wenn du online bist.',
+    },
+    otherSite: 'Das Werkzeug gehört vielleicht zu einem anderen Standort.',
+    problems: {
+        unreadable: {
+            title: 'Tag nicht lesbar',
+            text: 'Halte das Handy ruhig und versuche es erneut. Auf Metall brauchst du einen On-Metal-Sticker.',
+        },
+        random_uid: {
+            title: 'Dieser Tag kann kein Werkzeug kennzeichnen',
+            text: 'Seine Nummer ändert sich bei jedem Lesen, wie bei Bankkarten oder Handys. Nimm einen NFC-Sticker.',
+        },
+        timeout: {
+            title: 'Kein Tag gefunden',
+            text: 'Versuche es erneut und führe das Handy langsam über den Sticker.',
+        },
+        failed: {
+            title: 'Der Leser wurde beendet',
+            text: 'Warte kurz und versuche es erneut.',
+        },
+    },
+    searchIntro: {
+        title: 'Werkzeug ohne Tag finden',
+        hint: 'Gib einen Teil von Name, Kategorie oder Seriennummer ein oder wer es gerade hat.',
+    },
+    noResultsHint: 'Prüfe die Schreibweise oder nimm weniger Wörter.',
+}

@@ -1,0 +1,3 @@
+import type { stocktake as english } from '../en/stocktake'
+
+export const stocktake: typeof english = {}

@@ -1,0 +1,3 @@
+import type { tagging as english } from '../en/tagging'
+
+export const tagging: typeof english = {}

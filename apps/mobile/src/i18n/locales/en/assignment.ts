@@ -1,0 +1,28 @@
+export const assignment = {
+    searchMembers: 'Search members',
+    members: 'Members',
+    otherMembers: 'Other members',
+    noMembers: 'No member found.',
+    holdsNothing: 'Holds nothing',
+    holds_one: 'Holds {{count}} item',
+    holds_other: 'Holds {{count}} items',
+    overdueCount: '{{count}} overdue',
+    oneWeek: '1 week',
+    pickDate: 'Pick',
+    assignTo: 'Assign to {{member}}',
+    assigned: '{{item}} assigned to {{member}}.',
+    openFault: '{{item}} has an open fault report',
+    wasDamaged: '{{item}} was damaged when last returned',
+    returnTitle: 'Return?',
+    condition: 'Condition',
+    conditions: {
+        ok: 'OK',
+        damaged: 'Damaged',
+    },
+    returned: '{{item}} returned.',
+    damageOffer: {
+        title: 'Create a maintenance report?',
+        text: 'Describe the damage and take the tool out of service, so that nobody else picks it up.',
+        accept: 'Create report',
+    },
+}

@@ -1,0 +1,16 @@
+export const navigation = {
+    scan: 'Scan',
+    inventory: 'Inventory',
+    myTools: 'My tools',
+    reports: 'Reports',
+    auditLog: 'Audit log',
+    maintenance: 'Maintenance',
+    conflicts: 'Conflicts',
+    sync: 'Sync',
+    upToDate: 'Up to date',
+    importItems: 'Import items',
+    exportItems: 'Export items',
+    settings: 'Settings',
+    licences: 'Licences',
+    privacyPolicy: 'Privacy policy',
+}

@@ -1,0 +1,48 @@
+import { hasPermission } from '@tapcrib/domain'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../components/controls/ActionButton'
+import { TextButton } from '../../components/controls/TextButton'
+import { MessageState } from '../../components/feedback/MessageState'
+import { useMembership } from '../../context/MemberContext'
+
+export function EmptyInventory(): ReactNode {
+    const { t } = useTranslation()
+    const { member } = useMembership()
+    const canCreate = hasPermission(member, 'createItems')
+
+    return (
+        <MessageState
+            icon="toolbox-outline"
+            title={t(
+                canCreate
+                    ? 'inventory.empty.title'
+                    : 'inventory.empty.readerTitle',
+            )}
+            hint={t(
+                canCreate
+                    ? 'inventory.empty.hint'
+                    : 'inventory.empty.readerHint',
+            )}
+        >
+            {canCreate && (
+                <>
+                    <ActionButton
+                        icon="cellphone-nfc"
+                        label={t('scan.tapTag')}
+                        onPress={() => {
+                            router.navigate('/')
+                        }}
+                    />
+                    <TextButton
+                        label={t('inventory.empty.importList')}
+                        onPress={() => {
+                            router.navigate('/import')
+                        }}
+                    />
+                </>
+            )}
+        </MessageState>
+    )
+}

@@ -1,0 +1,65 @@
+import type { Item } from '@tapcrib/domain'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '../../components/AppText'
+import { TextButton } from '../../components/controls/TextButton'
+import { ItemRow } from '../../components/items/ItemRow'
+import { useDueText } from '../../components/items/useDueText'
+import { useMembership } from '../../context/MemberContext'
+import { useIsWriteBlocked } from '../../hooks/useIsWriteBlocked'
+import { useDateFormat } from '../../i18n/useDateFormat'
+import { openItem } from '../../utils/itemNavigation'
+import { joinParts } from '../../utils/joinParts'
+
+interface HeldItemRowProps {
+    readonly item: Item
+}
+
+export function HeldItemRow({ item }: HeldItemRowProps): ReactNode {
+    const { t } = useTranslation()
+    const { today, getSiteName } = useMembership()
+    const { formatDate } = useDateFormat()
+    const getDueText = useDueText()
+    const isBlocked = useIsWriteBlocked()
+    const dueAt = item.dueAt ?? today
+
+    function renderSubtitle(): ReactNode {
+        if (dueAt < today) {
+            return (
+                <AppText variant="labelLarge" tone="danger">
+                    {joinParts([
+                        t('items.due.heading', { date: formatDate(dueAt) }),
+                        getDueText(dueAt),
+                    ])}
+                </AppText>
+            )
+        }
+        return dueAt === today
+            ? getSiteName(item.siteId)
+            : t('items.due.heading', { date: formatDate(dueAt, 'weekday') })
+    }
+
+    return (
+        <ItemRow
+            item={item}
+            subtitle={renderSubtitle()}
+            badge={null}
+            onPress={() => {
+                openItem(item.id)
+            }}
+            action={
+                <TextButton
+                    label={t('items.actions.return')}
+                    accessibilityLabel={t('inventory.myTools.returnItem', {
+                        item: item.name,
+                    })}
+                    isDisabled={isBlocked}
+                    onPress={() => {
+                        router.navigate(`/items/${item.id}/return`)
+                    }}
+                />
+            }
+        />
+    )
+}

@@ -1,0 +1,129 @@
+import { hasPermission, ITEM_STATUSES, type ItemFilter } from '@tapcrib/domain'
+import { router } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { FAB } from 'react-native-paper'
+import { ActionButton } from '../../components/controls/ActionButton'
+import { SearchField } from '../../components/controls/SearchField'
+import { MessageState } from '../../components/feedback/MessageState'
+import { ItemList } from '../../components/items/ItemList'
+import { PageBlock } from '../../components/layout/PageBlock'
+import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { TabScreen } from '../../components/layout/TabScreen'
+import { AfterFirstSync } from '../../components/sync/AfterFirstSync'
+import { WriteBlockedNotice } from '../../components/sync/WriteBlockedNotice'
+import { useMembership } from '../../context/MemberContext'
+import { useIsWriteBlocked } from '../../hooks/useIsWriteBlocked'
+import { useItemSearchQuery } from '../../hooks/useSearchQuery'
+import { useCountItemsQuery } from '../../store/endpoints/itemApi'
+import { EmptyInventory } from './EmptyInventory'
+import { InventoryChips } from './InventoryChips'
+import {
+    InventorySiteSelector,
+    useInventorySiteId,
+} from './InventorySiteSelector'
+import { StatusSummary } from './StatusSummary'
+
+export function InventoryScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { member } = useMembership()
+    const isBlocked = useIsWriteBlocked()
+    const siteId = useInventorySiteId()
+    const [filter, setFilter] = useState<ItemFilter>({})
+    const [searchText, setSearchText] = useState('')
+    const search = useItemSearchQuery(searchText)
+    const countsQuery = useCountItemsQuery({ siteId })
+    const counts = countsQuery.error
+        ? countsQuery.currentData
+        : countsQuery.data
+    const isEmpty =
+        counts !== undefined &&
+        ITEM_STATUSES.every((status) => counts[status] === 0)
+
+    function clearFilters(): void {
+        setFilter({})
+        setSearchText('')
+    }
+
+    const listHeader = (
+        <View style={styles.listHeader}>
+            <PageBlock>
+                <WriteBlockedNotice />
+                <StatusSummary
+                    counts={counts}
+                    selectedStatus={filter.status}
+                    onSelect={(status) => {
+                        setFilter({ category: filter.category, status })
+                    }}
+                />
+                <SearchField
+                    placeholder={t('inventory.search')}
+                    value={searchText}
+                    onChange={setSearchText}
+                />
+            </PageBlock>
+            <InventoryChips
+                counts={counts}
+                filter={filter}
+                onChange={setFilter}
+            />
+        </View>
+    )
+
+    const noResults = (
+        <MessageState
+            icon="magnify-close"
+            title={t('inventory.noResults.title')}
+            hint={t('inventory.noResults.hint')}
+        >
+            <ActionButton
+                variant="tonal"
+                label={t('common.clearFilters')}
+                onPress={clearFilters}
+            />
+        </MessageState>
+    )
+
+    return (
+        <TabScreen
+            header={
+                <ScreenHeader
+                    title={t('navigation.inventory')}
+                    navigation="menu"
+                >
+                    <InventorySiteSelector />
+                </ScreenHeader>
+            }
+            floatingButton={
+                hasPermission(member, 'createItems') &&
+                !isBlocked && (
+                    <FAB
+                        icon="plus"
+                        label={t('items.new.title')}
+                        labelMaxFontSizeMultiplier={1.3}
+                        onPress={() => {
+                            router.navigate('/items/new')
+                        }}
+                    />
+                )
+            }
+        >
+            {isEmpty ? (
+                <AfterFirstSync>
+                    <EmptyInventory />
+                </AfterFirstSync>
+            ) : (
+                <ItemList
+                    filter={{ ...filter, siteId, search }}
+                    header={listHeader}
+                    emptyState={noResults}
+                />
+            )}
+        </TabScreen>
+    )
+}
+
+const styles = StyleSheet.create({
+    listHeader: { paddingTop: 4, gap: 6 },
+})

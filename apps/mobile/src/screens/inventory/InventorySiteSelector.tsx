@@ -1,0 +1,58 @@
+import { hasPermission } from '@tapcrib/domain'
+import type { ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { FilterChip } from '../../components/controls/FilterChip'
+import { SiteChip } from '../../components/items/SiteChip'
+import { useMembership } from '../../context/MemberContext'
+import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { defaultsChanged } from '../../store/slices/recents'
+
+/** The header's menu button, title and margins. */
+const RESERVED_HEADER_WIDTH = 184
+
+/** Returns the site that Inventory shows, or undefined for all sites. */
+export function useInventorySiteId(): string | undefined {
+    const { member } = useMembership()
+    const selectedSiteId = useAppSelector(
+        (state) => state.recents.inventorySiteId,
+    )
+    return (
+        (hasPermission(member, 'readAllItems')
+            ? selectedSiteId
+            : member.homeSiteId) ?? undefined
+    )
+}
+
+/** A site worker sees their home site and cannot change it. */
+export function InventorySiteSelector(): ReactNode {
+    const dispatch = useAppDispatch()
+    const { member, getSiteName } = useMembership()
+    const siteId = useInventorySiteId()
+    const maxWidth = useWindowDimensions().width - RESERVED_HEADER_WIDTH
+
+    return (
+        <View style={[styles.selector, { maxWidth }]}>
+            {hasPermission(member, 'readAllItems') ? (
+                <SiteChip
+                    siteId={siteId}
+                    onChange={(newSiteId) =>
+                        dispatch(
+                            defaultsChanged({
+                                inventorySiteId: newSiteId ?? null,
+                            }),
+                        )
+                    }
+                />
+            ) : (
+                <FilterChip
+                    icon="map-marker-outline"
+                    label={getSiteName(member.homeSiteId)}
+                />
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    selector: { marginRight: 12, paddingVertical: 6, flexDirection: 'row' },
+})

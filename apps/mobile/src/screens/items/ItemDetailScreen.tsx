@@ -1,0 +1,56 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { FailureNotice } from '../../components/feedback/FailureNotice'
+import { QueryContent } from '../../components/feedback/QueryContent'
+import { PageBlock } from '../../components/layout/PageBlock'
+import { Screen } from '../../components/layout/Screen'
+import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { ConnectionBadge } from '../../components/sync/ConnectionBadge'
+import { useTagReader } from '../../hooks/useTagReader'
+import { useFindItemQuery } from '../../store/endpoints/itemApi'
+import { ReadProblemNotice } from '../scan/ReadProblemNotice'
+import { UnknownTagSheet } from '../scan/UnknownTagSheet'
+import { useTagNavigation } from '../scan/useTagNavigation'
+import { ItemActionBar } from './ItemActionBar'
+import { ItemHeaderActions } from './ItemHeaderActions'
+import { ItemOverview, ItemOverviewSkeleton } from './ItemOverview'
+import { ItemUnavailableState } from './ItemUnavailableState'
+
+export function ItemDetailScreen(): ReactNode {
+    const { itemId } = useLocalSearchParams<{ itemId: string }>()
+    const query = useFindItemQuery(itemId)
+    const item = query.data?.item
+    // On Android the next tool can be tapped from here, without going back to Scan.
+    const tagNavigation = useTagNavigation(itemId)
+    const { problem } = useTagReader({ onTag: tagNavigation.openTag })
+
+    return (
+        <Screen
+            header={
+                <ScreenHeader>
+                    <ConnectionBadge />
+                    {item && <ItemHeaderActions item={item} />}
+                </ScreenHeader>
+            }
+            footer={
+                item &&
+                item.status !== 'retired' && <ItemActionBar item={item} />
+            }
+        >
+            <PageBlock>
+                <ReadProblemNotice problem={problem} />
+                <FailureNotice failure={tagNavigation.failure} />
+            </PageBlock>
+            <QueryContent query={query} skeleton={<ItemOverviewSkeleton />}>
+                {(detail) =>
+                    detail ? (
+                        <ItemOverview detail={detail} />
+                    ) : (
+                        <ItemUnavailableState reason="not_found" />
+                    )
+                }
+            </QueryContent>
+            <UnknownTagSheet navigation={tagNavigation} />
+        </Screen>
+    )
+}

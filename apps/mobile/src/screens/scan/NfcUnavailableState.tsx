@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../components/controls/ActionButton'
+import { MessageState } from '../../components/feedback/MessageState'
+import { useServices } from '../../context/ServicesContext'
+
+interface NfcUnavailableStateProps {
+    readonly availability: 'disabled' | 'unsupported'
+    /** Buttons for another way to continue. */
+    readonly children?: ReactNode
+}
+
+export function NfcUnavailableState({
+    availability,
+    children,
+}: NfcUnavailableStateProps): ReactNode {
+    const { t } = useTranslation()
+    const { nfc } = useServices()
+
+    return (
+        <MessageState
+            icon="cellphone-nfc-off"
+            title={t(`scan.${availability}.title`)}
+            hint={t(`scan.${availability}.hint`)}
+        >
+            {availability === 'disabled' && (
+                <ActionButton
+                    label={t('scan.openNfcSettings')}
+                    onPress={nfc.openSettings}
+                />
+            )}
+            {children}
+        </MessageState>
+    )
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Notice } from '../../components/feedback/Notice'
+import type { ReadProblem } from '../../hooks/useTagReader'
+
+interface ReadProblemNoticeProps {
+    readonly problem: ReadProblem | null
+}
+
+export function ReadProblemNotice({
+    problem,
+}: ReadProblemNoticeProps): ReactNode {
+    const { t } = useTranslation()
+
+    return (
+        problem && (
+            <Notice
+                tone="warning"
+                icon="nfc-variant-off"
+                title={t(`scan.problems.${problem}.title`)}
+                text={t(`scan.problems.${problem}.text`)}
+            />
+        )
+    )
+}

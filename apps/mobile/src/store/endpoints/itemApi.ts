@@ -1,0 +1,142 @@
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react'
+import {
+    MAX_PAGE_SIZE,
+    type AuditEvent,
+    type CategoryCount,
+    type HolderCount,
+    type Item,
+    type ItemCounts,
+    type ItemCountsQuery,
+    type ItemDetail,
+    type ItemFilter,
+    type MaintenanceFilter,
+    type MaintenanceReportSummary,
+    type Page,
+} from '@tapcrib/domain'
+import type { Failure } from '../../api/ApiError'
+import type {
+    Directory,
+    ItemRepository,
+} from '../../repositories/ItemRepository'
+import { createQueryFn, CURSOR_PAGING } from './createQueryFn'
+
+/**
+ * The reads that `ItemRepository` answers. RTK Query delays an invalidation until
+ * the API's pending queries settle, so network-only reads belong in `serverApi`.
+ */
+export const itemApi = createApi({
+    reducerPath: 'itemApi',
+    baseQuery: fakeBaseQuery<Failure>(),
+    tagTypes: ['Directory', 'Item', 'ItemList'],
+    endpoints: (build) => ({
+        getDirectory: build.query<Directory, undefined>({
+            queryFn: createQueryFn(({ getRepository }) =>
+                getRepository().getDirectory(),
+            ),
+            providesTags: ['Directory'],
+        }),
+        findItem: build.query<ItemDetail | null, string>({
+            queryFn: createQueryFn(({ getRepository }, itemId) =>
+                getRepository().findItem(itemId),
+            ),
+            providesTags: ['Item'],
+        }),
+        /** Omits the ids of items that the member cannot read. */
+        findItems: build.query<ItemDetail[], string[]>({
+            queryFn: createQueryFn(async ({ getRepository }, itemIds) => {
+                const details = await Promise.all(
+                    itemIds.map((itemId) => getRepository().findItem(itemId)),
+                )
+                return details.filter((detail) => detail !== null)
+            }),
+            providesTags: ['ItemList'],
+        }),
+        listItems: build.infiniteQuery<Page<Item>, ItemFilter, string | null>({
+            infiniteQueryOptions: CURSOR_PAGING,
+            queryFn: createQueryFn(
+                ({ getRepository }, { queryArg, pageParam }) =>
+                    getRepository().listItems({
+                        ...queryArg,
+                        cursor: pageParam ?? undefined,
+                    }),
+            ),
+            providesTags: ['ItemList'],
+        }),
+        listAllItems: build.query<Item[], ItemFilter>({
+            queryFn: createQueryFn(({ getRepository }, filter) =>
+                listAllItems(getRepository(), filter),
+            ),
+            providesTags: ['ItemList'],
+        }),
+        countItems: build.query<ItemCounts, ItemCountsQuery>({
+            queryFn: createQueryFn(({ getRepository }, query) =>
+                getRepository().countItems(query),
+            ),
+            providesTags: ['ItemList'],
+        }),
+        listCategories: build.query<CategoryCount[], undefined>({
+            queryFn: createQueryFn(({ getRepository }) =>
+                getRepository().listCategories(),
+            ),
+            providesTags: ['ItemList'],
+        }),
+        listHolders: build.query<HolderCount[], undefined>({
+            queryFn: createQueryFn(({ getRepository }) =>
+                getRepository().listHolders(),
+            ),
+            providesTags: ['ItemList'],
+        }),
+        listMaintenanceReports: build.infiniteQuery<
+            Page<MaintenanceReportSummary>,
+            MaintenanceFilter,
+            string | null
+        >({
+            infiniteQueryOptions: CURSOR_PAGING,
+            queryFn: createQueryFn(
+                ({ getRepository }, { queryArg, pageParam }) =>
+                    getRepository().listMaintenanceReports({
+                        ...queryArg,
+                        cursor: pageParam ?? undefined,
+                    }),
+            ),
+            providesTags: ['ItemList'],
+        }),
+        listPendingEvents: build.query<AuditEvent[], undefined>({
+            queryFn: createQueryFn(({ getRepository }) =>
+                getRepository().listPendingEvents(),
+            ),
+            providesTags: ['ItemList'],
+        }),
+    }),
+})
+
+export const {
+    useGetDirectoryQuery,
+    useFindItemQuery,
+    useFindItemsQuery,
+    useListItemsInfiniteQuery,
+    useListAllItemsQuery,
+    useCountItemsQuery,
+    useListCategoriesQuery,
+    useListHoldersQuery,
+    useListMaintenanceReportsInfiniteQuery,
+    useListPendingEventsQuery,
+} = itemApi
+
+async function listAllItems(
+    repository: ItemRepository,
+    filter: ItemFilter,
+): Promise<Item[]> {
+    const items: Item[] = []
+    let cursor: string | undefined
+    do {
+        const page = await repository.listItems({
+            ...filter,
+            cursor,
+            limit: MAX_PAGE_SIZE,
+        })
+        items.push(...page.rows)
+        cursor = page.nextCursor ?? undefined
+    } while (cursor)
+    return items
+}

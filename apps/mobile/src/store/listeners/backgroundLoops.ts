@@ -1,0 +1,67 @@
+import { getRetryDelayMs } from '../../sync/getRetryDelayMs'
+import { selectMembership, selectToken } from '../slices/session'
+import { syncItems, syncPhotos } from '../thunks/sync'
+import type { AppThunk, RootState, StartListening } from '../types'
+import { hasChanged } from './hasChanged'
+
+const POLL_INTERVAL_MS = 15_000
+
+/** Resolves to true on success. */
+type Task = (signal: AbortSignal) => AppThunk<Promise<boolean>>
+
+/** Photos have their own loop, so that a slow upload never delays an action. */
+export function addBackgroundLoops(startListening: StartListening): void {
+    addLoop(startListening, syncItems)
+    addLoop(startListening, syncPhotos)
+}
+
+/** Runs one task at a time: after `syncRequested`, and on a timer while in the foreground. */
+function addLoop(startListening: StartListening, runTask: Task): void {
+    startListening({
+        predicate: hasChanged(selectLoopKey),
+        effect: async (_action, listener) => {
+            listener.cancelActiveListeners()
+            let failureCount = 0
+            while (selectLoopKey(listener.getState()) !== null) {
+                // The screen shows the result of a write before the request starts.
+                await listener.delay(0)
+                const { requestCount } = listener.getState().sync
+                const isSuccess = await listener.pause(
+                    listener.dispatch(runTask(listener.signal)),
+                )
+                failureCount = isSuccess ? 0 : failureCount + 1
+
+                const isRequested = (): boolean =>
+                    listener.getState().sync.requestCount > requestCount
+                if (!isRequested()) {
+                    await listener.condition(
+                        isRequested,
+                        getDelayMs(listener.getState(), failureCount),
+                    )
+                }
+            }
+        },
+    })
+}
+
+/** The loops restart when this key changes, and stop while it is null. */
+function selectLoopKey(state: RootState): string | null {
+    const membership = selectMembership(state)
+    return membership && state.sync.appState !== 'stopped'
+        ? [
+              selectToken(state),
+              membership.member.id,
+              state.preferences.isOfflineStorageOn,
+          ].join()
+        : null
+}
+
+function getDelayMs(
+    state: RootState,
+    failureCount: number,
+): number | undefined {
+    if (state.sync.appState === 'background') {
+        return undefined
+    }
+    return failureCount === 0 ? POLL_INTERVAL_MS : getRetryDelayMs(failureCount)
+}

@@ -1,0 +1,96 @@
+import {
+    getAttachedPhotoKeys,
+    parseAction,
+    type Action,
+    type ActionDraft,
+    type ItemDetail,
+} from '@tapcrib/domain'
+import { ApiError, isRetryableFailure } from '../../api/ApiError'
+import { deleteUploads, insertUpload } from '../../db/uploads'
+import type { SubmitResult, TagLookup } from '../../repositories/ItemRepository'
+import { itemApi } from '../endpoints/itemApi'
+import { syncRequested } from '../slices/sync'
+import type { AppThunk } from '../types'
+import { loadLocalStatus } from './localStatus'
+
+export type IdentifiedDraft = ActionDraft & { id: string }
+
+export function lookUpTag(tagUid: string): AppThunk<Promise<TagLookup>> {
+    return async (dispatch, _getState, { getRepository }) => {
+        const lookup = await getRepository().findItemByTag(tagUid)
+        if (lookup.status === 'found') {
+            dispatch(storeItemDetail(lookup.detail.item.id, lookup.detail))
+        }
+        return lookup
+    }
+}
+
+/** The app's only write path for items. Resolves to one result for each draft. */
+export function submitActions(
+    drafts: IdentifiedDraft[],
+): AppThunk<Promise<SubmitResult[]>> {
+    return async (dispatch, getState, { services, getRepository }) => {
+        const at = services.clock.getNow().toISOString()
+        const { deviceId } = getState().preferences
+        const actions = drafts.map((draft) =>
+            normaliseAction({ ...draft, at, deviceId }),
+        )
+
+        // A crash between the two steps must not leave a record whose photos are not queued.
+        dispatch(queueUploads(actions))
+        const results = await getRepository().submitActions(actions)
+
+        actions.forEach((action, index) => {
+            const result = results[index]
+            if (result?.isAccepted) {
+                dispatch(storeItemDetail(action.itemId, result.detail))
+            } else if (result && !isRetryableFailure(result.failure)) {
+                deleteUploads(services.database, getAttachedPhotoKeys(action))
+            }
+        })
+        dispatch(itemApi.util.invalidateTags(['ItemList']))
+        dispatch(loadLocalStatus())
+        dispatch(syncRequested())
+        return results
+    }
+}
+
+/** Lets Item detail render without a query of its own. */
+function storeItemDetail(itemId: string, detail: ItemDetail | null): AppThunk {
+    return (dispatch) => {
+        dispatch(
+            itemApi.util.upsertQueryEntries([
+                { endpointName: 'findItem', arg: itemId, value: detail },
+            ]),
+        )
+    }
+}
+
+function queueUploads(actions: Action[]): AppThunk {
+    return (_dispatch, _getState, { services, syncContext }) => {
+        const { member, email } = syncContext.getOwner()
+        for (const action of actions) {
+            for (const photoKey of getAttachedPhotoKeys(action)) {
+                insertUpload(services.database, {
+                    photoKey,
+                    memberId: member.id,
+                    email,
+                    itemId: action.itemId,
+                })
+            }
+        }
+    }
+}
+
+function normaliseAction(action: Action): Action {
+    const result = parseAction(action)
+    if (!result.isValid) {
+        const message = `Action ${action.type} has invalid fields`
+        throw new ApiError({
+            code: 'invalid_input',
+            message,
+            fields: result.fields,
+        })
+    }
+    return result.value
+}

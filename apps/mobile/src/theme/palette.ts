@@ -1,0 +1,96 @@
+/** A tone's colours never follow the wallpaper, so each keeps its meaning. */
+export type Tone = 'success' | 'info' | 'warning' | 'danger' | 'neutral'
+
+export type ToneColors = Record<Tone, { foreground: string; container: string }>
+
+export const LIGHT_COLORS = {
+    primary: '#1058C8',
+    onPrimary: '#FFFFFF',
+    primaryContainer: '#D9E2FF',
+    onPrimaryContainer: '#001945',
+    secondary: '#555E77',
+    onSecondary: '#FFFFFF',
+    secondaryContainer: '#D9E2FF',
+    onSecondaryContainer: '#121B31',
+    tertiary: '#775A00',
+    onTertiary: '#FFFFFF',
+    tertiaryContainer: '#FFDF99',
+    onTertiaryContainer: '#251A00',
+    error: '#B7211E',
+    onError: '#FFFFFF',
+    errorContainer: '#FFDAD5',
+    onErrorContainer: '#410002',
+    background: '#FBF8FD',
+    onBackground: '#1B1B1F',
+    surface: '#FBF8FD',
+    onSurface: '#1B1B1F',
+    surfaceVariant: '#E1E2ED',
+    onSurfaceVariant: '#444650',
+    outline: '#747781',
+    outlineVariant: '#C4C6D1',
+    inverseSurface: '#303034',
+    inverseOnSurface: '#F2F0F4',
+    inversePrimary: '#B0C6FF',
+    elevation: {
+        level0: 'transparent',
+        level1: '#F0F1FD',
+        level2: '#ECEDF9',
+        level3: '#E6E7F3',
+        level4: '#E1E2ED',
+        level5: '#E1E2ED',
+    },
+}
+
+export const LIGHT_TONES: ToneColors = {
+    success: { foreground: '#006231', container: '#DBF1DB' },
+    info: { foreground: '#1850AF', container: '#E6EAFF' },
+    warning: { foreground: '#764C00', container: '#FFE7CD' },
+    danger: { foreground: '#A91516', container: '#FFE5E2' },
+    neutral: { foreground: '#53545A', container: '#EBEAF1' },
+}
+
+export const DARK_COLORS = {
+    primary: '#B0C6FF',
+    onPrimary: '#002C6F',
+    primaryContainer: '#00419D',
+    onPrimaryContainer: '#D9E2FF',
+    secondary: '#BDC6E3',
+    onSecondary: '#273047',
+    secondaryContainer: '#3D465F',
+    onSecondaryContainer: '#D9E2FF',
+    tertiary: '#F7BE00',
+    onTertiary: '#3F2E00',
+    tertiaryContainer: '#5A4300',
+    onTertiaryContainer: '#FFDF99',
+    error: '#FFB4AB',
+    onError: '#690004',
+    errorContainer: '#930009',
+    onErrorContainer: '#FFDAD5',
+    background: '#121316',
+    onBackground: '#E3E2E6',
+    surface: '#121316',
+    onSurface: '#E3E2E6',
+    surfaceVariant: '#444650',
+    onSurfaceVariant: '#C4C6D1',
+    outline: '#8E909B',
+    outlineVariant: '#444650',
+    inverseSurface: '#E3E2E6',
+    inverseOnSurface: '#303034',
+    inversePrimary: '#1058C8',
+    elevation: {
+        level0: 'transparent',
+        level1: '#1B1D26',
+        level2: '#1F212A',
+        level3: '#272A32',
+        level4: '#32343D',
+        level5: '#32343D',
+    },
+}
+
+export const DARK_TONES: ToneColors = {
+    success: { foreground: '#85DF9D', container: '#1C3B25' },
+    info: { foreground: '#B9CBFF', container: '#283451' },
+    warning: { foreground: '#FFC16B', container: '#48300A' },
+    danger: { foreground: '#FFBCB3', container: '#512925' },
+    neutral: { foreground: '#CCCBD2', container: '#33343A' },
+}
