@@ -39,7 +39,10 @@ class ResponseError extends Error {
     }
 }
 
-export function createClient(server: ApiServer, token?: string): ApiClient {
+export function createClient(
+    server: Pick<ApiServer, 'fetch'>,
+    token?: string,
+): ApiClient {
     async function sendRequest<Body>(
         method: string,
         path: string,

@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os'
+import { clearInterval, setInterval } from 'node:timers'
 import { createDatabaseIfMissing, getDatabaseUrl } from '../database'
 import { seedDemo } from '../demo'
 import { readEnvironment } from '../environment'
@@ -9,6 +10,19 @@ import { runServices } from './runServices'
 import { listServices } from './services'
 import { parseSettings } from './settings'
 import { formatSummary } from './summary'
+
+const PARENT_POLL_INTERVAL_MS = 500
+
+/** npm forwards SIGTERM only to the shell that runs this script, and dash exits without forwarding it. */
+function watchParentProcess(): void {
+    const parentPid = process.ppid
+    const timer = setInterval(() => {
+        if (process.ppid !== parentPid) {
+            clearInterval(timer)
+            process.kill(process.pid, 'SIGTERM')
+        }
+    }, PARENT_POLL_INTERVAL_MS).unref()
+}
 
 async function launchEnvironment(): Promise<void> {
     const settings = parseSettings(readEnvironment(), networkInterfaces())
@@ -30,6 +44,7 @@ async function launchEnvironment(): Promise<void> {
     }
 }
 
+watchParentProcess()
 try {
     await launchEnvironment()
 } catch (error) {

@@ -4,7 +4,6 @@ import { SetupError } from '../environment/SetupError'
 import type { Service } from './services'
 
 const POLL_INTERVAL_MS = 250
-const KILL_TIMEOUT_MS = 5000
 
 /** Runs `services` until a signal arrives or one of them exits, and calls `onReady` once all answer. */
 export async function runServices(
@@ -14,7 +13,6 @@ export async function runServices(
     const { result } = concurrently(services, {
         prefixColors: 'auto',
         killOthersOn: ['success', 'failure'],
-        killTimeout: KILL_TIMEOUT_MS,
     })
     const polling = new AbortController()
     Promise.all(
