@@ -1,6 +1,8 @@
 import { createStandIns, type Controls } from '@tapcrib/dev/stand-ins'
 import { DatePicker } from '@tapcrib/dev/stand-ins/components'
 import type { Services } from '@tapcrib/mobile/services/services'
+import { createAppStore } from '@tapcrib/mobile/store/createAppStore'
+import { startSession } from '@tapcrib/mobile/store/thunks/session'
 import { router } from 'expo-router'
 import { loadPreferences, savePreferences } from '../preferences'
 import { previewConfig } from '../previewConfig'
@@ -64,6 +66,7 @@ export async function startPhone(): Promise<PreviewPhone> {
     }
 }
 
+/** Runs the last step of the app's own sign-in, which stores the token and the account. */
 async function startInitialSession(
     services: Services,
     storage: PhoneStorage,
@@ -71,7 +74,8 @@ async function startInitialSession(
     const session =
         (await storage.loadInitialSession()) ?? previewConfig.initialSession
     if (session) {
-        await services.tokenStorage.saveToken(session.token)
+        const store = await createAppStore({ ...services, fetch: browserFetch })
+        await store.dispatch(startSession(session.email, session.token))
     }
 }
 

@@ -1,0 +1,17 @@
+export { expect } from '@playwright/test'
+export {
+    createSamplePhotoUri,
+    createTagUid,
+    RANDOM_TAG_UID,
+} from '@tapcrib/dev/stand-ins'
+export {
+    createEmail,
+    createSession,
+    fetchSignInCode,
+    type TestMember,
+} from './accounts'
+export { createApiClient } from './apiClient'
+export { test } from './fixtures'
+export type { Phone } from './Phone'
+export { captureScreen } from './screenshots/captureScreen'
+export { createOrganisation, type TestOrganisation } from './TestOrganisation'

@@ -1,0 +1,34 @@
+import { captureScreen, createEmail, expect, test } from '../harness'
+
+test('signing in', async ({ startPhone }) => {
+    const phone = await startPhone()
+    await captureScreen(phone, 'sign-in')
+
+    await phone.fillField('Work email', 'sam@')
+    await phone.pressButton('Send code')
+    await expect(phone.getByText(/^Enter an email address/)).toBeVisible()
+    await captureScreen(phone, 'invalid-email')
+
+    await phone.fillField('Work email', createEmail('sam'))
+    const releaseRequests =
+        await phone.network.holdRequests('POST /auth/request')
+    await phone.pressButton('Send code')
+    await captureScreen(phone, 'sending')
+
+    releaseRequests()
+    await expect(phone.getByText('Check your email')).toBeVisible()
+    await captureScreen(phone, 'enter-code')
+})
+
+test('server failure', async ({ startPhone }) => {
+    const phone = await startPhone()
+    await phone.network.failRequests('POST /auth/request', {
+        code: 'unavailable',
+    })
+
+    await phone.fillField('Work email', createEmail('sam'))
+    await phone.pressButton('Send code')
+
+    await expect(phone.getByRole('alert')).toBeVisible()
+    await captureScreen(phone, 'send-failed')
+})

@@ -1,0 +1,115 @@
+import { createEmail, expect, fetchSignInCode, test } from '../harness'
+
+const DESKTOP_OPTIONS = {
+    hasControls: true,
+    viewport: { width: 1360, height: 900 },
+}
+
+test.describe('preview controls', () => {
+    test('sign in as a test login', async ({ startPhone }) => {
+        const desktop = await startPhone(null, DESKTOP_OPTIONS)
+        const app = desktop.page.frameLocator('iframe')
+
+        await desktop.pressButton(/^Site worker/)
+
+        await app.getByRole('tab', { name: /My tools/ }).click()
+        await expect(app.getByText('Rotary hammer 18 V')).toBeVisible()
+    })
+
+    test('show the latest sign-in code', async ({ createPhone, runState }) => {
+        const email = createEmail()
+        const phone = await createPhone(null, { hasControls: true })
+        // Parallel tests send mail to the same sink.
+        await phone.page.route(`${runState.sinkUrl}/**`, (route) =>
+            route.continue({
+                url: `${runState.sinkUrl}/messages/latest?to=${email}`,
+            }),
+        )
+        await phone.startApp()
+        await phone.signIn(email)
+
+        await phone.pressButton('Preview controls')
+
+        await expect(
+            phone.getByRole('status', 'Latest sign-in code'),
+        ).toHaveText(await fetchSignInCode(email))
+    })
+
+    test('tap the tag of an item by its name', async ({
+        organisation,
+        startPhone,
+    }) => {
+        const drill = await organisation.addItem({ name: 'Drill A' })
+        const phone = await startPhone(organisation.owner, {
+            hasControls: true,
+        })
+
+        await phone.pressButton('Preview controls')
+        await phone.pressButton(/^Drill A/)
+
+        await expect(phone.page).toHaveURL(new RegExp(`/items/${drill.id}`))
+    })
+
+    test('switch NFC off', async ({ organisation, startPhone }) => {
+        const desktop = await startPhone(organisation.owner, DESKTOP_OPTIONS)
+        const app = desktop.page.frameLocator('iframe')
+
+        await desktop.pressButton('Off')
+
+        await expect(app.getByText('NFC is switched off')).toBeVisible()
+    })
+})
+
+test.describe('simulated phone', () => {
+    test('shows a system sheet for the iOS reader', async ({
+        organisation,
+        startPhone,
+    }) => {
+        const phone = await startPhone(organisation.owner, {
+            settings: { hasSystemSheet: true },
+        })
+
+        await phone.pressButton('Tap tag')
+
+        await expect(phone.getByRole('dialog', 'Ready to Scan')).toContainText(
+            'Hold the top of your iPhone',
+        )
+    })
+
+    test('stays offline after a restart', async ({ startPhone }) => {
+        const phone = await startPhone()
+        await phone.setOnline(false)
+
+        await phone.restartApp()
+
+        expect(await phone.controls.getSettings()).toMatchObject({
+            isOnline: false,
+        })
+    })
+
+    test('keeps a confirmed write after a reload', async ({
+        organisation,
+        startPhone,
+    }) => {
+        const worker = await organisation.addMember('site')
+        const drill = await organisation.addItem({ name: 'Drill A' })
+        const dueAt = organisation.getDate(45)
+        const phone = await startPhone(organisation.owner)
+        await phone.tapTag(drill.tagUid)
+        await phone.pressButton('Assign')
+        await phone.pressText(worker.displayName)
+        await phone.pressText('Pick')
+        await phone.pickDate(dueAt)
+        await phone.setOnline(false)
+        await phone.pressButton(`Assign to ${worker.displayName}`)
+        await phone.getByText(/^Drill A assigned to/).waitFor()
+
+        await phone.restartApp()
+        await phone.setOnline(true)
+
+        await expect(async () => {
+            const { item } = await organisation.fetchItemDetail(drill)
+            expect(item).toMatchObject({ holderId: worker.id, dueAt })
+        }).toPass()
+    })
+})
