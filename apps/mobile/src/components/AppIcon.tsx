@@ -21,6 +21,8 @@ export function AppIcon({ name, size = 24, color }: AppIconProps): ReactNode {
             color={color}
             style={{ lineHeight: size }}
             aria-hidden
+            // Keeps the glyph's character out of a name that is built from a control's children.
+            aria-label=" "
         />
     )
 }

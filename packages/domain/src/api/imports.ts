@@ -1,0 +1,1 @@
+export type ImportRowStatus = 'new' | 'existing' | 'invalid'
