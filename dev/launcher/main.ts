@@ -1,5 +1,5 @@
 import { networkInterfaces } from 'node:os'
-import { clearInterval, setInterval } from 'node:timers'
+import { setTimeout } from 'node:timers/promises'
 import { createDatabaseIfMissing, getDatabaseUrl } from '../database'
 import { seedDemo } from '../demo'
 import { readEnvironment } from '../environment'
@@ -14,14 +14,12 @@ import { formatSummary } from './summary'
 const PARENT_POLL_INTERVAL_MS = 500
 
 /** npm forwards SIGTERM only to the shell that runs this script, and dash exits without forwarding it. */
-function watchParentProcess(): void {
+async function watchParentProcess(): Promise<void> {
     const parentPid = process.ppid
-    const timer = setInterval(() => {
-        if (process.ppid !== parentPid) {
-            clearInterval(timer)
-            process.kill(process.pid, 'SIGTERM')
-        }
-    }, PARENT_POLL_INTERVAL_MS).unref()
+    while (process.ppid === parentPid) {
+        await setTimeout(PARENT_POLL_INTERVAL_MS, undefined, { ref: false })
+    }
+    process.kill(process.pid, 'SIGTERM')
 }
 
 async function launchEnvironment(): Promise<void> {
@@ -44,7 +42,7 @@ async function launchEnvironment(): Promise<void> {
     }
 }
 
-watchParentProcess()
+void watchParentProcess()
 try {
     await launchEnvironment()
 } catch (error) {
