@@ -1,5 +1,6 @@
 import { hasPermission } from '@tapcrib/domain'
 import { router } from 'expo-router'
+import { useDrawerStatus } from 'expo-router/drawer'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -22,6 +23,7 @@ export function DrawerMenu({ onClose }: DrawerMenuProps): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const insets = useSafeAreaInsets()
+    const isClosed = useDrawerStatus() === 'closed'
     const { member, organisation } = useMembership()
     const sections = useDrawerSections()
         .map((entries) =>
@@ -39,6 +41,7 @@ export function DrawerMenu({ onClose }: DrawerMenuProps): ReactNode {
 
     return (
         <ScrollView
+            aria-hidden={isClosed}
             contentContainerStyle={[
                 styles.content,
                 { paddingTop: insets.top + 16, paddingBottom: insets.bottom },
