@@ -7,6 +7,7 @@ const START_EVENT = 'previewphonestart'
 export interface PreviewPhone extends StandIns {
     /** Navigates within the running app. */
     openRoute: (href: string) => void
+    setFontScale: (fontScale: number) => void
     /** Resolves when every write has reached IndexedDB. */
     flushStorage: () => Promise<void>
     restartApp: () => Promise<void>

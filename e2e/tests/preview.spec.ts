@@ -76,6 +76,23 @@ test.describe('simulated phone', () => {
         )
     })
 
+    test('picks a binary document', async ({ startPhone }) => {
+        const phone = await startPhone()
+        await phone.controls.setNextDocument(
+            'items.xlsx',
+            Buffer.from([0, 128, 255]),
+        )
+
+        const pickedDocument = await phone.page.evaluate(() =>
+            window.previewPhone.services.documents.pickSpreadsheet(),
+        )
+
+        expect(pickedDocument).toMatchObject({
+            name: 'items.xlsx',
+            sizeBytes: 3,
+        })
+    })
+
     test('stays offline after a restart', async ({ startPhone }) => {
         const phone = await startPhone()
         await phone.setOnline(false)

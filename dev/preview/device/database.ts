@@ -45,7 +45,8 @@ export async function openStoredDatabase(
     }
 
     window.addEventListener('beforeunload', (event) => {
-        if (pendingSave) {
+        // Browsers ask for confirmation only after a user has interacted with the page.
+        if (pendingSave && navigator.userActivation.hasBeenActive) {
             event.preventDefault()
         }
     })

@@ -10,6 +10,7 @@ import type { PreviewPhone } from '../previewPhone'
 import { CameraView } from './CameraView'
 import { openStoredDatabase } from './database'
 import { downloadCsvFile, pickDocument, pickPhotos, resizePhoto } from './files'
+import { createFontScaleSetter } from './fontScale'
 import { openPhoneStorage, type PhoneStorage } from './storage'
 
 const browserFetch: Services['fetch'] = (url, init) => fetch(url, init)
@@ -58,6 +59,7 @@ export async function startPhone(): Promise<PreviewPhone> {
         openRoute: (href) => {
             router.navigate(href)
         },
+        setFontScale: createFontScaleSetter(),
         flushStorage: flushDatabase,
         restartApp: async () => {
             await flushDatabase()

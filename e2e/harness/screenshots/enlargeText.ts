@@ -4,10 +4,13 @@ const FONT_SCALE = 1.3
 
 /**
  * Scales the font size and line height of the rendered text, as a phone's text size setting does.
- * Icons keep their size. `maxFontSizeMultiplier` is ignored, and `fontScale` stays 1.
+ * Icons keep their size, and `maxFontSizeMultiplier` is ignored.
  */
 export async function enlargeText(page: Page): Promise<() => Promise<void>> {
-    const animations = await page.evaluateHandle((fontScale) => {
+    const animations = await page.evaluateHandle(async (fontScale) => {
+        window.previewPhone.setFontScale(fontScale)
+        await new Promise(requestAnimationFrame)
+
         // react-native-web sets `dir` on each outermost Text and on each TextInput.
         const elements = document.querySelectorAll(
             '[dir="auto"], [dir="auto"] span, input, textarea',
@@ -43,6 +46,7 @@ export async function enlargeText(page: Page): Promise<() => Promise<void>> {
 
     return () =>
         animations.evaluate((list) => {
+            window.previewPhone.setFontScale(1)
             for (const animation of list) {
                 animation.cancel()
             }
