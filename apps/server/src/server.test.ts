@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { once } from 'node:events'
 import { startSmtpSink } from '@tapcrib/dev/smtp-sink'
 import { expect, it, onTestFinished } from 'vitest'
 import { parseConfig } from './config'
@@ -92,4 +93,20 @@ it('refuses to start if DATABASE_URL disables the restricted role', async () => 
     await expect(startOnDatabase(url.href)).rejects.toThrow(
         'Row-level security is inactive',
     )
+})
+
+it('answers a request in progress before it shuts down', async () => {
+    const { app } = await startOnDatabase(await createOwnedDatabaseUrl())
+    const pendingResponse = fetch(`${app.listeningOrigin}/auth/request`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({ email: createEmail() }),
+    })
+    await once(app.server, 'request')
+
+    await app.close()
+
+    const response = await pendingResponse
+    expect(response.status).toBe(204)
+    expect(response.headers.get('connection')).toBe('close')
 })

@@ -18,6 +18,13 @@ export async function startServer(config: Config): Promise<FastifyInstance> {
         mailer: createSmtpMailer(config),
     })
     app.addHook('onClose', () => pool.end())
+    app.addHook('onSend', (_request, reply, _payload, done) => {
+        // A connection that is kept alive after its last response would delay the shutdown.
+        if (!app.server.listening) {
+            reply.header('Connection', 'close')
+        }
+        done()
+    })
     scheduleCleanup(app)
     try {
         await assertRowSecurityActive(pool)
