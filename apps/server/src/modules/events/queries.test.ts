@@ -120,6 +120,20 @@ it('returns each of many events with one timestamp exactly once', async () => {
     )
 })
 
+it('searches for a word that more than 500 items contain', async () => {
+    const owner = await createOwner(server)
+    await pushActions(
+        owner,
+        Array.from({ length: 500 }, () => buildCreateAction(owner)),
+    )
+    await createItem(owner)
+    await createItem(owner, { name: 'Saw' })
+
+    expect(
+        await listTypes(owner, { search: 'drill', limit: 500 }),
+    ).toHaveLength(501)
+})
+
 it('includes the whole local day of a daylight-saving change', async () => {
     const owner = await createOwner(server)
     const timestamps = [

@@ -4,7 +4,7 @@ import {
     type EventQuery,
     type Page,
 } from '@tapcrib/domain'
-import { and, eq, getTableColumns } from 'drizzle-orm'
+import { and, getTableColumns } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
 import { matchDateRange, matchValue } from '../../db/filters'
 import { events, items } from '../../db/schema'
@@ -13,7 +13,8 @@ import {
     ordinalField,
     revisionField,
 } from '../../http/pagination'
-import { buildSearchFilter } from '../items/search'
+import { selectItemValue } from '../items/selectItemValue'
+import { buildEventSearchFilter } from './search'
 
 const timestampKeyset = defineKeyset('desc', {
     at: [events.at, timestampField.required()],
@@ -42,17 +43,13 @@ export async function listEvents(
     const keyset: typeof timestampKeyset = query.itemId
         ? appliedOrderKeyset
         : timestampKeyset
-    const searchFilter = await buildSearchFilter(db, query.search, [
-        events.actorId,
-        events.holderId,
-    ])
+    const searchFilter = await buildEventSearchFilter(db, query.search)
     const rows = await db
-        .select({ ...getTableColumns(events), itemName: items.name })
+        .select({
+            ...getTableColumns(events),
+            itemName: selectItemValue<string | null>(events, items.name),
+        })
         .from(events)
-        .leftJoin(
-            items,
-            and(eq(items.orgId, events.orgId), eq(items.id, events.itemId)),
-        )
         .where(
             and(
                 matchValue(query.itemId, events.itemId),

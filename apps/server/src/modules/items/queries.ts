@@ -29,7 +29,7 @@ import { items } from '../../db/schema'
 import { defineKeyset } from '../../http/pagination'
 import { getLocalDate } from '../../timeZones'
 import { toItem } from './itemRows'
-import { buildSearchFilter } from './search'
+import { buildItemSearchFilter } from './search'
 
 const keyset = defineKeyset('asc', {
     sortKey: [items.sortKey, createTextField(MAX_CURSOR_LENGTH).defined()],
@@ -59,9 +59,7 @@ export async function listItems(
     context: MemberContext,
     query: ItemQuery,
 ): Promise<Page<Item>> {
-    const searchFilter = await buildSearchFilter(context.db, query.search, [
-        items.holderId,
-    ])
+    const searchFilter = await buildItemSearchFilter(context.db, query.search)
     const rows = await context.db
         .select()
         .from(items)

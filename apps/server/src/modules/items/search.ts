@@ -1,37 +1,57 @@
 import { normaliseSearchText, splitSearchWords } from '@tapcrib/domain'
-import { and, or, sql, type Column, type SQL } from 'drizzle-orm'
+import { and, or, type SQL } from 'drizzle-orm'
 import type { Database } from '../../db/database'
-import { matchSubstring } from '../../db/filters'
+import { matchIds, matchSubstring } from '../../db/filters'
 import { items, members } from '../../db/schema'
 
-/**
- * Matches rows for which every word of `search` occurs in the item's search text
- * or in the name of a member whose id is in one of `memberIdColumns`.
- */
-export async function buildSearchFilter(
+/** A record matches a term if its item meets `itemFilter` or one of its members is in `memberIds`. */
+interface SearchTerm {
+    itemFilter: SQL | undefined
+    memberIds: string[]
+}
+
+/** Returns a term for each word that occurs in a member's name, and one for all other words together. */
+export async function resolveSearchTerms(
     db: Database,
-    search: string | undefined,
-    memberIdColumns: Column[],
-): Promise<SQL | undefined> {
-    const words = splitSearchWords(search ?? '')
+    search = '',
+): Promise<SearchTerm[]> {
+    const words = splitSearchWords(search)
     if (words.length === 0) {
-        return undefined
+        return []
     }
     const memberRows = await db
         .select({ id: members.id, displayName: members.displayName })
         .from(members)
-    const wordFilters = words.map((word) => {
+    const terms: SearchTerm[] = []
+    const itemOnlyFilters: SQL[] = []
+    for (const word of new Set(words)) {
+        const itemFilter = matchSubstring(items.searchText, word)
         const memberIds = memberRows
             .filter(({ displayName }) =>
                 normaliseSearchText(displayName).includes(word),
             )
             .map(({ id }) => id)
-        const memberFilters = memberIdColumns.map((column) =>
-            sql`${column} = any(${sql.param(memberIds)})`.if(
-                memberIds.length > 0,
-            ),
-        )
-        return or(matchSubstring(items.searchText, word), ...memberFilters)
-    })
-    return and(...wordFilters)
+        if (memberIds.length > 0) {
+            terms.push({ itemFilter, memberIds })
+        } else {
+            itemOnlyFilters.push(itemFilter)
+        }
+    }
+    if (itemOnlyFilters.length > 0) {
+        terms.push({ itemFilter: and(...itemOnlyFilters), memberIds: [] })
+    }
+    return terms
+}
+
+/** Matches items whose search text or holder's name contains each word of `search`. */
+export async function buildItemSearchFilter(
+    db: Database,
+    search: string | undefined,
+): Promise<SQL | undefined> {
+    const terms = await resolveSearchTerms(db, search)
+    return and(
+        ...terms.map(({ itemFilter, memberIds }) =>
+            or(itemFilter, matchIds(items.holderId, memberIds)),
+        ),
+    )
 }

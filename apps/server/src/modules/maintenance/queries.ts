@@ -4,7 +4,7 @@ import {
     type MaintenanceReportSummary,
     type Page,
 } from '@tapcrib/domain'
-import { and, eq, getTableColumns } from 'drizzle-orm'
+import { and, getTableColumns } from 'drizzle-orm'
 import type { Database } from '../../db/database'
 import { matchValue } from '../../db/filters'
 import { items, maintenanceReports } from '../../db/schema'
@@ -13,6 +13,10 @@ import {
     ordinalField,
     revisionField,
 } from '../../http/pagination'
+import { selectItemValue } from '../items/selectItemValue'
+
+const itemName = selectItemValue<string>(maintenanceReports, items.name)
+const siteId = selectItemValue<string>(maintenanceReports, items.siteId)
 
 const keyset = defineKeyset('desc', {
     createdAt: [maintenanceReports.createdAt, timestampField.required()],
@@ -27,21 +31,14 @@ export async function listMaintenanceReports(
     const rows = await db
         .select({
             ...getTableColumns(maintenanceReports),
-            itemName: items.name,
-            siteId: items.siteId,
+            itemName,
+            siteId,
         })
         .from(maintenanceReports)
-        .innerJoin(
-            items,
-            and(
-                eq(items.orgId, maintenanceReports.orgId),
-                eq(items.id, maintenanceReports.itemId),
-            ),
-        )
         .where(
             and(
                 matchValue(query.itemId, maintenanceReports.itemId),
-                matchValue(query.siteId, items.siteId),
+                matchValue(query.siteId, siteId),
                 matchValue(query.state, maintenanceReports.state),
                 keyset.matchAfter(query.cursor),
             ),

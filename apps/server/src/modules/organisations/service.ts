@@ -11,6 +11,7 @@ import {
 import { eq } from 'drizzle-orm'
 import type { AppConfig } from '../../config'
 import type { UserContext, WriteContext } from '../../context'
+import { discardCachedPlans } from '../../db/database'
 import { bypassRowSecurity } from '../../db/rowSecurity'
 import { members, organisations } from '../../db/schema'
 import { InvalidInputError, NotFoundError } from '../../http/errors'
@@ -99,6 +100,7 @@ export async function deleteOrganisation(
 ): Promise<void> {
     assertOwnOrganisation(context, orgId)
     await bypassRowSecurity(context.db)
+    await discardCachedPlans(context.db)
     await context.db.delete(organisations).where(eq(organisations.id, orgId))
 }
 
