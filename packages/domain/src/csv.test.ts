@@ -1,0 +1,25 @@
+import { describe, expect, it } from 'vitest'
+import { escapeCsvCell, unescapeCsvCell } from './csv'
+
+const FORMULAS = ['=1+1', '+49 30', '-A1', '@SUM(A1)', '\t=1', '=1\n+2']
+const LOSSY_NUMBERS = ['000420', '12E3', '1234567890123456']
+const PLAIN_TEXTS = ['', 'Drill A', '0', '1182', '2027-01-08', "'90s saw"]
+
+describe('escapeCsvCell', () => {
+    it.each([...FORMULAS, ...LOSSY_NUMBERS])('escapes %j', (text) => {
+        expect(escapeCsvCell(text)).toBe(`'${text}`)
+    })
+
+    it.each(PLAIN_TEXTS)('does not change %j', (text) => {
+        expect(escapeCsvCell(text)).toBe(text)
+    })
+})
+
+describe('unescapeCsvCell', () => {
+    it.each([...FORMULAS, ...LOSSY_NUMBERS, ...PLAIN_TEXTS, "'=1", "''007"])(
+        'restores %j',
+        (text) => {
+            expect(unescapeCsvCell(escapeCsvCell(text))).toBe(text)
+        },
+    )
+})
