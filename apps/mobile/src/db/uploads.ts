@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, ne, notInArray } from 'drizzle-orm'
+import { and, desc, eq, inArray, ne, not, notInArray } from 'drizzle-orm'
 import type { Database } from '../services/services'
 import { isAnyOf } from './bulk'
 import { uploads } from './schema'
@@ -23,12 +23,12 @@ export function listUnsentUploads(database: Database, email: string): Upload[] {
     return database
         .select()
         .from(uploads)
-        .where(and(eq(uploads.email, email), ne(uploads.status, 'uploaded')))
+        .where(and(eq(uploads.email, email), not(IS_UPLOADED)))
         .orderBy(uploads.sequence)
         .all()
 }
 
-/** Lists `waiting` before `failed`, so that one failing photo does not block the others. */
+/** Lists `waiting` before `failed`, so that a photo that keeps timing out does not delay new ones. */
 export function listRetryableUploads(
     database: Database,
     memberId: string,
@@ -59,6 +59,24 @@ export function setUploadStatus(
         .update(uploads)
         .set({ status })
         .where(eq(uploads.photoKey, photoKey))
+        .run()
+}
+
+export function requeueUploads(
+    database: Database,
+    memberId: string,
+    photoKeys: string[],
+): void {
+    database
+        .update(uploads)
+        .set({ status: 'waiting' })
+        .where(
+            and(
+                eq(uploads.memberId, memberId),
+                isAnyOf(uploads.photoKey, photoKeys),
+                not(IS_UPLOADED),
+            ),
+        )
         .run()
 }
 

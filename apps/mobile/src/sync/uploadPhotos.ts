@@ -4,6 +4,7 @@ import {
     listRetryableUploads,
     listUploadKeys,
     setUploadStatus,
+    type Upload,
 } from '../db/uploads'
 import type { PhotoFileService } from '../services/photos'
 import type { Services } from '../services/services'
@@ -17,70 +18,78 @@ interface UploadContext extends SyncContext {
     keptPhotoCount: number
 }
 
-/**
- * Uploads the queued photos one at a time, and calls `onAttempt` after each.
- * Rejects at the first failure that a retry can fix.
- */
 export async function uploadPhotos(
     context: UploadContext,
     onAttempt: () => void,
 ): Promise<void> {
-    const { database, getOwner } = context
     for (const { photoKey } of listRetryableUploads(
-        database,
-        getOwner().member.id,
+        context.database,
+        context.getOwner().member.id,
     )) {
-        try {
-            await uploadPhoto(context, photoKey)
-        } catch (error) {
-            const isRetryable = isRetryableFailure(toFailure(error))
-            setUploadStatus(
-                database,
-                photoKey,
-                isRetryable ? 'failed' : 'rejected',
-            )
-            if (isRetryable) {
-                throw error
-            }
-        } finally {
-            onAttempt()
+        const status = await uploadPhoto(context, photoKey)
+        onAttempt()
+        if (status === 'failed') {
+            throw new Error(`The upload of photoKey ${photoKey} failed`)
         }
     }
 }
 
-/** Deletes the files that have no upload row. Call it only while no form holds unsaved photos. */
-export async function deleteUnusedPhotoFiles({
-    database,
-    photoFiles,
-}: Pick<Services, 'database' | 'photoFiles'>): Promise<void> {
+/** Sends one queued photo, and stores and returns its new status. */
+export async function uploadPhoto(
+    context: UploadContext,
+    photoKey: string,
+): Promise<Upload['status']> {
+    const { database, keptPhotoCount, signal } = context
+    const status = await sendPhoto(context, photoKey)
+    // A cancelled attempt says nothing about the photo, and repeating it is idempotent.
+    if (!signal?.aborted) {
+        setUploadStatus(database, photoKey, status)
+        await deleteUnusedPhotoFiles(
+            context,
+            deleteFinishedUploads(database, keptPhotoCount),
+        )
+    }
+    return status
+}
+
+/**
+ * Deletes the files of the `photoKeys` that have no upload row.
+ * The default includes the unsaved photos of an open form.
+ */
+export async function deleteUnusedPhotoFiles(
+    { database, photoFiles }: Pick<Services, 'database' | 'photoFiles'>,
+    photoKeys = photoFiles.listKeys(),
+): Promise<void> {
     const usedKeys = new Set(listUploadKeys(database))
-    const unusedKeys = photoFiles
-        .listKeys()
-        .filter((photoKey) => !usedKeys.has(photoKey))
     await Promise.all(
-        unusedKeys.map((photoKey) => photoFiles.deleteFile(photoKey)),
+        photoKeys
+            .filter((photoKey) => !usedKeys.has(photoKey))
+            .map((photoKey) => photoFiles.deleteFile(photoKey)),
     )
 }
 
-async function uploadPhoto(
-    { database, apiClient, photoFiles, keptPhotoCount, signal }: UploadContext,
+async function sendPhoto(
+    { apiClient, photoFiles, signal }: UploadContext,
     photoKey: string,
-): Promise<void> {
+): Promise<Upload['status']> {
     if (photoFiles.getFileUri(photoKey) === null) {
-        setUploadStatus(database, photoKey, 'rejected')
-        return
+        return 'rejected'
     }
-    const body = new FormData()
-    body.append('file', await photoFiles.openFile(photoKey), `${photoKey}.jpg`)
-    await apiClient.sendRequest('POST', '/media', {
-        body,
-        headers: { 'Idempotency-Key': photoKey },
-        timeoutMs: UPLOAD_TIMEOUT_MS,
-        signal,
-    })
-    setUploadStatus(database, photoKey, 'uploaded')
-    const expiredKeys = deleteFinishedUploads(database, keptPhotoCount)
-    await Promise.all(
-        expiredKeys.map((expiredKey) => photoFiles.deleteFile(expiredKey)),
-    )
+    try {
+        const body = new FormData()
+        body.append(
+            'file',
+            await photoFiles.openFile(photoKey),
+            `${photoKey}.jpg`,
+        )
+        await apiClient.sendRequest('POST', '/media', {
+            body,
+            headers: { 'Idempotency-Key': photoKey },
+            timeoutMs: UPLOAD_TIMEOUT_MS,
+            signal,
+        })
+        return 'uploaded'
+    } catch (error) {
+        return isRetryableFailure(toFailure(error)) ? 'failed' : 'rejected'
+    }
 }
