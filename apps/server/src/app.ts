@@ -1,3 +1,4 @@
+import multipart from '@fastify/multipart'
 import { MAX_BODY_BYTES } from '@tapcrib/domain'
 import Fastify, { type FastifyInstance } from 'fastify'
 import type { Pool } from 'pg'
@@ -10,11 +11,14 @@ import { registerAuthRoutes } from './modules/auth/routes'
 import { registerConflictRoutes } from './modules/conflicts/routes'
 import { registerEventRoutes } from './modules/events/routes'
 import { registerHealthRoutes } from './modules/health/routes'
+import { registerImportRoutes } from './modules/imports/routes'
 import { registerInviteRoutes } from './modules/invites/routes'
 import { registerItemRoutes } from './modules/items/routes'
 import { registerMaintenanceRoutes } from './modules/maintenance/routes'
+import { registerMediaRoutes } from './modules/media/routes'
 import { registerMemberRoutes } from './modules/members/routes'
 import { registerOrganisationRoutes } from './modules/organisations/routes'
+import { registerReportRoutes } from './modules/reports/routes'
 import { registerSiteRoutes } from './modules/sites/routes'
 import { registerSyncRoutes } from './modules/sync/routes'
 import { registerAccessControl } from './plugins/accessControl'
@@ -52,6 +56,7 @@ export async function buildApp(
 
     registerErrorHandler(app)
     await registerHttpDefaults(app)
+    await app.register(multipart)
     registerAccessControl(app)
 
     registerAccountRoutes(app)
@@ -60,11 +65,14 @@ export async function buildApp(
     registerConflictRoutes(app)
     registerEventRoutes(app)
     registerHealthRoutes(app)
+    registerImportRoutes(app)
     registerInviteRoutes(app)
     registerItemRoutes(app)
     registerMaintenanceRoutes(app)
+    registerMediaRoutes(app)
     registerMemberRoutes(app)
     registerOrganisationRoutes(app)
+    registerReportRoutes(app)
     registerSiteRoutes(app)
     registerSyncRoutes(app)
 

@@ -14,7 +14,7 @@ export type StoredAction = Pick<
     'action' | 'actorId' | 'revision' | 'refusalReason' | 'refusalItemName'
 >
 
-export type PhotoClaim = Pick<
+type PhotoClaim = Pick<
     typeof media.$inferSelect,
     'key' | 'memberId' | 'recordId' | 'itemId'
 >

@@ -1,10 +1,11 @@
 import {
     timestampField,
     type AuditEvent,
+    type EventFilter,
     type EventQuery,
     type Page,
 } from '@tapcrib/domain'
-import { and, getTableColumns } from 'drizzle-orm'
+import { and, getTableColumns, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
 import { matchDateRange, matchValue } from '../../db/filters'
 import { events, items } from '../../db/schema'
@@ -16,7 +17,7 @@ import {
 import { selectItemValue } from '../items/selectItemValue'
 import { buildEventSearchFilter } from './search'
 
-const timestampKeyset = defineKeyset('desc', {
+export const timestampKeyset = defineKeyset('desc', {
     at: [events.at, timestampField.required()],
     revision: [events.revision, revisionField],
     ordinal: [events.ordinal, ordinalField],
@@ -35,34 +36,38 @@ export function toAuditEvent(
     return { ...event, itemName, pendingSync: false }
 }
 
-export async function listEvents(
+export async function buildEventFilter(
     { db, organisation }: MemberContext,
+    query: EventFilter,
+): Promise<SQL | undefined> {
+    return and(
+        matchValue(query.itemId, events.itemId),
+        matchValue(query.siteId, events.siteId, events.fromSiteId),
+        matchValue(query.actorId, events.actorId),
+        matchValue(query.holderId, events.holderId),
+        matchValue(query.memberId, events.actorId, events.holderId),
+        matchValue(query.type, events.type),
+        matchDateRange(events.at, query, organisation.timeZone),
+        await buildEventSearchFilter(db, query.search),
+    )
+}
+
+export async function listEvents(
+    context: MemberContext,
     query: EventQuery,
 ): Promise<Page<AuditEvent>> {
     // Phone clocks differ, so only the applied order gives an item a consistent history.
     const keyset: typeof timestampKeyset = query.itemId
         ? appliedOrderKeyset
         : timestampKeyset
-    const searchFilter = await buildEventSearchFilter(db, query.search)
-    const rows = await db
+    const filter = await buildEventFilter(context, query)
+    const rows = await context.db
         .select({
             ...getTableColumns(events),
             itemName: selectItemValue<string | null>(events, items.name),
         })
         .from(events)
-        .where(
-            and(
-                matchValue(query.itemId, events.itemId),
-                matchValue(query.siteId, events.siteId, events.fromSiteId),
-                matchValue(query.actorId, events.actorId),
-                matchValue(query.holderId, events.holderId),
-                matchValue(query.memberId, events.actorId, events.holderId),
-                matchValue(query.type, events.type),
-                matchDateRange(events.at, query, organisation.timeZone),
-                searchFilter,
-                keyset.matchAfter(query.cursor),
-            ),
-        )
+        .where(and(filter, keyset.matchAfter(query.cursor)))
         .orderBy(...keyset.orderBy)
         .limit(query.limit + 1)
     return keyset.buildPage(rows, query.limit, (row) =>

@@ -41,7 +41,7 @@ const isMissing = isNotNull(items.missingSince)
 /** Equivalent to the status `assigned`, and served by a partial index. */
 const isHeld = isNotNull(items.holderId)
 
-function matchOverdueItems({
+export function matchOverdueItems({
     now,
     organisation,
 }: MemberContext): SQL | undefined {
