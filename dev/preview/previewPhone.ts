@@ -5,6 +5,8 @@ const START_EVENT = 'previewphonestart'
 
 /** What the preview's controls and the end-to-end tests operate. */
 export interface PreviewPhone extends StandIns {
+    /** Differs for each start of the app. */
+    startId: string
     /** Navigates within the running app. */
     openRoute: (href: string) => void
     setFontScale: (fontScale: number) => void

@@ -50,6 +50,21 @@ test.describe('preview controls', () => {
         await expect(phone.page).toHaveURL(new RegExp(`/items/${drill.id}`))
     })
 
+    test('list the tags of a test login after switching to it', async ({
+        organisation,
+        startPhone,
+    }) => {
+        await organisation.addItem({ name: 'Drill A' })
+        const desktop = await startPhone(organisation.owner, DESKTOP_OPTIONS)
+        await desktop.getByRole('button', /^Drill A/).waitFor()
+
+        await desktop.pressButton(/^Office worker/)
+
+        await expect(
+            desktop.getByRole('button', /^Generator 3 kW/),
+        ).toBeEnabled()
+    })
+
     test('switch NFC off', async ({ organisation, startPhone }) => {
         const desktop = await startPhone(organisation.owner, DESKTOP_OPTIONS)
         const app = desktop.page.frameLocator('iframe')

@@ -49,7 +49,7 @@ export function AccountSection({ phone }: AccountSectionProps): ReactNode {
                 await prepareStorage(openPhoneStorage(name))
                 savePreferences({ phoneName: name })
                 setPhoneName(name)
-                await phone.restartApp()
+                void phone.restartApp()
             } catch (error) {
                 setErrorMessage(toFailure(error).message)
             }

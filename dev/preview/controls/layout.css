@@ -58,6 +58,8 @@
     height: var(--phone-height);
     border: 0;
     border-radius: 38px;
+    outline: 3px solid #16171b;
+    outline-offset: -1px;
     background: Canvas;
 }
 

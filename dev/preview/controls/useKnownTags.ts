@@ -25,7 +25,8 @@ export function useKnownTags(phone: PreviewPhone, search: string): KnownTags {
         () => loadPreferences().tappedTagUids,
     )
     const { data: items = [] } = useSWR(
-        ['items', search],
+        // A promise of an unloaded frame never settles, so each start needs its own key.
+        ['items', phone.startId, search],
         async () =>
             fetchItems(await phone.services.tokenStorage.loadToken(), search),
         { refreshInterval: POLL_INTERVAL_MS, keepPreviousData: true },

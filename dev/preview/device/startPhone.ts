@@ -56,6 +56,7 @@ export async function startPhone(): Promise<PreviewPhone> {
     return {
         services,
         controls,
+        startId: services.createId(),
         openRoute: (href) => {
             router.navigate(href)
         },
