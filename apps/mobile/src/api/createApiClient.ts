@@ -5,7 +5,12 @@ const DEFAULT_TIMEOUT_MS = 10_000
 
 type HttpMethod = 'GET' | 'POST' | 'PATCH' | 'DELETE'
 
+/** Who sends a request: a screen, the sync loop or the upload loop. */
+export type RequestSource = 'screen' | 'sync' | 'upload'
+
 export interface RequestOptions {
+    /** The default is `screen`. */
+    source?: RequestSource
     /** Properties with the value undefined are omitted. */
     query?: object
     /** Sent as JSON, unless it is a `FormData`. */
@@ -29,7 +34,7 @@ export interface ApiClientOptions {
     fetch: Fetch
     getToken: () => string | null
     /** Called after each request that was not cancelled, with null for a success. */
-    onResult: (failure: Failure | null) => void
+    onResult: (failure: Failure | null, source: RequestSource) => void
 }
 
 type RequestResult = { body: unknown; failure: null } | { failure: Failure }
@@ -56,7 +61,7 @@ export function createApiClient({
             const message = `${method} ${path} was cancelled, or its session ended`
             throw new ApiError({ code: 'offline', message })
         }
-        onResult(result.failure)
+        onResult(result.failure, options.source ?? 'screen')
         if (result.failure) {
             throw new ApiError(result.failure)
         }

@@ -1,5 +1,5 @@
 import type { IsoTimestamp, PushResult } from '@tapcrib/domain'
-import { and, desc, eq, ne, type SQL } from 'drizzle-orm'
+import { and, desc, eq, max, ne, type SQL } from 'drizzle-orm'
 import type { Database } from '../services/services'
 import { isAnyOf } from './bulk'
 import { outbox } from './schema'
@@ -10,7 +10,7 @@ export function insertEntry(
     database: Database,
     entry: Pick<
         OutboxEntry,
-        'memberId' | 'email' | 'itemName' | 'action' | 'queuedAt'
+        'memberId' | 'email' | 'itemName' | 'targetName' | 'action' | 'queuedAt'
     >,
 ): void {
     const { id, itemId } = entry.action
@@ -39,11 +39,7 @@ export function listPendingEntries(
 ): OutboxEntry[] {
     return listEntries(
         database,
-        and(
-            eq(outbox.memberId, memberId),
-            ne(outbox.status, 'refused'),
-            isAnyOf(outbox.itemId, itemIds),
-        ),
+        and(isPending(memberId), isAnyOf(outbox.itemId, itemIds)),
     )
 }
 
@@ -75,17 +71,31 @@ export function listEntryItemIds(
         .map((row) => row.itemId)
 }
 
-export function findLastWaitingTimestamp(
+/** Includes applied entries, because a cache reset sends them again. */
+export function findLastPendingTimestamp(
     database: Database,
     memberId: string,
 ): IsoTimestamp | undefined {
     return database
         .select({ action: outbox.action })
         .from(outbox)
-        .where(hasStatus(memberId, 'waiting'))
+        .where(isPending(memberId))
         .orderBy(desc(outbox.sequence))
         .limit(1)
         .get()?.action.at
+}
+
+/** Returns 0 if no entry is applied. */
+export function getLatestAppliedRevision(
+    database: Database,
+    memberId: string,
+): number {
+    const row = database
+        .select({ revision: max(outbox.revision) })
+        .from(outbox)
+        .where(hasStatus(memberId, 'applied'))
+        .get()
+    return row?.revision ?? 0
 }
 
 export function savePushResult(
@@ -118,22 +128,24 @@ export function requeueAppliedEntries(
         .run()
 }
 
-/** Refuses what the user with `email` queued under a membership other than `memberId`. */
-export function refuseFormerMemberEntries(
+/** Closes the queues of the user with `email` under memberships other than `memberId`. */
+export function closeFormerMemberEntries(
     database: Database,
     email: string,
     memberId: string | undefined,
 ): void {
+    const isFormer = and(
+        eq(outbox.email, email),
+        memberId ? ne(outbox.memberId, memberId) : undefined,
+    )
     database
         .update(outbox)
         .set({ status: 'refused', reason: 'membership_ended' })
-        .where(
-            and(
-                eq(outbox.email, email),
-                eq(outbox.status, 'waiting'),
-                memberId ? ne(outbox.memberId, memberId) : undefined,
-            ),
-        )
+        .where(and(isFormer, eq(outbox.status, 'waiting')))
+        .run()
+    database
+        .delete(outbox)
+        .where(and(isFormer, eq(outbox.status, 'applied')))
         .run()
 }
 
@@ -161,6 +173,10 @@ function listEntries(
         .where(condition)
         .orderBy(outbox.sequence)
         .all()
+}
+
+function isPending(memberId: string): SQL | undefined {
+    return and(eq(outbox.memberId, memberId), ne(outbox.status, 'refused'))
 }
 
 function hasStatus(

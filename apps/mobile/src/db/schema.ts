@@ -21,7 +21,8 @@ export const settings = sqliteTable('settings', {
 /** At most one row, which describes the cached data. */
 export const cacheInfo = sqliteTable('cache_info', {
     memberId: text('member_id').primaryKey(),
-    cursor: text('cursor').notNull(),
+    /** Null after the server required a reset. The next page then replaces the cache. */
+    cursor: text('cursor'),
     directory: text('directory', { mode: 'json' }).$type<Directory>(),
     totalItemCount: integer('total_item_count'),
     /** Null until the first sync completes. */
@@ -33,12 +34,13 @@ export const snapshots = sqliteTable(
     'snapshots',
     {
         itemId: text('item_id').primaryKey(),
-        revision: integer('revision').notNull(),
+        /** True if a lookup fetched the item ahead of the pull. */
+        isProvisional: integer('is_provisional', { mode: 'boolean' }).notNull(),
         snapshot: text('snapshot', { mode: 'json' })
             .$type<ItemSnapshot>()
             .notNull(),
     },
-    (table) => [index('snapshots_revision').on(table.revision)],
+    (table) => [index('snapshots_provisional').on(table.isProvisional)],
 )
 
 /** Each item as displayed. Derived from `snapshots` and `outbox`, for lists and search. */
@@ -104,7 +106,10 @@ export const outbox = sqliteTable(
         id: text('id').notNull().unique(),
         ...queueOwnerColumns,
         itemId: text('item_id').notNull(),
-        itemName: text('item_name').notNull(),
+        /** Null for a damage report on an item that has left the cache. */
+        itemName: text('item_name'),
+        /** From `getTargetName`. It is stored because a removed member has no directory. */
+        targetName: text('target_name').notNull(),
         action: text('action', { mode: 'json' }).$type<Action>().notNull(),
         /** The phone's time. `action.at` is later if the clock was set back. */
         queuedAt: text('queued_at').notNull(),

@@ -4,9 +4,6 @@ import type { Database } from '../services/services'
 import { insertRows, isAnyOf } from './bulk'
 import { snapshots } from './schema'
 
-/** Marks a snapshot that a lookup fetched ahead of the pull. */
-export const PROVISIONAL_REVISION = 0
-
 export function listSnapshots(
     database: Database,
     itemIds: string[],
@@ -23,7 +20,7 @@ export function listProvisionalItemIds(database: Database): string[] {
     return database
         .select({ itemId: snapshots.itemId })
         .from(snapshots)
-        .where(eq(snapshots.revision, PROVISIONAL_REVISION))
+        .where(eq(snapshots.isProvisional, true))
         .all()
         .map((row) => row.itemId)
 }
@@ -35,10 +32,14 @@ export function countSnapshots(database: Database): number {
     )
 }
 
-export function saveSnapshots(database: Database, items: ItemSnapshot[]): void {
+export function saveSnapshots(
+    database: Database,
+    items: ItemSnapshot[],
+    { isProvisional = false } = {},
+): void {
     const rows = items.map((snapshot) => ({
         itemId: snapshot.item.id,
-        revision: snapshot.revision,
+        isProvisional,
         snapshot,
     }))
     deleteSnapshots(

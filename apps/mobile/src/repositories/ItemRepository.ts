@@ -29,6 +29,9 @@ export type TagLookup =
     /** The tag is not in the cache, and the server could not be asked. */
     | { status: 'not_cached' }
 
+/** `itemName` labels the outbox entry if the item is not cached. */
+export type SubmittedAction = Action & { itemName?: string }
+
 export type SubmitResult =
     /** `detail` is null if the member can no longer read the item. */
     | { isAccepted: true; detail: ItemDetail | null }
@@ -43,6 +46,8 @@ export interface ItemRepository {
     listHolders: () => Promise<HolderCount[]>
     /** Returns null if the item does not exist or the member may not read it. */
     findItem: (itemId: string) => Promise<ItemDetail | null>
+    /** Omits the items that the member may not read, or that the cache does not have yet. */
+    findItems: (itemIds: string[]) => Promise<ItemDetail[]>
     findItemByTag: (tagUid: string) => Promise<TagLookup>
     listMaintenanceReports: (
         query: MaintenanceFilter & PageRequest,
@@ -50,5 +55,5 @@ export interface ItemRepository {
     /** Returns the events of the actions that wait in the outbox, newest first. */
     listPendingEvents: () => Promise<AuditEvent[]>
     /** Takes validated actions and returns one result for each. An accepted action is durable. */
-    submitActions: (actions: Action[]) => Promise<SubmitResult[]>
+    submitActions: (actions: SubmittedAction[]) => Promise<SubmitResult[]>
 }

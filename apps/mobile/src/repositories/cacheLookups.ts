@@ -1,21 +1,24 @@
-import { canReadItem, type ItemDetail } from '@tapcrib/domain'
+import {
+    canReadItem,
+    type ItemDetail,
+    type ItemSnapshot,
+} from '@tapcrib/domain'
 import { ApiError, isRetryableFailure, toFailure } from '../api/ApiError'
 import { findItemByTag } from '../db/itemQueries'
-import {
-    listSnapshots,
-    PROVISIONAL_REVISION,
-    saveSnapshots,
-} from '../db/snapshots'
+import { getLatestAppliedRevision } from '../db/outbox'
+import { listSnapshots, saveSnapshots } from '../db/snapshots'
 import { rebuildDisplayRows, replayItems } from '../sync/replay'
 import type { SyncContext } from '../sync/SyncContext'
 import { fetchItemDetail } from './fetchItemDetail'
 import type { TagLookup } from './ItemRepository'
 
-/** On a weak connection, a tap on an unknown tag must still get a quick answer. */
-const TAG_LOOKUP_TIMEOUT_MS = 4000
+/** On a weak connection, a cache miss must still get a quick answer. */
+const LOOKUP_TIMEOUT_MS = 4000
 
 export interface CacheContext extends SyncContext {
     isOnline: () => boolean
+    isOfflineStorageOn: () => boolean
+    requestSync: () => void
 }
 
 /** Returns undefined if the item is not cached, and null if the member can no longer read it. */
@@ -36,17 +39,11 @@ export async function lookUpItem(
     if (cachedDetail !== undefined) {
         return cachedDetail
     }
-    if (!context.isOnline()) {
-        throw new ApiError({
-            code: 'offline',
-            message: `Item ${itemId} is not cached`,
-        })
-    }
-    const detail = await fetchItemDetail(
-        context.apiClient,
+    const snapshot = await fetchSnapshot(
+        context,
         `/items/${encodeURIComponent(itemId)}`,
     )
-    return detail && addFetchedItem(context, detail)
+    return snapshot && replaySnapshot(context, snapshot)
 }
 
 export async function lookUpTag(
@@ -54,15 +51,17 @@ export async function lookUpTag(
     tagUid: string,
 ): Promise<TagLookup> {
     const item = findItemByTag(context.database, tagUid)
-    const detail = item && findCachedItem(context, item.id)
-    if (detail) {
-        return { status: 'found', detail }
-    }
-    if (!context.isOnline()) {
-        return { status: 'not_cached' }
+    const cachedDetail = item && findCachedItem(context, item.id)
+    if (cachedDetail) {
+        return { status: 'found', detail: cachedDetail }
     }
     try {
-        return await lookUpTagOnServer(context, tagUid)
+        const snapshot = await fetchSnapshot(context, `/items/by-tag/${tagUid}`)
+        const detail = snapshot && replaySnapshot(context, snapshot)
+        // A waiting action can have unlinked the tag.
+        return detail?.item.tagUid === tagUid
+            ? { status: 'found', detail }
+            : { status: 'not_registered' }
     } catch (error) {
         if (isRetryableFailure(toFailure(error))) {
             return { status: 'not_cached' }
@@ -71,33 +70,56 @@ export async function lookUpTag(
     }
 }
 
-async function lookUpTagOnServer(
+/** Fetches an item and caches it, so that actions on it can be queued before the pull delivers it. */
+async function fetchSnapshot(
     context: CacheContext,
-    tagUid: string,
-): Promise<TagLookup> {
-    const path = `/items/by-tag/${tagUid}`
-    const fetchedDetail = await fetchItemDetail(
-        context.apiClient,
-        path,
-        TAG_LOOKUP_TIMEOUT_MS,
-    )
-    const detail = fetchedDetail && addFetchedItem(context, fetchedDetail)
-    return detail ? { status: 'found', detail } : { status: 'not_registered' }
+    path: string,
+): Promise<ItemSnapshot | null> {
+    const { database, apiClient, getOwner } = context
+    if (!context.isOnline()) {
+        throw new ApiError({
+            code: 'offline',
+            message: `${path} is not cached`,
+        })
+    }
+    // The response includes every action that was applied before the request.
+    const revision = getLatestAppliedRevision(database, getOwner().member.id)
+    const detail = await fetchItemDetail(apiClient, path, LOOKUP_TIMEOUT_MS)
+    const snapshot = detail && { ...detail, revision }
+    if (snapshot && context.isOfflineStorageOn()) {
+        addProvisionalSnapshot(context, snapshot)
+    }
+    return snapshot
 }
 
-/** Caches `detail` so that actions on it can be queued before the pull delivers it. */
-function addFetchedItem(
-    context: CacheContext,
-    detail: ItemDetail,
-): ItemDetail | null {
-    const itemIds = [detail.item.id]
-    context.database.transaction((transaction) => {
-        if (listSnapshots(transaction, itemIds).length === 0) {
-            saveSnapshots(transaction, [
-                { ...detail, revision: PROVISIONAL_REVISION },
-            ])
-            rebuildDisplayRows(transaction, context.getOwner(), itemIds)
-        }
+function addProvisionalSnapshot(
+    { database, getOwner, requestSync }: CacheContext,
+    snapshot: ItemSnapshot,
+): void {
+    const owner = getOwner()
+    const itemIds = [snapshot.item.id]
+    // Only a pull replaces a snapshot, because it can have stored a newer one during the lookup.
+    if (listSnapshots(database, itemIds).length > 0) {
+        requestSync()
+        return
+    }
+    database.transaction((transaction) => {
+        saveSnapshots(transaction, [snapshot], { isProvisional: true })
+        rebuildDisplayRows(transaction, owner, itemIds)
     })
-    return findCachedItem(context, detail.item.id) ?? null
+}
+
+/** Returns null if the pending actions end the member's read access. */
+function replaySnapshot(
+    { database, getOwner }: CacheContext,
+    snapshot: ItemSnapshot,
+): ItemDetail | null {
+    const owner = getOwner()
+    const [detail] = replayItems(
+        database,
+        owner,
+        [snapshot.item.id],
+        [snapshot],
+    )
+    return detail && canReadItem(owner.member, detail.item) ? detail : null
 }

@@ -1,11 +1,12 @@
 import {
     getDateAtOffset,
     toErrorBody,
-    type Action,
     type AuditEvent,
     type IsoDate,
+    type Refusal,
 } from '@tapcrib/domain'
-import { getCachedDirectory } from '../db/cacheInfo'
+import type { Failure } from '../api/ApiError'
+import { findCacheInfo, getCachedDirectory } from '../db/cacheInfo'
 import {
     countItems,
     listCategories,
@@ -22,7 +23,11 @@ import {
     lookUpTag,
     type CacheContext,
 } from './cacheLookups'
-import type { ItemRepository, SubmitResult } from './ItemRepository'
+import type {
+    ItemRepository,
+    SubmitResult,
+    SubmittedAction,
+} from './ItemRepository'
 
 /** Creates the repository for offline storage on. Only a cache miss sends a request. */
 export function createCachedRepository(context: CacheContext): ItemRepository {
@@ -41,6 +46,12 @@ export function createCachedRepository(context: CacheContext): ItemRepository {
         listCategories: () => Promise.resolve(listCategories(database)),
         listHolders: () => Promise.resolve(listHolders(database, getToday())),
         findItem: (itemId) => lookUpItem(context, itemId),
+        findItems: (itemIds) =>
+            Promise.resolve(
+                itemIds.flatMap(
+                    (itemId) => findCachedItem(context, itemId) ?? [],
+                ),
+            ),
         findItemByTag: (tagUid) => lookUpTag(context, tagUid),
         listMaintenanceReports: (query) =>
             Promise.resolve(listMaintenanceReports(database, query)),
@@ -63,7 +74,7 @@ function listPendingEvents({ database, getOwner }: CacheContext): AuditEvent[] {
 
 function submitActions(
     context: CacheContext,
-    actions: Action[],
+    actions: SubmittedAction[],
 ): SubmitResult[] {
     const { database, clock, getOwner } = context
     const refusals = queueActions(
@@ -75,10 +86,21 @@ function submitActions(
     return actions.map(({ itemId }, index) => {
         const refusal = refusals[index]
         return refusal
-            ? { isAccepted: false, failure: toErrorBody(refusal) }
+            ? { isAccepted: false, failure: toSubmitFailure(context, refusal) }
             : {
                   isAccepted: true,
                   detail: findCachedItem(context, itemId) ?? null,
               }
     })
+}
+
+/** Before the first sync completes, a cache miss does not mean that the item is unreadable. */
+function toSubmitFailure(
+    { database, getOwner }: CacheContext,
+    refusal: Refusal,
+): Failure {
+    const syncedAt = findCacheInfo(database, getOwner().member.id)?.syncedAt
+    return refusal.reason === 'not_found' && !syncedAt
+        ? { code: 'offline', message: 'The item is not cached yet' }
+        : toErrorBody(refusal)
 }

@@ -18,6 +18,13 @@ export function createRemoteRepository(apiClient: ApiClient): ItemRepository {
         return page.rows
     }
 
+    function findItem(itemId: string): Promise<ItemDetail | null> {
+        return fetchItemDetail(
+            apiClient,
+            `/items/${encodeURIComponent(itemId)}`,
+        )
+    }
+
     return {
         async getDirectory() {
             const [members, sites] = await Promise.all([
@@ -31,8 +38,11 @@ export function createRemoteRepository(apiClient: ApiClient): ItemRepository {
             apiClient.sendRequest('GET', '/items/counts', { query }),
         listCategories: () => fetchRows('/items/categories'),
         listHolders: () => fetchRows('/items/holders'),
-        findItem: (itemId) =>
-            fetchItemDetail(apiClient, `/items/${encodeURIComponent(itemId)}`),
+        findItem,
+        async findItems(itemIds) {
+            const details = await Promise.all(itemIds.map(findItem))
+            return details.filter((detail) => detail !== null)
+        },
         async findItemByTag(tagUid) {
             const detail = await fetchItemDetail(
                 apiClient,

@@ -8,6 +8,7 @@ export interface Dependencies {
     services: Services
     apiClient: ApiClient
     syncContext: SyncContext
+    getMemberId: () => string | undefined
     isOnline: () => boolean
     isOfflineStorageOn: () => boolean
     getRepository: () => ItemRepository

@@ -5,7 +5,8 @@ import { createRemoteRepository } from '../repositories/createRemoteRepository'
 import type { Services } from '../services/services'
 import type { CacheOwner } from '../sync/replay'
 import type { Dependencies } from './Dependencies'
-import { selectAccount, selectToken } from './slices/session'
+import { selectAccount, selectMembership, selectToken } from './slices/session'
+import { syncRequested } from './slices/sync'
 import { handleRequestResult } from './thunks/handleRequestResult'
 import type { StoreAccess } from './types'
 
@@ -33,8 +34,8 @@ export function createDependencies(
         apiUrl: services.apiUrl,
         fetch: services.fetch,
         getToken: () => selectToken(getStore().getState()),
-        onResult: (failure) => {
-            getStore().dispatch(handleRequestResult(failure))
+        onResult: (failure, source) => {
+            getStore().dispatch(handleRequestResult(failure, source))
         },
     })
     const syncContext = {
@@ -46,6 +47,10 @@ export function createDependencies(
     const cachedRepository = createCachedRepository({
         ...syncContext,
         isOnline,
+        isOfflineStorageOn,
+        requestSync: () => {
+            getStore().dispatch(syncRequested())
+        },
     })
     const remoteRepository = createRemoteRepository(apiClient)
 
@@ -53,6 +58,7 @@ export function createDependencies(
         services,
         apiClient,
         syncContext,
+        getMemberId: () => selectMembership(getStore().getState())?.member.id,
         isOnline,
         isOfflineStorageOn,
         getRepository: () =>

@@ -1,5 +1,5 @@
 import type { PullResponse } from '@tapcrib/domain'
-import { deleteCache, findCacheInfo, saveCacheInfo } from '../db/cacheInfo'
+import { findCacheInfo, saveCacheInfo } from '../db/cacheInfo'
 import {
     deleteAppliedEntries,
     listEntryItemIds,
@@ -12,35 +12,38 @@ import {
 } from '../db/snapshots'
 import type { Database } from '../services/services'
 import { rebuildDisplayRows, type CacheOwner } from './replay'
+import { resetCache } from './resetCache'
+import { sendSyncRequest } from './sendSyncRequest'
 import type { SyncContext } from './SyncContext'
 
 /** SQLite blocks the JavaScript thread while it stores a page, so pages are small. */
 const PULL_PAGE_SIZE = 200
-const PULL_TIMEOUT_MS = 30_000
+
+export type PageListener = (page: PullResponse, hasItemChanges: boolean) => void
 
 /** Stores the server's changes page by page, and calls `onPage` after each. */
 export async function pullChanges(
-    { database, apiClient, clock, getOwner, signal }: SyncContext,
-    onPage: (page: PullResponse, hasItemChanges: boolean) => void,
+    context: SyncContext,
+    onPage: PageListener,
 ): Promise<'completed' | 'reset'> {
+    const { database, clock, getOwner } = context
     const memberId = getOwner().member.id
     const provisionalItemIds = listProvisionalItemIds(database)
     for (;;) {
-        const page = await apiClient.sendRequest<PullResponse>('GET', '/sync', {
-            query: {
-                cursor: findCacheInfo(database, memberId)?.cursor,
-                limit: PULL_PAGE_SIZE,
-            },
-            timeoutMs: PULL_TIMEOUT_MS,
-            signal,
+        const storedCursor = findCacheInfo(database, memberId)?.cursor
+        const page = await sendSyncRequest<PullResponse>(context, 'GET', {
+            query: { cursor: storedCursor ?? undefined, limit: PULL_PAGE_SIZE },
         })
-        const owner = getOwnerAfterPage(getOwner(), page)
         if (page.isResetRequired) {
-            resetCache(database, owner)
+            prepareReset(database, memberId)
             return 'reset'
         }
+        const owner = getOwnerAfterPage(getOwner(), page)
         const changedCount = database.transaction((transaction) => {
             const { cursor, members, sites, totalItemCount, hasMore } = page
+            if (storedCursor === null) {
+                resetCache(transaction, owner)
+            }
             saveCacheInfo(transaction, {
                 memberId,
                 cursor,
@@ -62,18 +65,13 @@ export async function pullChanges(
 }
 
 /**
- * Deletes the cache and keeps the outbox. Applied actions are sent again,
- * because a server that was restored from a backup may have lost them.
+ * The old items stay until the first page replaces them, so a lost connection leaves a usable cache.
+ * Applied actions are sent again, because a server that was restored from a backup may have lost them.
  */
-export function resetCache(database: Database, owner: CacheOwner): void {
+function prepareReset(database: Database, memberId: string): void {
     database.transaction((transaction) => {
-        deleteCache(transaction)
-        requeueAppliedEntries(transaction, owner.member.id)
-        rebuildDisplayRows(
-            transaction,
-            owner,
-            listEntryItemIds(transaction, owner.email, 'waiting'),
-        )
+        saveCacheInfo(transaction, { memberId, cursor: null })
+        requeueAppliedEntries(transaction, memberId)
     })
 }
 

@@ -7,14 +7,23 @@ import {
 } from '@tapcrib/domain'
 import { getCachedDirectory } from '../db/cacheInfo'
 import { findItemByTag } from '../db/itemQueries'
-import { findLastWaitingTimestamp, insertEntry } from '../db/outbox'
+import { findLastPendingTimestamp, insertEntry } from '../db/outbox'
+import type { Directory, SubmittedAction } from '../repositories/ItemRepository'
 import type { Database } from '../services/services'
+import { getTargetName } from './getTargetName'
 import {
     createReplayContext,
     rebuildDisplayRows,
     replayItems,
     type CacheOwner,
 } from './replay'
+
+interface QueueContext {
+    database: Database
+    owner: CacheOwner
+    directory: Directory
+    now: IsoTimestamp
+}
 
 /**
  * Commits the actions that the cached state allows to the outbox.
@@ -23,52 +32,70 @@ import {
 export function queueActions(
     database: Database,
     owner: CacheOwner,
-    actions: Action[],
+    actions: SubmittedAction[],
     now: IsoTimestamp,
 ): (Refusal | null)[] {
     return database.transaction((transaction) => {
-        const cacheChecks = createCacheChecks(transaction)
-        return actions.map((action) =>
-            queueAction(transaction, owner, action, {
-                ...createReplayContext(owner, action.id, now),
-                ...cacheChecks,
-            }),
-        )
+        const directory = getCachedDirectory(transaction)
+        const context = { database: transaction, owner, directory, now }
+        return actions.map((action) => queueAction(context, action))
     })
 }
 
 function queueAction(
-    database: Database,
-    owner: CacheOwner,
-    action: Action,
-    context: ActionContext,
+    context: QueueContext,
+    { itemName, ...action }: SubmittedAction,
 ): Refusal | null {
-    const [detail = null] = replayItems(database, owner, [action.itemId])
-    const result = applyAction(detail, action, context)
+    const [detail = null] = replayItems(context.database, context.owner, [
+        action.itemId,
+    ])
+    // A site worker's return can remove the item from the cache before they send the damage report.
+    if (!detail && action.type === 'open_maintenance_report') {
+        appendToOutbox(context, action, itemName ?? null)
+        return null
+    }
+    const result = applyAction(
+        detail,
+        action,
+        createActionContext(context, action),
+    )
     if (!result.isApplied) {
         return result.refusal
     }
+    appendToOutbox(context, action, result.state.item.name)
+    return null
+}
+
+function appendToOutbox(
+    { database, owner, directory, now }: QueueContext,
+    action: Action,
+    itemName: string | null,
+): void {
     // The server sorts by `at`, so it must not decrease when the clock is set back.
-    const lastAt = findLastWaitingTimestamp(database, owner.member.id)
+    const lastAt = findLastPendingTimestamp(database, owner.member.id)
     const at = lastAt && lastAt > action.at ? lastAt : action.at
     insertEntry(database, {
         memberId: owner.member.id,
         email: owner.email,
-        itemName: result.state.item.name,
+        itemName,
+        targetName: getTargetName(action, directory),
         action: { ...action, at },
-        queuedAt: context.receivedAt,
+        queuedAt: now,
     })
     rebuildDisplayRows(database, owner, [action.itemId])
-    return null
 }
 
-function createCacheChecks(database: Database): Partial<ActionContext> {
-    const { members, sites } = getCachedDirectory(database)
+/** A member or site that the directory does not have yet is left for the server to check. */
+function createActionContext(
+    { database, owner, directory: { members, sites }, now }: QueueContext,
+    action: Action,
+): ActionContext {
     return {
+        ...createReplayContext(owner, action.id, now),
         isActiveMember: (memberId) =>
-            members.some(({ id, active }) => id === memberId && active),
+            !members.some(({ id, active }) => id === memberId && !active),
         isActiveSite: (siteId) =>
-            sites.some(({ id, archived }) => id === siteId && !archived),
+            !sites.some(({ id, archived }) => id === siteId && archived),
         findItemByTag: (tagUid) => findItemByTag(database, tagUid),
     }
 }

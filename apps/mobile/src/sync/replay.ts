@@ -81,14 +81,20 @@ export function rebuildDisplayRows(
     database: Database,
     owner: CacheOwner,
     itemIds: string[],
-    snapshots?: ItemSnapshot[],
+    snapshots = listSnapshots(database, itemIds),
 ): void {
+    // The server has checked the unchanged snapshots, possibly for a newer role than `owner` has.
+    const unchangedDetails = new Set<ItemDetail>(snapshots)
     const readableDetails = replayItems(
         database,
         owner,
         itemIds,
         snapshots,
-    ).filter(({ item }) => canReadItem(owner.member, item))
+    ).filter(
+        (detail) =>
+            unchangedDetails.has(detail) ||
+            canReadItem(owner.member, detail.item),
+    )
     replaceDisplayRows(database, itemIds, readableDetails)
 }
 

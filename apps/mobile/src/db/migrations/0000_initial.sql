@@ -30,7 +30,8 @@ CREATE TABLE `outbox` (
 	`member_id` text NOT NULL,
 	`email` text NOT NULL,
 	`item_id` text NOT NULL,
-	`item_name` text NOT NULL,
+	`item_name` text,
+	`target_name` text NOT NULL,
 	`action` text NOT NULL,
 	`queued_at` text NOT NULL,
 	`status` text NOT NULL,
@@ -65,11 +66,11 @@ CREATE TABLE `settings` (
 --> statement-breakpoint
 CREATE TABLE `snapshots` (
 	`item_id` text PRIMARY KEY NOT NULL,
-	`revision` integer NOT NULL,
+	`is_provisional` integer NOT NULL,
 	`snapshot` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `snapshots_revision` ON `snapshots` (`revision`);--> statement-breakpoint
+CREATE INDEX `snapshots_provisional` ON `snapshots` (`is_provisional`);--> statement-breakpoint
 CREATE TABLE `uploads` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`photo_key` text NOT NULL,

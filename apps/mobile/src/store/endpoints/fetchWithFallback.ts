@@ -8,11 +8,18 @@ export type MaybeStored<Body> = Body & { storedAt?: IsoTimestamp }
 
 /** Sends a GET request. With offline storage on, a first page is stored and returned while offline. */
 export async function fetchWithFallback<Body extends object>(
-    { services, apiClient, isOnline, isOfflineStorageOn }: Dependencies,
+    {
+        services,
+        apiClient,
+        isOnline,
+        isOfflineStorageOn,
+        getMemberId,
+    }: Dependencies,
     path: string,
     query: PageRequest,
+    key = JSON.stringify([path, query]),
 ): Promise<MaybeStored<Body>> {
-    const key = JSON.stringify([path, query])
+    const memberId = getMemberId()
     const stored = findResponse(services.database, key)
     const fallback = stored && {
         ...(stored.body as Body),
@@ -23,7 +30,9 @@ export async function fetchWithFallback<Body extends object>(
     }
     try {
         const body = await apiClient.sendRequest<Body>('GET', path, { query })
-        if (isOfflineStorageOn() && query.cursor === undefined) {
+        // A removal during the request has deleted the cache, which must stay empty.
+        const isCacheInUse = isOfflineStorageOn() && getMemberId() === memberId
+        if (isCacheInUse && query.cursor === undefined) {
             saveResponse(services.database, {
                 key,
                 body,

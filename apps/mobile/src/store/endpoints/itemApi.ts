@@ -43,12 +43,9 @@ export const itemApi = createApi({
         }),
         /** Omits the ids of items that the member cannot read. */
         findItems: build.query<ItemDetail[], string[]>({
-            queryFn: createQueryFn(async ({ getRepository }, itemIds) => {
-                const details = await Promise.all(
-                    itemIds.map((itemId) => getRepository().findItem(itemId)),
-                )
-                return details.filter((detail) => detail !== null)
-            }),
+            queryFn: createQueryFn(({ getRepository }, itemIds) =>
+                getRepository().findItems(itemIds),
+            ),
             providesTags: ['ItemList'],
         }),
         listItems: build.infiniteQuery<Page<Item>, ItemFilter, string | null>({

@@ -1,5 +1,5 @@
 import { getRetryDelayMs } from '../../sync/getRetryDelayMs'
-import { selectMembership, selectToken } from '../slices/session'
+import { selectLoopKey } from '../selectLoopKey'
 import { syncItems, syncPhotos } from '../thunks/sync'
 import type { AppThunk, RootState, StartListening } from '../types'
 import { hasChanged } from './hasChanged'
@@ -11,12 +11,20 @@ type Task = (signal: AbortSignal) => AppThunk<Promise<boolean>>
 
 /** Photos have their own loop, so that a slow upload never delays an action. */
 export function addBackgroundLoops(startListening: StartListening): void {
-    addLoop(startListening, syncItems)
-    addLoop(startListening, syncPhotos)
+    addLoop(startListening, syncItems, ({ sync }) => sync.requestCount)
+    addLoop(
+        startListening,
+        syncPhotos,
+        ({ sync }) => sync.requestCount + sync.recoveryCount,
+    )
 }
 
-/** Runs one task at a time: after `syncRequested`, and on a timer while in the foreground. */
-function addLoop(startListening: StartListening, runTask: Task): void {
+/** Runs one task at a time: when the wake count increases, and on a timer while in the foreground. */
+function addLoop(
+    startListening: StartListening,
+    runTask: Task,
+    selectWakeCount: (state: RootState) => number,
+): void {
     startListening({
         predicate: hasChanged(selectLoopKey),
         effect: async (_action, listener) => {
@@ -25,14 +33,14 @@ function addLoop(startListening: StartListening, runTask: Task): void {
             while (selectLoopKey(listener.getState()) !== null) {
                 // The screen shows the result of a write before the request starts.
                 await listener.delay(0)
-                const { requestCount } = listener.getState().sync
+                const wakeCount = selectWakeCount(listener.getState())
                 const isSuccess = await listener.pause(
                     listener.dispatch(runTask(listener.signal)),
                 )
                 failureCount = isSuccess ? 0 : failureCount + 1
 
                 const isRequested = (): boolean =>
-                    listener.getState().sync.requestCount > requestCount
+                    selectWakeCount(listener.getState()) > wakeCount
                 if (!isRequested()) {
                     await listener.condition(
                         isRequested,
@@ -42,18 +50,6 @@ function addLoop(startListening: StartListening, runTask: Task): void {
             }
         },
     })
-}
-
-/** The loops restart when this key changes, and stop while it is null. */
-function selectLoopKey(state: RootState): string | null {
-    const membership = selectMembership(state)
-    return membership && state.sync.appState !== 'stopped'
-        ? [
-              selectToken(state),
-              membership.member.id,
-              state.preferences.isOfflineStorageOn,
-          ].join()
-        : null
 }
 
 function getDelayMs(

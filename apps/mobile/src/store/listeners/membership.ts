@@ -1,7 +1,7 @@
 import { findCacheInfo } from '../../db/cacheInfo'
-import { refuseFormerMemberEntries } from '../../db/outbox'
+import { closeFormerMemberEntries } from '../../db/outbox'
 import { rejectFormerMemberUploads } from '../../db/uploads'
-import { resetCache } from '../../sync/pullChanges'
+import { resetCache } from '../../sync/resetCache'
 import { itemApi } from '../endpoints/itemApi'
 import { serverApi } from '../endpoints/serverApi'
 import { memberChanged } from '../memberChanged'
@@ -33,7 +33,7 @@ function stopFormerMemberQueue(): AppThunk {
     return (_dispatch, getState, { services }) => {
         const { email, membership } = selectAccount(getState())
         if (selectToken(getState()) !== null) {
-            refuseFormerMemberEntries(
+            closeFormerMemberEntries(
                 services.database,
                 email,
                 membership?.member.id,

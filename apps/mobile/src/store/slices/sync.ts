@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { IsoTimestamp } from '@tapcrib/domain'
 import type { Failure } from '../../api/ApiError'
 import type { Upload } from '../../db/uploads'
+import { memberChanged } from '../memberChanged'
 
 /** A summary of the queue and the cache in SQLite. */
 export interface LocalStatus {
@@ -22,6 +23,9 @@ interface SyncState extends LocalStatus {
     isSyncing: boolean
     /** Incremented to wake the sync loop and the upload loop. */
     requestCount: number
+    /** Incremented when the connection or the server is back, to wake the upload loop. */
+    recoveryCount: number
+    /** The failure of the latest sync. */
     failure: Failure | null
 }
 
@@ -35,6 +39,7 @@ const initialState: SyncState = {
     isOnline: true,
     isSyncing: false,
     requestCount: 0,
+    recoveryCount: 0,
     failure: null,
 }
 
@@ -52,6 +57,9 @@ export const syncSlice = createSlice({
             state,
             { payload: isOnline }: PayloadAction<boolean>,
         ) {
+            if (isOnline && !state.isOnline) {
+                state.recoveryCount += 1
+            }
             state.isOnline = isOnline
         },
         syncRequested(state) {
@@ -64,6 +72,9 @@ export const syncSlice = createSlice({
             state,
             { payload: failure }: PayloadAction<Failure | null>,
         ) {
+            if (state.failure && !failure) {
+                state.recoveryCount += 1
+            }
             state.isSyncing = false
             state.failure = failure
         },
@@ -72,6 +83,11 @@ export const syncSlice = createSlice({
             { payload }: PayloadAction<LocalStatus>,
         ) => ({ ...state, ...payload }),
     },
+    extraReducers: (builder) =>
+        builder.addCase(memberChanged, (state) => {
+            state.isSyncing = false
+            state.failure = null
+        }),
     selectors: {
         /** Counts the actions and photos that the server has not received. */
         selectWaitingCount: (state) =>

@@ -7,13 +7,18 @@ import {
 } from '@tapcrib/domain'
 import { ApiError, isRetryableFailure } from '../../api/ApiError'
 import { deleteUploads, insertUpload } from '../../db/uploads'
-import type { SubmitResult, TagLookup } from '../../repositories/ItemRepository'
+import type {
+    SubmitResult,
+    SubmittedAction,
+    TagLookup,
+} from '../../repositories/ItemRepository'
 import { itemApi } from '../endpoints/itemApi'
 import { syncRequested } from '../slices/sync'
 import type { AppThunk } from '../types'
 import { loadLocalStatus } from './localStatus'
 
-export type IdentifiedDraft = ActionDraft & { id: string }
+export type IdentifiedDraft = ActionDraft &
+    Pick<SubmittedAction, 'id' | 'itemName'>
 
 export function lookUpTag(tagUid: string): AppThunk<Promise<TagLookup>> {
     return async (dispatch, _getState, { getRepository }) => {
@@ -32,9 +37,10 @@ export function submitActions(
     return async (dispatch, getState, { services, getRepository }) => {
         const at = services.clock.getNow().toISOString()
         const { deviceId } = getState().preferences
-        const actions = drafts.map((draft) =>
-            normaliseAction({ ...draft, at, deviceId }),
-        )
+        const actions = drafts.map(({ itemName, ...draft }) => ({
+            ...normaliseAction({ ...draft, at, deviceId }),
+            itemName,
+        }))
 
         // A crash between the two steps must not leave a record whose photos are not queued.
         dispatch(queueUploads(actions))
@@ -48,7 +54,13 @@ export function submitActions(
                 deleteUploads(services.database, getAttachedPhotoKeys(action))
             }
         })
-        dispatch(itemApi.util.invalidateTags(['ItemList']))
+        // A refusal means that the displayed item is out of date.
+        const isAllAccepted = results.every((result) => result.isAccepted)
+        dispatch(
+            itemApi.util.invalidateTags(
+                isAllAccepted ? ['ItemList'] : ['Item', 'ItemList'],
+            ),
+        )
         dispatch(loadLocalStatus())
         dispatch(syncRequested())
         return results

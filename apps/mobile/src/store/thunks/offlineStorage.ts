@@ -7,9 +7,17 @@ import { selectWaitingCount } from '../slices/sync'
 import type { AppThunk } from '../types'
 import { loadLocalStatus } from './localStatus'
 
+/** The sync loop restarts and fills the cache. */
+export function enableOfflineStorage(): AppThunk {
+    return (dispatch) => {
+        dispatch(preferencesChanged({ isOfflineStorageOn: true }))
+    }
+}
+
 /** Resolves to false, and changes nothing, if an action or photo is waiting. */
 export function disableOfflineStorage(): AppThunk<Promise<boolean>> {
     return async (dispatch, getState, { services, syncContext }) => {
+        dispatch(loadLocalStatus())
         if (selectWaitingCount(getState()) > 0) {
             return false
         }
@@ -19,16 +27,16 @@ export function disableOfflineStorage(): AppThunk<Promise<boolean>> {
             syncContext.getOwner().member.id,
         )
         await dispatch(deleteCachedData())
-        dispatch(loadLocalStatus())
         return true
     }
 }
 
 /** Deletes the cached items and photos. The database is changed before the first await. */
 export function deleteCachedData(): AppThunk<Promise<void>> {
-    return async (_dispatch, _getState, { services }) => {
+    return async (dispatch, _getState, { services }) => {
         deleteCache(services.database)
         deleteFinishedUploads(services.database, 0)
+        dispatch(loadLocalStatus())
         await Promise.all([
             deleteUnusedPhotoFiles(services),
             services.photos.clearImageCache(),

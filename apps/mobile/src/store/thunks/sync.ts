@@ -1,11 +1,14 @@
 import { addListener } from '@reduxjs/toolkit'
 import type { PullResponse } from '@tapcrib/domain'
 import { toFailure } from '../../api/ApiError'
+import { deleteCache } from '../../db/cacheInfo'
+import { deleteAppliedEntries } from '../../db/outbox'
 import type { Unsubscribe } from '../../services/system'
-import { pullChanges } from '../../sync/pullChanges'
+import { pullChanges, type PageListener } from '../../sync/pullChanges'
 import { pushActions } from '../../sync/pushActions'
 import type { SyncContext } from '../../sync/SyncContext'
 import { uploadPhotos } from '../../sync/uploadPhotos'
+import { selectLoopKey } from '../selectLoopKey'
 import { membershipUpdated, selectMembership } from '../slices/session'
 import {
     appStateChanged,
@@ -13,7 +16,7 @@ import {
     syncRequested,
     syncStarted,
 } from '../slices/sync'
-import type { AppThunk } from '../types'
+import type { AppDispatch, AppThunk, RootState } from '../types'
 import {
     invalidateActivityQueries,
     invalidateAllQueries,
@@ -23,6 +26,8 @@ import { loadLocalStatus } from './localStatus'
 import { refreshMembership } from './membership'
 
 const KEPT_PHOTO_COUNT = 100
+
+const addAppListener = addListener.withTypes<RootState, AppDispatch>()
 
 /** Starts the sync and upload loops, and returns a function that stops them. */
 export function startBackgroundWork(): AppThunk<Unsubscribe> {
@@ -49,16 +54,26 @@ export function startBackgroundWork(): AppThunk<Unsubscribe> {
     }
 }
 
-/** Wakes the sync loop. Resolves when a sync that started after this call has succeeded or failed. */
+/** Wakes the sync loop. Resolves when a sync that started after this call has ended, or the loop has stopped. */
 export function requestSyncAndWait(): AppThunk<Promise<void>> {
     return (dispatch) =>
         new Promise((resolve) => {
             dispatch(
-                addListener({
-                    actionCreator: syncStarted,
+                addAppListener({
+                    actionCreator: syncRequested,
                     effect: async (_action, listener) => {
                         listener.unsubscribe()
-                        await listener.condition(syncFinished.match)
+                        let hasStarted = false
+                        if (selectLoopKey(listener.getState()) !== null) {
+                            await listener.condition((action, state) => {
+                                hasStarted ||= syncStarted.match(action)
+                                return (
+                                    (hasStarted &&
+                                        syncFinished.match(action)) ||
+                                    selectLoopKey(state) === null
+                                )
+                            })
+                        }
                         resolve()
                     },
                 }),
@@ -67,26 +82,19 @@ export function requestSyncAndWait(): AppThunk<Promise<void>> {
         })
 }
 
-/** Runs one sync. Only the sync loop calls it, so that two never overlap. */
+/** Runs one sync and resolves to true on success. Only the sync loop calls it, so that two never overlap. */
 export function syncItems(signal?: AbortSignal): AppThunk<Promise<boolean>> {
     return async (dispatch, _getState, { syncContext, isOfflineStorageOn }) => {
-        const context = { ...syncContext, signal }
+        const runSync = isOfflineStorageOn() ? syncCache : syncWithoutCache
         dispatch(syncStarted())
-        try {
-            // With storage off, the outbox can still hold actions from before a session expired.
-            await dispatch(pushOutbox(context))
-            if (isOfflineStorageOn()) {
-                await dispatch(updateCache(context))
-            } else {
-                await dispatch(refreshMembership())
-                dispatch(invalidateAllQueries())
-            }
-            dispatch(syncFinished(null))
-            return true
-        } catch (error) {
-            dispatch(syncFinished(signal?.aborted ? null : toFailure(error)))
-            return false
+        const failure = await dispatch(
+            runSync({ ...syncContext, signal }),
+        ).then(() => null, toFailure)
+        // After a cancellation, the status belongs to the next loop.
+        if (!signal?.aborted) {
+            dispatch(syncFinished(failure))
         }
+        return failure === null
     }
 }
 
@@ -124,17 +132,35 @@ function pushOutbox(context: SyncContext): AppThunk<Promise<void>> {
         })
 }
 
-function updateCache(context: SyncContext): AppThunk<Promise<void>> {
-    return async (dispatch) => {
-        const outcome = await pullChanges(context, (page, hasItemChanges) => {
+function syncCache(context: SyncContext): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const { isOnline, failure } = getState().sync
+        const onPage: PageListener = (page, hasItemChanges) => {
             dispatch(publishPulledPage(page, hasItemChanges))
-        })
-        if (outcome === 'reset') {
-            dispatch(loadLocalStatus())
-            dispatch(invalidateItemQueries())
-            await dispatch(pushOutbox(context))
-            await dispatch(updateCache(context))
         }
+
+        await dispatch(pushOutbox(context))
+        while ((await pullChanges(context, onPage)) === 'reset') {
+            dispatch(loadLocalStatus())
+            await dispatch(pushOutbox(context))
+        }
+        // Reloads the queries that failed, or fell back to stored data, during the outage.
+        if (!isOnline || failure) {
+            dispatch(invalidateAllQueries())
+        }
+    }
+}
+
+function syncWithoutCache(context: SyncContext): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        // Another user can turn storage off while the queue of an expired session waits.
+        if (getState().sync.waitingItemIds.length > 0) {
+            await dispatch(pushOutbox(context))
+            deleteAppliedEntries(context.database, context.getOwner().member.id)
+            deleteCache(context.database)
+        }
+        await dispatch(refreshMembership())
+        dispatch(invalidateAllQueries())
     }
 }
 
