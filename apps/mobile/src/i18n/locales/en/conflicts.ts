@@ -1,1 +1,47 @@
-export const conflicts = {}
+export const conflicts = {
+    toReview: 'To review',
+    reviewed: 'Reviewed',
+    recorded: 'Recorded',
+    notApplied: 'Not applied',
+    byWhileOffline: 'by {{member}}, while offline',
+    markReviewed: 'Mark reviewed',
+    markNamedReviewed: 'Mark reviewed: {{item}}',
+    reviewedBy: 'Reviewed by {{member}}',
+    confirmation: 'Conflict on {{item}} marked as reviewed.',
+    empty: {
+        open: {
+            title: 'Nothing to review',
+            hint: 'When two people change the same item without signal, the first change to arrive stands and the other appears here.',
+        },
+        reviewed: {
+            title: 'No reviewed conflicts',
+            hint: 'Conflicts that you mark as reviewed are kept here.',
+        },
+    },
+    reasons: {
+        not_found: 'It was no longer visible, or was never created',
+        forbidden: 'The role no longer allowed this',
+        item_exists: 'It already existed',
+        already_assigned: 'It was already assigned',
+        not_assigned: 'It was no longer assigned',
+        in_maintenance: 'It was out of service',
+        retired: 'It had been retired',
+        missing: 'It was marked as missing',
+        not_missing: 'It was no longer missing',
+        assignment_changed: 'It had changed hands',
+        same_holder: 'This person already held it',
+        holder_inactive: 'This person was no longer a member',
+        due_date_out_of_range:
+            'The due date was in the past or more than a year away',
+        site_changed: 'It had been moved',
+        same_site: 'It was already at this site',
+        site_unavailable: 'The site had been archived',
+        tag_used: 'Tag already used by {{itemName}}',
+        photo_used: 'A photo belonged to another record',
+        too_many_photos: 'It would have had more than 6 photos',
+        report_not_found: 'The report did not exist',
+        report_closed: 'The report was already closed',
+        invalid: 'The server did not accept the details',
+        membership_ended: 'Your membership ended before it was sent',
+    },
+}
