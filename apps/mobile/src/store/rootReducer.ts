@@ -1,11 +1,14 @@
 import { combineSlices } from '@reduxjs/toolkit'
 import { itemApi } from './endpoints/itemApi'
 import { serverApi } from './endpoints/serverApi'
+import { batchSlice } from './slices/batch'
 import { preferencesSlice } from './slices/preferences'
 import { recentsSlice } from './slices/recents'
 import { sessionSlice } from './slices/session'
 import { snackbarSlice } from './slices/snackbar'
+import { stocktakeSlice } from './slices/stocktake'
 import { syncSlice } from './slices/sync'
+import { tagLinkSlice } from './slices/tagLink'
 
 export const rootReducer = combineSlices(
     sessionSlice,
@@ -13,6 +16,9 @@ export const rootReducer = combineSlices(
     recentsSlice,
     snackbarSlice,
     syncSlice,
+    batchSlice,
+    stocktakeSlice,
+    tagLinkSlice,
     itemApi,
     serverApi,
 )

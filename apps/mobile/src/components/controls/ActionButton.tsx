@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import {
     PRIMARY_BUTTON_HEIGHT,
     useAppTheme,
@@ -31,6 +32,7 @@ export function ActionButton({
     onPress,
 }: ActionButtonProps): ReactNode {
     const theme = useAppTheme()
+    const isNarrow = useIsNarrow()
     const [backgroundColor, color] = getButtonColors(
         theme,
         isDisabled ? 'disabled' : variant,
@@ -50,7 +52,7 @@ export function ActionButton({
         >
             <View style={styles.content}>
                 {isBusy && <ActivityIndicator size={20} color={color} />}
-                {!isBusy && icon && (
+                {!isBusy && !isNarrow && icon && (
                     <AppIcon name={icon} size={20} color={color} />
                 )}
                 <AppText
@@ -86,7 +88,7 @@ const styles = StyleSheet.create({
     button: { maxWidth: '100%', borderRadius: PRIMARY_BUTTON_HEIGHT / 2 },
     content: {
         minHeight: PRIMARY_BUTTON_HEIGHT,
-        paddingHorizontal: 20,
+        paddingHorizontal: 16,
         paddingVertical: 4,
         flexDirection: 'row',
         alignItems: 'center',

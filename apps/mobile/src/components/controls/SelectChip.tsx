@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { useDisclosure } from '../../hooks/useDisclosure'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import type { IconName } from '../AppIcon'
 import { FilterChip } from './FilterChip'
 import { OptionSheet, type SelectProps } from './OptionSheet'
@@ -20,6 +21,7 @@ export function SelectChip<Value extends string>({
     value,
     onChange,
 }: SelectChipProps<Value>): ReactNode {
+    const isNarrow = useIsNarrow()
     const sheet = useDisclosure()
     const valueLabel = options.find((option) => option.value === value)?.label
 
@@ -28,7 +30,7 @@ export function SelectChip<Value extends string>({
             <FilterChip
                 label={valueLabel ?? (icon ? allLabel : label)}
                 accessibilityLabel={`${label}: ${valueLabel ?? allLabel}`}
-                icon={icon}
+                icon={isNarrow ? undefined : icon}
                 isSelected={!icon && value !== undefined}
                 hasDropdown
                 onPress={sheet.onOpen}

@@ -32,13 +32,17 @@ export function EventRow({
     const isLog = variant === 'log'
     const time = isLog ? formatTime(event.at) : formatDateTime(event.at)
     const actorName = wording.getMemberName(event.actorId)
+    const siteText =
+        event.type === 'moved' ? shortTitle : wording.getSiteName(event.siteId)
 
     const subtitle = joinParts([
         isLog ? actorName : wording.t('events.by', { member: actorName }),
-        isLog &&
-            event.itemId !== null &&
-            event.type !== 'moved' &&
-            wording.getSiteName(event.siteId),
+        isLog && event.itemId !== null && siteText,
+        event.type === 'assigned' &&
+            event.dueAt &&
+            wording.t('items.due.date', {
+                date: wording.formatDate(event.dueAt),
+            }),
         isNarrow && time,
     ])
     const timeText = !isNarrow && (

@@ -63,6 +63,7 @@ export function describeEvent(
         item: event.itemName,
         member: getMemberName(event.holderId),
         site: getSiteName(event.siteId),
+        fromSite: getSiteName(event.fromSiteId),
     }
     const title = t(`events.titles.${kind}`, values)
     const note = event.note && t('events.note', { note: event.note })
@@ -103,13 +104,9 @@ function isOrganisationEvent(kind: EventKind): kind is OrganisationEventType {
 }
 
 function listDetails(event: AuditEvent, wording: EventWording): string[] {
-    const { t, getMemberName, getSiteName, formatDate } = wording
+    const { t, getMemberName } = wording
     const changes = event.changes ?? []
     switch (event.type) {
-        case 'assigned':
-            return event.dueAt
-                ? [t('items.due.heading', { date: formatDate(event.dueAt) })]
-                : []
         case 'returned':
             return event.holderId === event.actorId
                 ? []
@@ -118,10 +115,6 @@ function listDetails(event: AuditEvent, wording: EventWording): string[] {
                           member: getMemberName(event.holderId),
                       }),
                   ]
-        case 'moved':
-            return [
-                `${getSiteName(event.fromSiteId)} → ${getSiteName(event.toSiteId)}`,
-            ]
         case 'maintenance_opened':
             return changes.length > 0 ? [t('events.outOfService')] : []
         case 'maintenance_closed':

@@ -15,6 +15,7 @@ const NAVIGATION_ICONS = {
 
 interface ScreenHeaderProps {
     readonly title?: string
+    readonly subtitle?: string
     readonly navigation?: keyof typeof NAVIGATION_ICONS
     /** Replaces the default action of the navigation button. */
     readonly onNavigate?: () => void
@@ -24,6 +25,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
     title,
+    subtitle,
     navigation = 'back',
     onNavigate,
     children,
@@ -47,15 +49,25 @@ export function ScreenHeader({
                 }
             />
             {title !== undefined && (
-                <AppText
-                    variant="titleLarge"
-                    role="heading"
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={1.3}
-                    style={styles.title}
-                >
-                    {title}
-                </AppText>
+                <View style={styles.title}>
+                    <AppText
+                        variant="titleLarge"
+                        role="heading"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.3}
+                    >
+                        {title}
+                    </AppText>
+                    {subtitle !== undefined && (
+                        <AppText
+                            variant="bodySmall"
+                            tone="muted"
+                            numberOfLines={1}
+                        >
+                            {subtitle}
+                        </AppText>
+                    )}
+                </View>
             )}
             <View style={styles.trailing}>{children}</View>
         </View>

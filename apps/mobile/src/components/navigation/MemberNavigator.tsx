@@ -1,6 +1,7 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router'
 import type { ReactNode } from 'react'
 import { MemberProvider } from '../../context/MemberContext'
+import { LaunchHandler } from '../../screens/launch/LaunchHandler'
 import { useAppSelector } from '../../store/hooks'
 import { selectMembership } from '../../store/slices/session'
 
@@ -27,6 +28,7 @@ export function MemberNavigator(): ReactNode {
                             : SCREEN_OPTIONS
                     }
                 />
+                <LaunchHandler />
             </MemberProvider>
         )
     )

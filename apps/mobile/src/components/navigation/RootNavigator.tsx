@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useLanguagePreference } from '../../i18n/useLanguage'
+import { useReminderCleanup } from '../../screens/reminders/useReminderSchedule'
 import { useAppSelector } from '../../store/hooks'
 import { selectMembership, selectToken } from '../../store/slices/session'
 
@@ -9,6 +10,7 @@ export function RootNavigator(): ReactNode {
     const isSignedIn = useAppSelector((state) => selectToken(state) !== null)
     const isMember = useAppSelector((state) => selectMembership(state) !== null)
     useLanguagePreference()
+    useReminderCleanup(isMember)
 
     return (
         <Stack screenOptions={{ headerShown: false }}>

@@ -1,4 +1,4 @@
-import type { ItemDetail } from '@tapcrib/domain'
+import type { Item } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { describeItems } from '../../components/items/describeItems'
@@ -17,43 +17,45 @@ export function AssignItemSheet(): ReactNode {
             title={t('items.actions.assign')}
         >
             {(detail) => (
-                <AssignSheet details={[detail]} onDone={closeScreen} />
+                <AssignSheet
+                    items={[detail.item]}
+                    notice={<AssignWarnings details={[detail]} />}
+                    onDone={closeScreen}
+                />
             )}
         </ItemActionGate>
     )
 }
 
 interface AssignSheetProps {
-    readonly details: ItemDetail[]
+    readonly items: Item[]
+    readonly notice: ReactNode
     readonly onDone: () => void
 }
 
-export function AssignSheet({ details, onDone }: AssignSheetProps): ReactNode {
+export function AssignSheet({
+    items,
+    notice,
+    onDone,
+}: AssignSheetProps): ReactNode {
     const { t } = useTranslation()
-    const items = details.map(({ item }) => item)
     const subject = describeItems(t, items)
 
     return (
         <HolderSheet
             title={t('items.actions.assign')}
             subtitle={subject}
-            siteId={items[0]?.siteId ?? ''}
-            warning={<AssignWarnings details={details} />}
+            items={items}
+            notice={notice}
             getSubmitLabel={(member) => t('assignment.assignTo', { member })}
             getConfirmation={(member) =>
                 t('assignment.assigned', { item: subject, member })
             }
-            buildRequests={(holderId, dueAt) =>
-                items.map(({ id, assignmentId }) => ({
-                    type: 'assign_item',
-                    itemId: id,
-                    payload: {
-                        holderId,
-                        dueAt,
-                        previousAssignmentId: assignmentId,
-                    },
-                }))
-            }
+            buildRequest={({ id, assignmentId }, choice) => ({
+                type: 'assign_item',
+                itemId: id,
+                payload: { ...choice, previousAssignmentId: assignmentId },
+            })}
             onDone={onDone}
         />
     )

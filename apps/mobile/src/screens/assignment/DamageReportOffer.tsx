@@ -6,34 +6,38 @@ import { AppText } from '../../components/AppText'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { Notice } from '../../components/feedback/Notice'
 import { FormScrollView } from '../../components/forms/FormScrollView'
+import { describeItems } from '../../components/items/describeItems'
 import { ActionBar } from '../../components/layout/ActionBar'
 import { RouteSheet } from '../../components/layout/RouteSheet'
-import { useCloseScreen } from '../../hooks/useCloseScreen'
 
 interface DamageReportOfferProps {
-    readonly item: Item
+    readonly items: Item[]
     /** The return's note, which becomes the report's description. */
-    readonly note: string
+    readonly note?: string | null
+    readonly onClose: () => void
 }
 
 export function DamageReportOffer({
-    item,
+    items,
     note,
+    onClose,
 }: DamageReportOfferProps): ReactNode {
     const { t } = useTranslation()
-    const closeScreen = useCloseScreen()
 
-    function openReportForm(): void {
-        closeScreen()
-        // The return can end a site worker's read access, so the form gets the name from here.
-        router.push({
-            pathname: `/items/${item.id}/maintenance/new`,
-            params: {
-                itemName: item.name,
-                description: note,
-                outOfService: 'true',
-            },
-        })
+    /** Stacks one form for each item. Closing one reveals the next. */
+    function openReportForms(): void {
+        onClose()
+        for (const { id, name } of items) {
+            // The return can end a site worker's read access, so the form gets the name from here.
+            router.push({
+                pathname: `/items/${id}/maintenance/new`,
+                params: {
+                    itemName: name,
+                    description: note ?? '',
+                    outOfService: 'true',
+                },
+            })
+        }
     }
 
     return (
@@ -44,11 +48,11 @@ export function DamageReportOffer({
                     <ActionButton
                         variant="tonal"
                         label={t('common.notNow')}
-                        onPress={closeScreen}
+                        onPress={onClose}
                     />
                     <ActionButton
                         label={t('assignment.damageOffer.accept')}
-                        onPress={openReportForm}
+                        onPress={openReportForms}
                     />
                 </ActionBar>
             }
@@ -58,7 +62,7 @@ export function DamageReportOffer({
                     tone="danger"
                     icon="alert-outline"
                     title={t('events.titles.returned_damaged', {
-                        item: item.name,
+                        item: describeItems(t, items),
                     })}
                 />
                 <AppText variant="bodyLarge">

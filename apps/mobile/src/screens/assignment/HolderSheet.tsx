@@ -2,9 +2,10 @@ import {
     addCalendarDays,
     countDaysBetween,
     type IsoDate,
+    type Item,
     type Member,
 } from '@tapcrib/domain'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { SubmitBar } from '../../components/controls/SubmitBar'
 import { RouteSheet } from '../../components/layout/RouteSheet'
 import { useMembership } from '../../context/MemberContext'
@@ -20,16 +21,15 @@ import { MemberPicker } from './MemberPicker'
 interface HolderSheetProps {
     readonly title: string
     readonly subtitle: string
-    /** The members with this home site are listed first. */
-    readonly siteId: string
-    readonly excludedMemberId?: string | null
-    readonly warning?: ReactElement
+    /** The first item's site orders the members, and its holder is not offered. */
+    readonly items: Item[]
+    readonly notice?: ReactNode
     readonly getSubmitLabel: (holderName: string) => string
     readonly getConfirmation: (holderName: string) => string
-    readonly buildRequests: (
-        holderId: string,
-        dueAt: IsoDate,
-    ) => ActionRequest[]
+    readonly buildRequest: (
+        item: Item,
+        choice: { holderId: string; dueAt: IsoDate },
+    ) => ActionRequest
     readonly onDone: () => void
 }
 
@@ -37,12 +37,11 @@ interface HolderSheetProps {
 export function HolderSheet({
     title,
     subtitle,
-    siteId,
-    excludedMemberId,
-    warning,
+    items,
+    notice,
     getSubmitLabel,
     getConfirmation,
-    buildRequests,
+    buildRequest,
     onDone,
 }: HolderSheetProps): ReactNode {
     const dispatch = useAppDispatch()
@@ -55,7 +54,9 @@ export function HolderSheet({
     async function submitChoice({ id, displayName }: Member): Promise<void> {
         if (
             await submit.submitRequests(
-                buildRequests(id, dueAt),
+                items.map((item) =>
+                    buildRequest(item, { holderId: id, dueAt }),
+                ),
                 getConfirmation(displayName),
             )
         ) {
@@ -82,10 +83,10 @@ export function HolderSheet({
             }
         >
             <MemberPicker
-                siteId={siteId}
-                excludedMemberId={excludedMemberId}
+                siteId={items[0]?.siteId ?? ''}
+                excludedMemberId={items[0]?.holderId}
                 selectedMemberId={holder?.id}
-                header={warning}
+                header={<>{notice}</>}
                 onSelect={setHolder}
             />
             <DueDateField dueAt={dueAt} onChange={setDueAt} />

@@ -53,8 +53,9 @@ export function ReturnSheet(): ReactNode {
             {({ item }) =>
                 damagedReturn ? (
                     <DamageReportOffer
-                        item={item}
-                        note={damagedReturn.note ?? ''}
+                        items={[item]}
+                        note={damagedReturn.note}
+                        onClose={closeScreen}
                     />
                 ) : (
                     <ReturnForm item={item} onReturned={handleReturned} />

@@ -6,6 +6,12 @@ import { FilterChip } from '../../components/controls/FilterChip'
 import { SelectChip } from '../../components/controls/SelectChip'
 import { STATUS_STYLES } from '../../components/items/StatusBadge'
 import { useListCategoriesQuery } from '../../store/endpoints/itemApi'
+import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import {
+    batchEnded,
+    batchStarted,
+    selectIsSelecting,
+} from '../../store/slices/batch'
 
 const FLAG_CHIPS = [
     {
@@ -34,6 +40,8 @@ export function InventoryChips({
     onChange,
 }: InventoryChipsProps): ReactNode {
     const { t } = useTranslation()
+    const dispatch = useAppDispatch()
+    const isSelecting = useAppSelector(selectIsSelecting)
     const { data: categoryCounts = [] } = useListCategoriesQuery(undefined)
 
     return (
@@ -66,6 +74,16 @@ export function InventoryChips({
                 onChange={(category) => {
                     onChange({ ...filter, category })
                 }}
+            />
+            <FilterChip
+                icon="checkbox-multiple-marked-outline"
+                label={t('batch.select')}
+                isSelected={isSelecting}
+                onPress={() =>
+                    dispatch(
+                        isSelecting ? batchEnded() : batchStarted('inventory'),
+                    )
+                }
             />
         </ChipRow>
     )

@@ -14,21 +14,30 @@ import { TabScreen } from '../../components/layout/TabScreen'
 import { AfterFirstSync } from '../../components/sync/AfterFirstSync'
 import { WriteBlockedNotice } from '../../components/sync/WriteBlockedNotice'
 import { useMembership } from '../../context/MemberContext'
+import { useAndroidBack } from '../../hooks/useAndroidBack'
 import { useIsWriteBlocked } from '../../hooks/useIsWriteBlocked'
 import { useItemSearchQuery } from '../../hooks/useSearchQuery'
 import { useCountItemsQuery } from '../../store/endpoints/itemApi'
+import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { batchEnded, selectIsSelecting } from '../../store/slices/batch'
+import { BatchActionBar } from '../batch/BatchActionBar'
 import { EmptyInventory } from './EmptyInventory'
 import { InventoryChips } from './InventoryChips'
 import {
     InventorySiteSelector,
     useInventorySiteId,
 } from './InventorySiteSelector'
+import { SelectableItemRow } from './SelectableItemRow'
 import { StatusSummary } from './StatusSummary'
+import { TaggingLink } from './TaggingLink'
 
 export function InventoryScreen(): ReactNode {
     const { t } = useTranslation()
     const { member } = useMembership()
     const isBlocked = useIsWriteBlocked()
+    const dispatch = useAppDispatch()
+    const isSelecting = useAppSelector(selectIsSelecting)
+    const selectedCount = useAppSelector((state) => state.batch.items.length)
     const siteId = useInventorySiteId()
     const [filter, setFilter] = useState<ItemFilter>({})
     const [searchText, setSearchText] = useState('')
@@ -40,6 +49,8 @@ export function InventoryScreen(): ReactNode {
     const isEmpty =
         counts !== undefined &&
         ITEM_STATUSES.every((status) => counts[status] === 0)
+
+    useAndroidBack(isSelecting, () => dispatch(batchEnded()))
 
     function clearFilters(): void {
         setFilter({})
@@ -68,6 +79,9 @@ export function InventoryScreen(): ReactNode {
                 filter={filter}
                 onChange={setFilter}
             />
+            {filter.untagged && (
+                <TaggingLink siteId={siteId} category={filter.category} />
+            )}
         </View>
     )
 
@@ -88,16 +102,26 @@ export function InventoryScreen(): ReactNode {
     return (
         <TabScreen
             header={
-                <ScreenHeader
-                    title={t('navigation.inventory')}
-                    navigation="menu"
-                >
-                    <InventorySiteSelector />
-                </ScreenHeader>
+                isSelecting ? (
+                    <ScreenHeader
+                        title={t('batch.selected', { count: selectedCount })}
+                        navigation="close"
+                        onNavigate={() => dispatch(batchEnded())}
+                    />
+                ) : (
+                    <ScreenHeader
+                        title={t('navigation.inventory')}
+                        navigation="menu"
+                    >
+                        <InventorySiteSelector />
+                    </ScreenHeader>
+                )
             }
+            footer={isSelecting && <BatchActionBar />}
             floatingButton={
                 hasPermission(member, 'createItems') &&
-                !isBlocked && (
+                !isBlocked &&
+                !isSelecting && (
                     <FAB
                         icon="plus"
                         label={t('items.new.title')}
@@ -118,6 +142,12 @@ export function InventoryScreen(): ReactNode {
                     filter={{ ...filter, siteId, search }}
                     header={listHeader}
                     emptyState={noResults}
+                    renderRow={(item) => (
+                        <SelectableItemRow
+                            item={item}
+                            isSiteHidden={siteId !== undefined}
+                        />
+                    )}
                 />
             )}
         </TabScreen>

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { defaultsChanged } from '../../store/slices/recents'
 
 /** The header's menu button, title and margins. */
-const RESERVED_HEADER_WIDTH = 184
+const RESERVED_HEADER_WIDTH = 178
 
 /** Returns the site that Inventory shows, or undefined for all sites. */
 export function useInventorySiteId(): string | undefined {

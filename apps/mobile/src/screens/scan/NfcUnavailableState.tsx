@@ -6,12 +6,15 @@ import { useServices } from '../../context/ServicesContext'
 
 interface NfcUnavailableStateProps {
     readonly availability: 'disabled' | 'unsupported'
+    /** True if the screen offers search instead. */
+    readonly hasSearch?: boolean
     /** Buttons for another way to continue. */
     readonly children?: ReactNode
 }
 
 export function NfcUnavailableState({
     availability,
+    hasSearch,
     children,
 }: NfcUnavailableStateProps): ReactNode {
     const { t } = useTranslation()
@@ -21,7 +24,9 @@ export function NfcUnavailableState({
         <MessageState
             icon="cellphone-nfc-off"
             title={t(`scan.${availability}.title`)}
-            hint={t(`scan.${availability}.hint`)}
+            hint={t(
+                `scan.${availability}.${hasSearch ? 'searchHint' : 'hint'}`,
+            )}
         >
             {availability === 'disabled' && (
                 <ActionButton

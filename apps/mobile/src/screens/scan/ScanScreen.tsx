@@ -19,6 +19,7 @@ import { OverdueBanner } from './OverdueBanner'
 import { ReadProblemNotice } from './ReadProblemNotice'
 import { RecentlyScanned } from './RecentlyScanned'
 import { ScanButton } from './ScanButton'
+import { ScanModeChips } from './ScanModeChips'
 import { UnknownTagSheet } from './UnknownTagSheet'
 import { useTagNavigation } from './useTagNavigation'
 
@@ -59,7 +60,10 @@ export function ScanScreen(): ReactNode {
         return (
             <TabScreen header={header}>
                 <ItemSearch>
-                    <NfcUnavailableState availability={availability} />
+                    <NfcUnavailableState
+                        availability={availability}
+                        hasSearch
+                    />
                 </ItemSearch>
             </TabScreen>
         )
@@ -88,6 +92,7 @@ export function ScanScreen(): ReactNode {
                     >
                         {t(isListening ? 'scan.holdHint' : 'scan.pressHint')}
                     </AppText>
+                    <ScanModeChips />
                 </PageBlock>
                 <RecentlyScanned />
             </ScrollView>

@@ -3,6 +3,7 @@ import type { Services } from '../../services/services'
 import { preferencesSlice } from '../slices/preferences'
 import { recentsSlice } from '../slices/recents'
 import { EMPTY_ACCOUNT, selectAccount } from '../slices/session'
+import { stocktakeSlice } from '../slices/stocktake'
 import type { RootState, StartListening } from '../types'
 import { hasChanged } from './hasChanged'
 
@@ -11,6 +12,7 @@ const SELECTOR_BY_SETTING_KEY: Record<string, (state: RootState) => object> = {
     account: selectAccount,
     preferences: (state) => state.preferences,
     recents: (state) => state.recents,
+    stocktake: (state) => state.stocktake,
 }
 
 export async function loadPersistedState({
@@ -30,6 +32,11 @@ export async function loadPersistedState({
     return {
         session: { token, account: { ...account, membership } },
         preferences,
+        stocktake: loadSetting(
+            database,
+            'stocktake',
+            stocktakeSlice.getInitialState(),
+        ),
         recents: loadSetting(
             database,
             'recents',

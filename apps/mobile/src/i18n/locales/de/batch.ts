@@ -1,3 +1,29 @@
 import type { batch as english } from '../en/batch'
 
-export const batch: typeof english = {}
+export const batch: typeof english = {
+    title: 'Mehrere scannen',
+    scanned: '{{count}} gescannt',
+    systemPrompt:
+        '{{count}} gescannt. Halte dein iPhone an den nächsten Sticker.',
+    emptyTitle: 'Scanne ein Werkzeug nach dem anderen',
+    emptyHint: 'Danach gibst du alle auf einmal aus oder nimmst sie zurück.',
+    emptyReturnHint: 'Danach gibst du alle auf einmal zurück.',
+    sections: {
+        available: 'Verfügbar · {{count}}',
+        assigned: 'Vergeben · {{count}}',
+        excluded: 'Wird ausgelassen · {{count}}',
+    },
+    buttons: {
+        move: '{{count}} verlegen',
+        return: '{{count}} zurückgeben',
+        assign: '{{count}} ausgeben',
+    },
+    remove: '{{item}} entfernen',
+    otherHolder: 'Jemand anderes hat es.',
+    nothingEligible: 'Es gibt kein Gerät, für das das möglich ist.',
+    returnHint: 'Ohne Markierung gelten alle als in Ordnung.',
+    damaged: 'Defekt',
+    damagedItem: '{{item}} ist beschädigt',
+    select: 'Auswählen',
+    selected: '{{count}} ausgewählt',
+}

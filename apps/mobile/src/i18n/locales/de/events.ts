@@ -38,7 +38,7 @@ export const events: typeof english = {
         returned_damaged: '{{item}} beschädigt zurückgegeben',
         returned_damaged_short: 'Beschädigt zurückgegeben',
         moved: '{{item}} verlegt',
-        moved_short: 'Verlegt',
+        moved_short: '{{fromSite}} → {{site}}',
         fault: '{{item}}: Defekt gemeldet',
         fault_short: 'Defekt gemeldet',
         inspection: '{{item}}: Prüfung erfasst',

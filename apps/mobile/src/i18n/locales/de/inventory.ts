@@ -3,6 +3,7 @@ import type { inventory as english } from '../en/inventory'
 export const inventory: typeof english = {
     search: 'Name, Seriennr., Person',
     untagged: 'Ohne Tag',
+    startTagging: 'Diese Geräte nacheinander taggen',
     allCategories: 'Alle Kategorien',
     empty: {
         title: 'Noch keine Geräte – scanne einen Tag',

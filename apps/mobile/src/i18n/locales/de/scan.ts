@@ -13,11 +13,15 @@ export const scan: typeof english = {
     openNfcSettings: 'NFC-Einstellungen öffnen',
     disabled: {
         title: 'NFC ist ausgeschaltet',
-        hint: 'Schalte es ein, um Geräte per Scan zu erkennen. Bis dahin kannst du nach ihnen suchen.',
+        hint: 'Schalte es ein, um Tags zu lesen und zu beschreiben.',
+        searchHint:
+            'Schalte es ein, um Geräte per Scan zu erkennen. Bis dahin kannst du nach ihnen suchen.',
     },
     unsupported: {
         title: 'Dieses Handy kann keine NFC-Tags lesen',
-        hint: 'Du findest trotzdem jedes Gerät über Name, Seriennummer oder Person.',
+        hint: 'Nimm dafür ein Handy mit NFC.',
+        searchHint:
+            'Du findest trotzdem jedes Gerät über Name, Seriennummer oder Person.',
     },
     not_registered: {
         title: 'Tag nicht registriert',
@@ -26,6 +30,13 @@ export const scan: typeof english = {
     not_cached: {
         title: 'Tag noch nicht auf diesem Handy',
         text: 'Er wurde vielleicht nach dem letzten Abgleich registriert. Versuche es erneut, wenn du online bist.',
+    },
+    lookup_failed: { title: 'Tag konnte nicht geprüft werden' },
+    readerStates: {
+        listening: 'Bereit für den nächsten Tag',
+        paused: 'Pausiert. Zum Fortsetzen tippen.',
+        disabled: 'NFC ist aus. Zum Einschalten tippen.',
+        unsupported: 'Dieses Handy kann keine NFC-Tags lesen.',
     },
     otherSite: 'Das Werkzeug gehört vielleicht zu einem anderen Standort.',
     problems: {

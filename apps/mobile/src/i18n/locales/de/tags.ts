@@ -1,3 +1,36 @@
 import type { tags as english } from '../en/tags'
 
-export const tags: typeof english = {}
+export const tags: typeof english = {
+    link: {
+        title: 'Tag ersetzen',
+        summary: 'Einen neuen Sticker statt diesem verknüpfen',
+        prompt: 'Scanne den neuen Sticker',
+    },
+    write: {
+        title: 'Tag beschreiben',
+        summary: 'Ein Scan öffnet das Gerät dann auch bei geschlossener App',
+        prompt: 'Halte dein Handy an den Sticker',
+        hint: 'Halte es ruhig, bis der Tag beschrieben ist.',
+        failed: 'Der Tag wurde nicht beschrieben',
+    },
+    unlink: {
+        title: 'Tag lösen',
+        summary: 'Den Sticker für ein anderes Gerät freigeben',
+        question: 'Tag lösen?',
+        consequence: 'Ein Scan des Stickers öffnet {{item}} dann nicht mehr.',
+        confirm: 'Lösen',
+    },
+    linked: 'Tag mit {{item}} verknüpft.',
+    unlinked: 'Tag von {{item}} gelöst.',
+    written: 'Tag beschrieben. Ein Scan öffnet jetzt {{item}}.',
+    writeFailures: {
+        wrong_tag: 'Dieser Sticker ist nicht mit dem Gerät verknüpft.',
+        not_writable:
+            'Er ist gesperrt oder kann keinen Link speichern. Beim Scannen in der App funktioniert er trotzdem.',
+        too_small:
+            'Er hat zu wenig Speicher für den Link. Beim Scannen in der App funktioniert er trotzdem.',
+        cancelled: 'Das Beschreiben wurde abgebrochen.',
+        timeout: 'Es wurde nicht rechtzeitig ein Tag gefunden.',
+        failed: 'Die Verbindung zum Sticker ist abgerissen. Halte das Handy ruhig und versuche es erneut.',
+    },
+}

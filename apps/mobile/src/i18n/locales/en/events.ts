@@ -36,7 +36,7 @@ export const events = {
         returned_damaged: '{{item}} returned damaged',
         returned_damaged_short: 'Returned damaged',
         moved: '{{item}} moved',
-        moved_short: 'Moved',
+        moved_short: '{{fromSite}} → {{site}}',
         fault: '{{item}}: fault reported',
         fault_short: 'Fault reported',
         inspection: '{{item}}: inspection recorded',

@@ -1,6 +1,7 @@
 export const inventory = {
     search: 'Name, serial number or holder',
     untagged: 'No tag',
+    startTagging: 'Tag these items one by one',
     allCategories: 'All categories',
     empty: {
         title: 'No items yet — tap a tag to add one',

@@ -11,11 +11,15 @@ export const scan = {
     openNfcSettings: 'Open NFC settings',
     disabled: {
         title: 'NFC is switched off',
-        hint: 'Switch it on to identify items with a tap. Until then, you can search for them.',
+        hint: 'Switch it on to read and write tags.',
+        searchHint:
+            'Switch it on to identify items with a tap. Until then, you can search for them.',
     },
     unsupported: {
         title: 'This phone cannot read NFC tags',
-        hint: 'You can still find any item by its name, serial number or holder.',
+        hint: 'Use a phone with NFC for this.',
+        searchHint:
+            'You can still find any item by its name, serial number or holder.',
     },
     not_registered: {
         title: 'Tag not registered',
@@ -24,6 +28,13 @@ export const scan = {
     not_cached: {
         title: 'Tag not on this phone yet',
         text: 'It may have been registered since the last sync. Try again when you are online.',
+    },
+    lookup_failed: { title: 'Could not look up the tag' },
+    readerStates: {
+        listening: 'Ready for the next tag',
+        paused: 'Paused. Press to go on scanning.',
+        disabled: 'NFC is off. Press to switch it on.',
+        unsupported: 'This phone cannot read NFC tags.',
     },
     otherSite: 'The tool may belong to another site.',
     problems: {

@@ -1,1 +1,60 @@
-export const stocktake = {}
+export const stocktake = {
+    title: 'Stocktake',
+    resume: 'Continue stocktake',
+    start: 'Start stocktake',
+    finish: 'Finish counting',
+    summary: 'Summary',
+    end: 'End stocktake',
+    ended: 'Stocktake of {{site}} ended.',
+    introTitle: 'Tap everything that is on the site',
+    introText:
+        'You see what is still to find as you go. It works without signal, and you can stop and continue later.',
+    progress: '{{foundCount, number}} of {{expectedCount, number}} found',
+    notFound: 'Not found',
+    fromElsewhere: 'Elsewhere',
+    groups: {
+        notFound: 'Not yet found',
+        found: 'Found',
+        elsewhere: 'Belongs elsewhere',
+        unregistered: 'Unregistered',
+        assigned: 'Assigned',
+    },
+    emptyGroups: {
+        notFound: 'Everything that should be here has been found.',
+        found: 'Nothing found yet. Tap the first sticker.',
+        elsewhere: 'No item from another site so far.',
+        unregistered: 'No unregistered tag so far.',
+        assigned: 'No item of this site is assigned.',
+    },
+    check: 'Count {{item}} as found',
+    uncheck: 'Count {{item}} as not found',
+    discard: 'Discard stocktake',
+    discardTitle: 'Discard the stocktake?',
+    discardMessage: 'The count so far is deleted. No item changes.',
+    andMore: '{{names}} and {{count, number}} more',
+    missingConsequence:
+        'A missing item cannot be assigned or moved until someone marks it as found.',
+    assignedApart_one: '{{count}} assigned item is not part of the count.',
+    assignedApart_other:
+        '{{count, number}} assigned items are not part of the count.',
+    corrections: {
+        missing: {
+            title_one: '{{count}} item was not found',
+            title_other: '{{count, number}} items were not found',
+            action: 'Mark {{count, number}} as missing',
+            confirmation: '{{item}} marked as missing.',
+        },
+        found: {
+            title_one: '{{count}} missing item turned up',
+            title_other: '{{count, number}} missing items turned up',
+            action: 'Mark {{count, number}} as found',
+            confirmation: '{{item}} marked as found.',
+        },
+        move: {
+            title_one: '{{count}} item is from another site',
+            title_other: '{{count, number}} items are from other sites',
+            action: 'Move {{count, number}} here',
+            confirmation: '{{item}} moved here.',
+        },
+    },
+}

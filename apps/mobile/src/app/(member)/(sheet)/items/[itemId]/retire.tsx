@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { NoteActionSheet } from '../../../../../screens/itemActions/NoteActionSheet'
+
+export default function RetireRoute(): ReactNode {
+    return <NoteActionSheet type="retire_item" />
+}

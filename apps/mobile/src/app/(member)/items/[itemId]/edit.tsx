@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { EditItemScreen } from '../../../../screens/items/EditItemScreen'
+
+export default function EditItemRoute(): ReactNode {
+    return <EditItemScreen />
+}

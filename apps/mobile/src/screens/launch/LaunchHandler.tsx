@@ -1,0 +1,71 @@
+import { router, useIsFocused } from 'expo-router'
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Failure } from '../../api/ApiError'
+import { useServices } from '../../context/ServicesContext'
+import { describeFailure } from '../../i18n/describeFailure'
+import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { snackbarShown } from '../../store/slices/snackbar'
+import { tagLinkOpened } from '../../store/slices/tagLink'
+import { useReminderSchedule } from '../reminders/useReminderSchedule'
+import { UnknownTagSheet } from '../scan/UnknownTagSheet'
+import { useTagNavigation } from '../scan/useTagNavigation'
+
+/** Sets up and follows the ways into the app from outside: tag links, reminders and launcher shortcuts. */
+export function LaunchHandler(): ReactNode {
+    const { t } = useTranslation()
+    const { notifications, shortcuts } = useServices()
+    useReminderSchedule()
+
+    useEffect(() => {
+        void shortcuts.setShortcuts([
+            { id: 'scan', title: t('navigation.scan'), href: '/' },
+            {
+                id: 'my_tools',
+                title: t('navigation.myTools'),
+                href: '/my-tools',
+            },
+        ])
+    }, [shortcuts, t])
+    useEffect(() => shortcuts.onOpen(openTab), [shortcuts])
+    useEffect(() => notifications.onOpen(openTab), [notifications])
+
+    return <TagLinkHandler />
+}
+
+function TagLinkHandler(): ReactNode {
+    const { t } = useTranslation()
+    const dispatch = useAppDispatch()
+    const isFocused = useIsFocused()
+    const tagUid = useAppSelector((state) => state.tagLink.tagUid)
+    const tagNavigation = useTagNavigation()
+    const { failure } = tagNavigation
+    const openTag = useEffectEvent(tagNavigation.openTag)
+
+    useEffect(() => {
+        if (isFocused && tagUid !== null) {
+            dispatch(tagLinkOpened())
+            openTag(tagUid)
+        }
+    }, [dispatch, isFocused, tagUid])
+
+    const showFailure = useEffectEvent((lookupFailure: Failure) =>
+        dispatch(snackbarShown(describeFailure(t, lookupFailure))),
+    )
+
+    useEffect(() => {
+        if (failure) {
+            showFailure(failure)
+        }
+    }, [failure])
+
+    return <UnknownTagSheet navigation={tagNavigation} />
+}
+
+function openTab(href: string): void {
+    if (router.canDismiss()) {
+        router.dismissTo(href)
+    } else {
+        router.navigate(href)
+    }
+}

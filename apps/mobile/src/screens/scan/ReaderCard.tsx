@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { AppIcon } from '../../components/AppIcon'
+import { AppText } from '../../components/AppText'
+import { useServices } from '../../context/ServicesContext'
+import type { TagReader } from '../../hooks/useTagReader'
+import { RADIUS, useAppTheme } from '../../theme/theme'
+import { ReadProblemNotice } from './ReadProblemNotice'
+
+interface ReaderCardProps {
+    readonly headline: string
+    readonly reader: TagReader
+}
+
+/** The progress and state of a continuous scan. A press resumes a reader that has stopped. */
+export function ReaderCard({ headline, reader }: ReaderCardProps): ReactNode {
+    const { t } = useTranslation()
+    const { colors } = useAppTheme()
+    const { nfc } = useServices()
+    const state = getReaderState(reader)
+    const [backgroundColor, color] =
+        state === 'listening'
+            ? [colors.primary, colors.onPrimary]
+            : [colors.secondaryContainer, colors.onSecondaryContainer]
+    const pressHandlers = {
+        paused: reader.startReading,
+        disabled: () => void nfc.openSettings(),
+        listening: undefined,
+        unsupported: undefined,
+    }
+    const onPress = pressHandlers[state]
+
+    return (
+        <>
+            <TouchableRipple
+                borderless
+                role={onPress && 'button'}
+                aria-live="polite"
+                onPress={onPress}
+                style={[styles.card, { backgroundColor }]}
+            >
+                <>
+                    <AppIcon
+                        name={
+                            state === 'listening' || state === 'paused'
+                                ? 'cellphone-nfc'
+                                : 'cellphone-nfc-off'
+                        }
+                        size={44}
+                        color={color}
+                    />
+                    <View style={styles.texts}>
+                        <AppText variant="headlineSmall" style={{ color }}>
+                            {headline}
+                        </AppText>
+                        <AppText variant="bodyMedium" style={{ color }}>
+                            {t(`scan.readerStates.${state}`)}
+                        </AppText>
+                    </View>
+                </>
+            </TouchableRipple>
+            {/* iOS ends every session after a minute, which the card shows as paused. */}
+            {reader.problem !== 'timeout' && (
+                <ReadProblemNotice problem={reader.problem} />
+            )}
+        </>
+    )
+}
+
+function getReaderState({
+    availability,
+    isListening,
+}: TagReader): 'listening' | 'paused' | 'disabled' | 'unsupported' {
+    if (availability === 'disabled' || availability === 'unsupported') {
+        return availability
+    }
+    return isListening || availability === null ? 'listening' : 'paused'
+}
+
+const styles = StyleSheet.create({
+    card: {
+        padding: 16,
+        minHeight: 92,
+        borderRadius: RADIUS.card,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 16,
+    },
+    texts: { flex: 1 },
+})

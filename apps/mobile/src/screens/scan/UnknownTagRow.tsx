@@ -1,0 +1,43 @@
+import { formatTagUid } from '@tapcrib/domain'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { IconAction } from '../../components/controls/IconAction'
+import { IconCircle } from '../../components/layout/IconCircle'
+import { ListRow } from '../../components/layout/ListRow'
+import type { UnresolvedTag } from '../../store/slices/stocktake'
+
+interface UnknownTagRowProps {
+    readonly tag: UnresolvedTag
+    readonly onRemove: (tagUid: string) => void
+    readonly onPress?: () => void
+}
+
+export function UnknownTagRow({
+    tag: { tagUid, status },
+    onRemove,
+    onPress,
+}: UnknownTagRowProps): ReactNode {
+    const { t } = useTranslation()
+
+    return (
+        <ListRow
+            title={t(`scan.${status}.title`)}
+            titleVariant="titleMedium"
+            subtitle={formatTagUid(tagUid)}
+            leading={
+                <IconCircle icon="nfc-variant-off" tone="neutral" size={52} />
+            }
+            onPress={onPress}
+            action={
+                <IconAction
+                    icon="close"
+                    tone="muted"
+                    label={t('batch.remove', { item: formatTagUid(tagUid) })}
+                    onPress={() => {
+                        onRemove(tagUid)
+                    }}
+                />
+            }
+        />
+    )
+}

@@ -1,0 +1,18 @@
+import type { Item } from '@tapcrib/domain'
+import type { UnresolvedTag } from '../../store/slices/stocktake'
+import { lookUpTag } from '../../store/thunks/items'
+import type { AppThunk } from '../../store/types'
+
+/** Looks up a tag of a continuous scan. A failure becomes a row of the list, so the scan goes on. */
+export function resolveTag(
+    tagUid: string,
+): AppThunk<Promise<Item | UnresolvedTag>> {
+    return async (dispatch) => {
+        const lookup = await dispatch(lookUpTag(tagUid)).catch(() => ({
+            status: 'lookup_failed' as const,
+        }))
+        return lookup.status === 'found'
+            ? lookup.detail.item
+            : { tagUid, status: lookup.status }
+    }
+}

@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list'
+import { hasPermission, type Item } from '@tapcrib/domain'
+import { router } from 'expo-router'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { IconAction } from '../../components/controls/IconAction'
+import { Badge } from '../../components/feedback/Badge'
+import { InlineHint } from '../../components/feedback/InlineHint'
+import { ItemRow } from '../../components/items/ItemRow'
+import { useMembership } from '../../context/MemberContext'
+import { useAppDispatch } from '../../store/hooks'
+import {
+    stocktakeItemAdded,
+    stocktakeItemRemoved,
+    stocktakeTagRemoved,
+    type UnresolvedTag,
+} from '../../store/slices/stocktake'
+import { openItem } from '../../utils/itemNavigation'
+import { UnknownTagRow } from '../scan/UnknownTagRow'
+import type { StockGroups, StockResult } from './classifyStock'
+
+interface StockListProps {
+    readonly result: StockResult
+    readonly group: keyof StockGroups
+}
+
+/** Each item has a check button, for a tool whose sticker is broken or absent. */
+export function StockList({ result, group }: StockListProps): ReactNode {
+    const { t } = useTranslation()
+    const { member } = useMembership()
+    const dispatch = useAppDispatch()
+
+    function renderItemRow(item: Item): ReactElement {
+        const isSeen = result.seenItemIds.has(item.id)
+        const isStatusObvious =
+            item.missingSince === null &&
+            (item.status === 'available' || group === 'assigned')
+        const tagBadge = item.tagUid ? null : (
+            <Badge
+                tone="neutral"
+                icon="nfc-variant-off"
+                label={t('inventory.untagged')}
+            />
+        )
+        return (
+            <ItemRow
+                item={item}
+                isSiteHidden={group !== 'elsewhere'}
+                badge={isStatusObvious ? tagBadge : undefined}
+                onPress={() => {
+                    openItem(item.id)
+                }}
+                action={
+                    <IconAction
+                        icon={isSeen ? 'check-circle' : 'circle-outline'}
+                        tone={isSeen ? 'success' : 'muted'}
+                        label={t(
+                            isSeen ? 'stocktake.uncheck' : 'stocktake.check',
+                            { item: item.name },
+                        )}
+                        onPress={() =>
+                            dispatch(
+                                isSeen
+                                    ? stocktakeItemRemoved(item.id)
+                                    : stocktakeItemAdded(item.id),
+                            )
+                        }
+                    />
+                }
+            />
+        )
+    }
+
+    function renderTagRow(tag: UnresolvedTag): ReactElement {
+        const registerTag = (): void => {
+            router.push({
+                pathname: '/items/new',
+                params: { tagUid: tag.tagUid },
+            })
+        }
+        return (
+            <UnknownTagRow
+                tag={tag}
+                onPress={
+                    hasPermission(member, 'createItems')
+                        ? registerTag
+                        : undefined
+                }
+                onRemove={(tagUid) => dispatch(stocktakeTagRemoved(tagUid))}
+            />
+        )
+    }
+
+    return (
+        <FlashList<Item | UnresolvedTag>
+            key={group}
+            data={result[group]}
+            keyExtractor={(entry) => ('id' in entry ? entry.id : entry.tagUid)}
+            renderItem={({ item: entry }) =>
+                'id' in entry ? renderItemRow(entry) : renderTagRow(entry)
+            }
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListEmptyComponent={
+                <InlineHint text={t(`stocktake.emptyGroups.${group}`)} />
+            }
+        />
+    )
+}

@@ -1,0 +1,96 @@
+import { buildTagUrl } from '@tapcrib/domain'
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../components/controls/ActionButton'
+import { MessageState } from '../../components/feedback/MessageState'
+import { useServices } from '../../context/ServicesContext'
+import { useNfcAvailability } from '../../hooks/useNfcAvailability'
+import type { WriteTagResult } from '../../services/nfc'
+import { useAppDispatch } from '../../store/hooks'
+import { snackbarShown } from '../../store/slices/snackbar'
+import { NfcUnavailableState } from '../scan/NfcUnavailableState'
+
+interface WriteTagStepProps {
+    readonly tagUid: string
+    readonly itemName: string
+    readonly onWritten: () => void
+}
+
+/** Writes the link that opens the app. The UID identifies the item whether or not this succeeds. */
+export function WriteTagStep({
+    tagUid,
+    itemName,
+    onWritten,
+}: WriteTagStepProps): ReactNode {
+    const { t } = useTranslation()
+    const { nfc, haptics, apiUrl } = useServices()
+    const dispatch = useAppDispatch()
+    const availability = useNfcAvailability()
+    const [failure, setFailure] = useState<Exclude<
+        WriteTagResult,
+        'written'
+    > | null>(null)
+    const isWriting = availability === 'ready' && failure === null
+
+    const writeTag = useEffectEvent((signal: AbortSignal) =>
+        nfc.writeTag({
+            tagUid,
+            url: buildTagUrl(apiUrl, tagUid),
+            prompt: t('scan.systemPrompt'),
+            signal,
+        }),
+    )
+
+    const handleResult = useEffectEvent((result: WriteTagResult) => {
+        haptics.playPattern(result === 'written' ? 'success' : 'error')
+        if (result === 'written') {
+            dispatch(snackbarShown(t('tags.written', { item: itemName })))
+            onWritten()
+        } else {
+            setFailure(result)
+        }
+    })
+
+    useEffect(() => {
+        const controller = new AbortController()
+        if (isWriting) {
+            void writeTag(controller.signal).then((result) => {
+                if (!controller.signal.aborted) {
+                    handleResult(result)
+                }
+            })
+        }
+        return () => {
+            controller.abort()
+        }
+    }, [isWriting])
+
+    if (availability === 'disabled' || availability === 'unsupported') {
+        return <NfcUnavailableState availability={availability} />
+    }
+    if (failure) {
+        return (
+            <MessageState
+                icon="nfc-variant-off"
+                tone="warning"
+                title={t('tags.write.failed')}
+                hint={t(`tags.writeFailures.${failure}`)}
+            >
+                <ActionButton
+                    label={t('common.retry')}
+                    icon="refresh"
+                    onPress={() => {
+                        setFailure(null)
+                    }}
+                />
+            </MessageState>
+        )
+    }
+    return (
+        <MessageState
+            icon="cellphone-nfc"
+            title={t('tags.write.prompt')}
+            hint={t('tags.write.hint')}
+        />
+    )
+}
