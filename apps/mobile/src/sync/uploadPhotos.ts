@@ -1,7 +1,6 @@
 import { isRetryableFailure, toFailure } from '../api/ApiError'
 import {
     deleteFinishedUploads,
-    listRetryableUploads,
     listUploadKeys,
     setUploadStatus,
     type Upload,
@@ -16,22 +15,6 @@ interface UploadContext extends SyncContext {
     photoFiles: PhotoFileService
     /** How many uploaded photos stay on disk for offline viewing. */
     keptPhotoCount: number
-}
-
-export async function uploadPhotos(
-    context: UploadContext,
-    onAttempt: () => void,
-): Promise<void> {
-    for (const { photoKey } of listRetryableUploads(
-        context.database,
-        context.getOwner().member.id,
-    )) {
-        const status = await uploadPhoto(context, photoKey)
-        onAttempt()
-        if (status === 'failed') {
-            throw new Error(`The upload of photoKey ${photoKey} failed`)
-        }
-    }
 }
 
 /** Sends one queued photo, and stores and returns its new status. */
@@ -83,6 +66,7 @@ async function sendPhoto(
             `${photoKey}.jpg`,
         )
         await apiClient.sendRequest('POST', '/media', {
+            source: 'upload',
             body,
             headers: { 'Idempotency-Key': photoKey },
             timeoutMs: UPLOAD_TIMEOUT_MS,

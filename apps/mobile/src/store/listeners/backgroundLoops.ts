@@ -1,6 +1,7 @@
 import { getRetryDelayMs } from '../../sync/getRetryDelayMs'
 import { selectLoopKey } from '../selectLoopKey'
-import { syncItems, syncPhotos } from '../thunks/sync'
+import { syncPhotos } from '../thunks/photos'
+import { syncItems } from '../thunks/sync'
 import type { AppThunk, RootState, StartListening } from '../types'
 import { hasChanged } from './hasChanged'
 

@@ -1,12 +1,10 @@
 import {
-    getAttachedPhotoKeys,
     parseAction,
     type Action,
     type ActionDraft,
     type ItemDetail,
 } from '@tapcrib/domain'
-import { ApiError, isRetryableFailure } from '../../api/ApiError'
-import { deleteUploads, insertUpload } from '../../db/uploads'
+import { ApiError } from '../../api/ApiError'
 import type {
     SubmitResult,
     SubmittedAction,
@@ -16,6 +14,7 @@ import { itemApi } from '../endpoints/itemApi'
 import { syncRequested } from '../slices/sync'
 import type { AppThunk } from '../types'
 import { loadLocalStatus } from './localStatus'
+import { cancelObsoleteUploads, queueUploads } from './photos'
 
 export type IdentifiedDraft = ActionDraft &
     Pick<SubmittedAction, 'id' | 'itemName'>
@@ -50,8 +49,9 @@ export function submitActions(
             const result = results[index]
             if (result?.isAccepted) {
                 dispatch(storeItemDetail(action.itemId, result.detail))
-            } else if (result && !isRetryableFailure(result.failure)) {
-                deleteUploads(services.database, getAttachedPhotoKeys(action))
+            }
+            if (result) {
+                dispatch(cancelObsoleteUploads(action, result))
             }
         })
         // A refusal means that the displayed item is out of date.
@@ -75,22 +75,6 @@ function storeItemDetail(itemId: string, detail: ItemDetail | null): AppThunk {
                 { endpointName: 'findItem', arg: itemId, value: detail },
             ]),
         )
-    }
-}
-
-function queueUploads(actions: Action[]): AppThunk {
-    return (_dispatch, _getState, { services, syncContext }) => {
-        const { member, email } = syncContext.getOwner()
-        for (const action of actions) {
-            for (const photoKey of getAttachedPhotoKeys(action)) {
-                insertUpload(services.database, {
-                    photoKey,
-                    memberId: member.id,
-                    email,
-                    itemId: action.itemId,
-                })
-            }
-        }
     }
 }
 

@@ -7,7 +7,6 @@ import type { Unsubscribe } from '../../services/system'
 import { pullChanges, type PageListener } from '../../sync/pullChanges'
 import { pushActions } from '../../sync/pushActions'
 import type { SyncContext } from '../../sync/SyncContext'
-import { uploadPhotos } from '../../sync/uploadPhotos'
 import { selectLoopKey } from '../selectLoopKey'
 import { membershipUpdated, selectMembership } from '../slices/session'
 import {
@@ -24,8 +23,6 @@ import {
 } from './invalidation'
 import { loadLocalStatus } from './localStatus'
 import { refreshMembership } from './membership'
-
-const KEPT_PHOTO_COUNT = 100
 
 const addAppListener = addListener.withTypes<RootState, AppDispatch>()
 
@@ -95,31 +92,6 @@ export function syncItems(signal?: AbortSignal): AppThunk<Promise<boolean>> {
             dispatch(syncFinished(failure))
         }
         return failure === null
-    }
-}
-
-/** Uploads the queued photos. Only the upload loop calls it. */
-export function syncPhotos(signal?: AbortSignal): AppThunk<Promise<boolean>> {
-    return async (
-        dispatch,
-        _getState,
-        { services, syncContext, isOfflineStorageOn },
-    ) => {
-        const context = {
-            ...syncContext,
-            signal,
-            photoFiles: services.photoFiles,
-            keptPhotoCount: isOfflineStorageOn() ? KEPT_PHOTO_COUNT : 0,
-        }
-        try {
-            await uploadPhotos(context, () => {
-                dispatch(loadLocalStatus())
-            })
-            return true
-        } catch {
-            // The upload's status records the failure.
-            return false
-        }
     }
 }
 
