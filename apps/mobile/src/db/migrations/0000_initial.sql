@@ -1,6 +1,6 @@
 CREATE TABLE `cache_info` (
 	`member_id` text PRIMARY KEY NOT NULL,
-	`cursor` text NOT NULL,
+	`cursor` text,
 	`directory` text,
 	`total_item_count` integer,
 	`synced_at` text
