@@ -63,13 +63,27 @@ export function signOut(): AppThunk<Promise<void>> {
     }
 }
 
-/** Deletes the token and the user's unsent work. `signedOut` then deletes the cache. */
-export function deleteLocalSession(): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { services }) => {
+export function deleteAccount(): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { apiClient }) => {
+        await apiClient.sendRequest('DELETE', '/me')
+        await dispatch(deleteLocalSession())
+    }
+}
+
+/** Deletes the user's queued and refused actions and photos. */
+export function deleteUnsentWork(): AppThunk {
+    return (_dispatch, getState, { services }) => {
         const { email } = selectAccount(getState())
-        await services.tokenStorage.deleteToken()
         deleteUserEntries(services.database, email)
         deleteUserUploads(services.database, email)
+    }
+}
+
+/** Deletes the token and the user's unsent work. `signedOut` then deletes the cache. */
+function deleteLocalSession(): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { services }) => {
+        await services.tokenStorage.deleteToken()
+        dispatch(deleteUnsentWork())
         dispatch(signedOut())
     }
 }

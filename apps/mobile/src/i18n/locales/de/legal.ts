@@ -1,3 +1,8 @@
 import type { legal as english } from '../en/legal'
 
-export const legal: typeof english = {}
+export const legal: typeof english = {
+    intro: 'Tapcrib ist mit {{count, number}} Open-Source-Paketen gebaut. Danke an alle, die sie entwickelt haben.',
+    search: 'Paket oder Lizenz',
+    noMatches: 'Kein Paket gefunden',
+    noText: 'Dieses Paket nennt seine Lizenz, enthält aber ihren Text nicht.',
+}

@@ -1,1 +1,6 @@
-export const legal = {}
+export const legal = {
+    intro: 'Tapcrib is built with {{count, number}} open-source packages. Thank you to everyone who made them.',
+    search: 'Package or licence',
+    noMatches: 'No package found',
+    noText: 'This package names its licence, but does not include the text.',
+}

@@ -1,1 +1,84 @@
-export const members = {}
+export const members = {
+    title: 'Members',
+    team: 'Team',
+    search: 'Name, role or site',
+    noMatches: 'No member found',
+    you: '{{name}} (you)',
+    removedHolders: 'Removed, still holding items',
+    heldItems: 'Items held',
+    holdsNothing: '{{name}} holds no items right now.',
+    handOverAll: 'Hand over all',
+    role: 'Role',
+    roleSummaries: {
+        site: 'Sees their home site and own tools. Returns them and reports faults.',
+        office: 'Sees all sites. Assigns, returns and edits items, and runs reports.',
+        admin: 'Office rights, plus managing items, tags, sites and invites.',
+        owner: 'Admin rights, plus managing roles, members and the organisation.',
+    },
+    changeRole: 'Change role',
+    roleChanged: '{{name}} now has the role {{role}}.',
+    demotion: 'Their unused invites will be revoked.',
+    selfDemotion: 'Only another owner can give you this role back.',
+    homeSite: 'Home site',
+    noHomeSite: 'No home site',
+    homeSiteRequired: 'A site worker needs a home site',
+    homeSiteSaved: 'Home site of {{name}} saved.',
+    lastOwner: {
+        title: 'You are the only owner',
+        text: 'Make someone else an owner before you change your role or leave.',
+    },
+    notFound: {
+        title: 'Member not found',
+        hint: 'This person does not belong to your organisation.',
+    },
+    removed: {
+        title: 'No longer a member',
+        text: 'Their items stay assigned until you return them or hand them over.',
+    },
+    itemsStayAssigned_one: '{{count}} item stays assigned',
+    itemsStayAssigned_other: '{{count, number}} items stay assigned',
+    remove: {
+        action: 'Remove member',
+        title: 'Remove {{name}}?',
+        message:
+            'They lose access at once, and their unused invites are revoked. You can invite them again later.',
+        confirm: 'Remove',
+        done: '{{name}} removed.',
+    },
+    leave: {
+        action: 'Leave organisation',
+        title: 'Leave {{name}}?',
+        message:
+            'You lose access at once, and your unused invites are revoked. To come back, you need a new invite.',
+        confirm: 'Leave',
+        done: 'You have left {{name}}.',
+    },
+    invites: {
+        title: 'Invites',
+        invite: 'Invite',
+        new: 'Invite someone',
+        create: 'Create invite',
+        validity: 'An invite code lets one person join within {{count}} days.',
+        emptyTitle: 'No open invites',
+        expires: 'Expires {{time}}',
+        instructions:
+            'For one person. They sign in to Tapcrib and choose “Join with a code”.',
+        createdBy: 'Created by',
+        share: 'Share invite',
+        shareCode: 'Share {{code}}',
+        shareFailed: 'Could not share the invite. Pass the code on yourself.',
+        message:
+            'Join {{organisation}} on Tapcrib. Open the app, sign in with your email address and choose “Join with a code”.\n\nYour code: {{code}}\n\nIt works once and expires on {{time}}.',
+        closed: {
+            title: 'This invite is no longer open',
+            hint: 'It was used or revoked, or it has expired.',
+        },
+        revoke: {
+            action: 'Revoke invite',
+            title: 'Revoke this invite?',
+            message: 'Nobody will be able to join with {{code}}.',
+            confirm: 'Revoke',
+            done: 'Invite {{code}} revoked.',
+        },
+    },
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { LanguageScreen } from '../../../screens/settings/LanguageScreen'
+
+export default function LanguageRoute(): ReactNode {
+    return <LanguageScreen />
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '../AppText'
+
+export const DETAIL_PICTURE_SIZE = 64
+
+interface DetailHeadingProps {
+    /** An avatar or icon of `DETAIL_PICTURE_SIZE`. */
+    readonly picture: ReactNode
+    readonly title: string
+    readonly subtitle?: string | null
+}
+
+/** Names the subject of a page. */
+export function DetailHeading({
+    picture,
+    title,
+    subtitle,
+}: DetailHeadingProps): ReactNode {
+    return (
+        <View style={styles.heading}>
+            {picture}
+            <View style={styles.texts}>
+                <AppText
+                    variant="headlineSmall"
+                    role="heading"
+                    maxFontSizeMultiplier={1.3}
+                >
+                    {title}
+                </AppText>
+                {subtitle ? (
+                    <AppText variant="bodyMedium" tone="muted" selectable>
+                        {subtitle}
+                    </AppText>
+                ) : null}
+            </View>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    heading: {
+        paddingBottom: 8,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 16,
+    },
+    texts: { flex: 1 },
+})

@@ -1,0 +1,278 @@
+import { screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
+import { pressControl } from '../../test/pressControl'
+import { advanceTime, createTeam, renderApp } from '../../test/renderApp'
+
+function renderSettings(team, options = {}) {
+    return renderApp(team, { member: team.owner, url: '/settings', ...options })
+}
+
+/** Leaves a site worker on Settings, offline and with one queued return. */
+async function renderWithUnsentReturn(team) {
+    const item = team.addAssignedItem(team.siteWorker, { name: 'Drill A' })
+    const app = await renderApp(team, {
+        member: team.siteWorker,
+        url: `/items/${item.id}/return`,
+        settings: { isOnline: false },
+    })
+    await pressControl(app, 'Return')
+    await app.runControl(() => router.navigate('/settings'))
+    return app
+}
+
+describe('the rows', () => {
+    it.each([
+        ['owner', ['Members', 'Sites', 'Delete organisation']],
+        ['admin', ['Members', 'Sites']],
+        ['officeWorker', []],
+        ['siteWorker', []],
+    ])(
+        'of the %s include the management rows %j',
+        async (memberKey, expected) => {
+            const team = createTeam()
+            await renderSettings(team, { member: team[memberKey] })
+
+            const titles = [
+                'Members',
+                'Sites',
+                'Delete organisation',
+                'Sign out',
+            ].filter((title) => screen.queryByText(title))
+
+            expect(titles).toEqual([...expected, 'Sign out'])
+        },
+    )
+
+    it('include the app version', async () => {
+        const app = await renderSettings(createTeam())
+
+        expect(screen.getByText(app.services.appVersion)).toBeVisible()
+    })
+})
+
+describe.each([{ isOfflineStorageOn: true }, { isOfflineStorageOn: false }])(
+    'with isOfflineStorageOn $isOfflineStorageOn',
+    (preferences) => {
+        it('shows a changed display name at once', async () => {
+            const team = createTeam()
+            const app = await renderSettings(team, {
+                member: team.siteWorker,
+                preferences,
+            })
+
+            await pressControl(app, /Marco Silva/)
+            await app.user.paste(
+                screen.getByLabelText('Your name'),
+                'Marco Rossi',
+            )
+            await pressControl(app, 'Save')
+
+            expect(
+                screen.getByRole('button', { name: /Marco Rossi/ }),
+            ).toBeVisible()
+        })
+
+        it('shows a changed organisation name at once', async () => {
+            const app = await renderSettings(createTeam(), { preferences })
+
+            await pressControl(app, /Organisation name/)
+            await app.user.paste(
+                screen.getByLabelText('Organisation name'),
+                'Southside',
+            )
+            await pressControl(app, 'Save')
+
+            expect(
+                screen.getByRole('button', { name: /Southside/ }),
+            ).toBeVisible()
+        })
+    },
+)
+
+it('saves a time zone that was found by its country', async () => {
+    const team = createTeam()
+    const app = await renderSettings(team, { url: '/settings/time-zone' })
+
+    await app.user.paste(screen.getByLabelText('City or country'), 'japan')
+    await pressControl(app, /Tokyo/, 'radio')
+    await pressControl(app, 'Use Tokyo')
+
+    const { organisation } = team.server.callRoute(team.owner, 'GET', '/me')
+    expect(organisation.timeZone).toBe('Asia/Tokyo')
+})
+
+describe('the language', () => {
+    it('changes at once', async () => {
+        const app = await renderSettings(createTeam(), {
+            url: '/settings/language',
+        })
+
+        await pressControl(app, 'Deutsch', 'radio')
+
+        expect(screen.getByRole('heading', { name: 'Sprache' })).toBeVisible()
+    })
+
+    it('can follow the phone again', async () => {
+        const app = await renderSettings(createTeam(), {
+            url: '/settings/language',
+            preferences: { language: 'de' },
+        })
+
+        await pressControl(app, /Sprache des Handys/, 'radio')
+
+        expect(screen.getByRole('heading', { name: 'Language' })).toBeVisible()
+    })
+})
+
+describe('signing out', () => {
+    it('needs no confirmation without unsent work', async () => {
+        const app = await renderSettings(createTeam())
+
+        await pressControl(app, 'Sign out')
+
+        expect(app.getPathname()).toBe('/sign-in')
+    })
+
+    it('states the count of unsent changes first', async () => {
+        const app = await renderWithUnsentReturn(createTeam())
+
+        await pressControl(app, 'Sign out')
+
+        expect(screen.getByText(/^1 change on this phone/)).toBeOnTheScreen()
+    })
+
+    it('deletes the token after the confirmation, also offline', async () => {
+        const app = await renderWithUnsentReturn(createTeam())
+
+        await pressControl(app, 'Sign out')
+        await pressControl(app, 'Delete and sign out')
+
+        expect(await app.services.tokenStorage.loadToken()).toBeNull()
+    })
+
+    it('asks a removed member about their unsent work', async () => {
+        const team = createTeam()
+        const app = await renderWithUnsentReturn(team)
+        team.server.callRoute(
+            team.owner,
+            'DELETE',
+            `/members/${team.siteWorker.id}`,
+        )
+        await app.updateSettings({ isOnline: true })
+
+        await pressControl(app, 'Sign out')
+
+        expect(app.getPathname()).toBe('/welcome')
+        expect(screen.getByText(/^1 change on this phone/)).toBeOnTheScreen()
+    })
+})
+
+describe('deleting the account', () => {
+    it('works without a membership', async () => {
+        const team = createTeam()
+        const email = 'new@example.com'
+        const app = await renderApp(team, {
+            member: { email, token: team.server.createSession(email) },
+        })
+
+        await pressControl(app, 'Delete account')
+        await pressControl(app, 'Delete')
+
+        expect(team.server.listRequests('DELETE /me')).toHaveLength(1)
+        expect(app.getPathname()).toBe('/sign-in')
+    })
+
+    it('keeps the session if the request fails', async () => {
+        const team = createTeam()
+        const app = await renderSettings(team, {
+            member: team.admin,
+            settings: { isOnline: false },
+        })
+
+        await pressControl(app, 'Delete account')
+        await pressControl(app, 'Delete')
+
+        expect(screen.getByText(/Cannot reach the server/)).toBeOnTheScreen()
+        expect(await app.services.tokenStorage.loadToken()).toBe(
+            team.admin.token,
+        )
+    })
+
+    it('leads the last owner to the member list', async () => {
+        const app = await renderSettings(createTeam())
+
+        await pressControl(app, 'Delete account')
+        await pressControl(app, 'Choose another owner')
+
+        expect(app.getPathname()).toBe('/members')
+    })
+})
+
+describe('deleting the organisation', () => {
+    const url = '/settings/delete-organisation'
+
+    async function submitName(app, name) {
+        await app.user.paste(screen.getByLabelText('Organisation name'), name)
+        await pressControl(app, 'Delete everything')
+    }
+
+    it('sends no request for a wrong name', async () => {
+        const team = createTeam()
+        const app = await renderSettings(team, { url })
+
+        await submitName(app, 'Northside')
+
+        expect(
+            screen.getByText('This is not the organisation’s name'),
+        ).toBeOnTheScreen()
+        expect(team.server.listRequests('DELETE /orgs/:id')).toEqual([])
+    })
+
+    it('leads to Create or join without the removal notice', async () => {
+        const app = await renderSettings(createTeam(), { url })
+
+        await submitName(app, 'Northside Builders')
+
+        expect(screen.getByText('Create or join')).toBeVisible()
+        expect(screen.queryByText('You are no longer a member')).toBeNull()
+    })
+})
+
+describe('without a session', () => {
+    it('the privacy policy names the server', async () => {
+        const team = createTeam()
+        await renderApp(team, { url: '/privacy' })
+
+        expect(
+            screen.getByText(new URL(team.server.apiUrl).host, {
+                exact: false,
+            }),
+        ).toBeVisible()
+    })
+
+    it('the privacy policy follows the language', async () => {
+        await renderApp(createTeam(), {
+            url: '/privacy',
+            preferences: { language: 'de' },
+        })
+
+        expect(
+            screen.getByText(/Das Protokoll behält deinen Anzeigenamen/),
+        ).toBeVisible()
+    })
+
+    it('a package opens its licence text', async () => {
+        const app = await renderApp(createTeam(), { url: '/licences' })
+
+        await app.user.paste(
+            screen.getByLabelText('Package or licence'),
+            'react-native-paper',
+        )
+        await advanceTime()
+        await pressControl(app, /react-native-paper/)
+
+        expect(
+            screen.getByText(/Callstack.*Permission is hereby granted/),
+        ).toBeOnTheScreen()
+    })
+})

@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native'
+import { pressControl } from '../../test/pressControl'
+import { createTeam, renderApp } from '../../test/renderApp'
+
+function renderSites(team, options = {}) {
+    return renderApp(team, { member: team.admin, url: '/sites', ...options })
+}
+
+async function saveName(app, name) {
+    await app.user.paste(screen.getByLabelText('Site name'), name)
+    await pressControl(app, 'Save')
+}
+
+async function archiveSite(app, namePattern) {
+    await pressControl(app, namePattern)
+    await pressControl(app, 'Archive site')
+    await pressControl(app, 'Archive')
+}
+
+it('shows the member and item counts', async () => {
+    const team = createTeam()
+    team.addItem()
+    await renderSites(team)
+
+    expect(screen.getByText('4 members · 1 item')).toBeVisible()
+})
+
+it.each([{ isOfflineStorageOn: true }, { isOfflineStorageOn: false }])(
+    'lists a new site at once with isOfflineStorageOn $isOfflineStorageOn',
+    async (preferences) => {
+        const app = await renderSites(createTeam(), { preferences })
+
+        await pressControl(app, 'Add site')
+        await saveName(app, 'Mill Lane')
+
+        expect(screen.getByRole('button', { name: /Mill Lane/ })).toBeVisible()
+    },
+)
+
+it('keeps a name that another site has, and explains the refusal', async () => {
+    const app = await renderSites(createTeam(), { url: '/sites/new' })
+
+    await saveName(app, 'harbour street')
+
+    expect(
+        screen.getByText('Another site already has this name.'),
+    ).toBeVisible()
+    expect(screen.getByDisplayValue('harbour street')).toBeOnTheScreen()
+})
+
+it('rejects a blank name at the field', async () => {
+    const app = await renderSites(createTeam(), { url: '/sites/new' })
+
+    await saveName(app, '  ')
+
+    expect(screen.getByText('Fill in this field')).toBeOnTheScreen()
+})
+
+it('renames a site', async () => {
+    const team = createTeam()
+    const app = await renderSites(team, { url: `/sites/${team.site.id}` })
+
+    await pressControl(app, 'Rename site')
+    await saveName(app, 'Harbour Road')
+
+    expect(screen.getByRole('heading', { name: 'Harbour Road' })).toBeVisible()
+})
+
+it('disables "Add site" while offline', async () => {
+    await renderSites(createTeam(), { settings: { isOnline: false } })
+
+    expect(screen.getByText(/This needs a connection/)).toBeVisible()
+    expect(screen.getByRole('button', { name: 'Add site' })).toBeDisabled()
+})
+
+describe('archiving', () => {
+    it('moves the site to the Archived section', async () => {
+        const team = createTeam()
+        team.server.addSite(team.owner, 'Mill Lane')
+        const app = await renderSites(team)
+
+        await archiveSite(app, /Mill Lane/)
+
+        expect(screen.getByRole('heading', { name: 'Archived' })).toBeVisible()
+    })
+
+    it('is refused for the last active site', async () => {
+        const app = await renderSites(createTeam())
+
+        await archiveSite(app, /Harbour Street/)
+
+        expect(screen.getByText(/last active site/)).toBeOnTheScreen()
+    })
+
+    it('is refused for a site with an item', async () => {
+        const team = createTeam()
+        const site = team.server.addSite(team.owner, 'Mill Lane')
+        team.addItem({ siteId: site.id })
+        const app = await renderSites(team)
+
+        await archiveSite(app, /Mill Lane/)
+
+        expect(screen.getByText(/still has items/)).toBeOnTheScreen()
+    })
+
+    it("is refused for a member's home site", async () => {
+        const team = createTeam()
+        const site = team.server.addSite(team.owner, 'Mill Lane')
+        team.server.addMember(team.owner, { role: 'site', homeSiteId: site.id })
+        const app = await renderSites(team)
+
+        await archiveSite(app, /Mill Lane/)
+
+        expect(screen.getByText(/member’s home site/)).toBeOnTheScreen()
+    })
+})
+
+it.each([{ isOfflineStorageOn: true }, { isOfflineStorageOn: false }])(
+    'reloads the role after a 403, before the next poll, with isOfflineStorageOn $isOfflineStorageOn',
+    async (preferences) => {
+        const team = createTeam()
+        const app = await renderSites(team, { url: '/sites/new', preferences })
+        team.server.callRoute(
+            team.owner,
+            'PATCH',
+            `/members/${team.admin.id}`,
+            { role: 'office' },
+        )
+
+        await saveName(app, 'Mill Lane')
+
+        expect(screen.getByText('Not available for your role')).toBeVisible()
+    },
+)
