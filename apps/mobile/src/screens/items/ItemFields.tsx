@@ -11,6 +11,7 @@ import { FormTextField } from '../../components/forms/FormTextField'
 import { SelectField } from '../../components/forms/SelectField'
 import { toSiteOptions } from '../../components/items/toSiteOptions'
 import { useMembership } from '../../context/MemberContext'
+import { PhotoField } from '../photos/PhotoField'
 import { CategoryField } from './CategoryField'
 import { TagField } from './TagField'
 import type { ItemForm } from './useItemForm'
@@ -36,6 +37,7 @@ export function ItemFields({
     const { control } = form
     const tag = useController({ control, name: 'tagUid' })
     const site = useController({ control, name: 'siteId' })
+    const photos = useController({ control, name: 'photoKeys' })
 
     return (
         <FormScrollView>
@@ -72,6 +74,10 @@ export function ItemFields({
                 isReadOnly={siteLockReason !== undefined}
                 hint={siteLockReason}
                 errorMessage={site.fieldState.error && t('items.siteRequired')}
+            />
+            <PhotoField
+                photoKeys={photos.field.value ?? []}
+                onChange={photos.field.onChange}
             />
         </FormScrollView>
     )

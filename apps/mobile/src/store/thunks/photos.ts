@@ -15,6 +15,24 @@ import { loadLocalStatus } from './localStatus'
 
 const KEPT_PHOTO_COUNT = 100
 
+/** Stores a resized copy of the photo at `uri` for a form, and resolves to its new key. */
+export function saveDraftPhoto(uri: string): AppThunk<Promise<string>> {
+    return async (_dispatch, _getState, { services }) => {
+        const photoKey = services.createId()
+        const resizedUri = await services.photos.resizePhoto(uri)
+        await services.photoFiles.saveFile(photoKey, resizedUri)
+        return photoKey
+    }
+}
+
+/** Keeps the files of the photos that the form submitted. */
+export function deleteDraftPhotos(
+    photoKeys: string[],
+): AppThunk<Promise<void>> {
+    return (_dispatch, _getState, { services }) =>
+        deleteUnusedPhotoFiles(services, photoKeys)
+}
+
 /** Queues the photos that `actions` attach. A photo without a file was sent by an earlier attempt. */
 export function queueUploads(actions: Action[]): AppThunk {
     return (_dispatch, _getState, { services, syncContext }) => {

@@ -8,7 +8,7 @@ export const photos: typeof english = {
     notStored: 'Dieses Foto wird geladen, sobald du online bist.',
     field: {
         heading: 'Fotos · {{used}} von {{total}}',
-        add: 'Neu',
+        add: 'Hinzufügen',
         addLabel: 'Fotos hinzufügen',
         remove: 'Foto {{position}} entfernen',
     },
@@ -16,6 +16,7 @@ export const photos: typeof english = {
         takePhoto: 'Foto aufnehmen',
         torchOn: 'Licht einschalten',
         torchOff: 'Licht ausschalten',
+        libraryShort: 'Galerie',
         library: 'Aus Galerie wählen',
         openSettings: 'Einstellungen öffnen',
         addFailed:

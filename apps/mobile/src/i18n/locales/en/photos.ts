@@ -14,6 +14,7 @@ export const photos = {
         takePhoto: 'Take photo',
         torchOn: 'Turn torch on',
         torchOff: 'Turn torch off',
+        libraryShort: 'Library',
         library: 'Choose from library',
         openSettings: 'Open settings',
         addFailed: 'A photo could not be added. Try again.',
