@@ -11,7 +11,8 @@ export function useCloseScreen(): () => void {
             return
         }
         if (navigation.canGoBack()) {
-            navigation.goBack()
+            // The router runs this after the next render, when a saved form has released its guard.
+            router.back()
         } else {
             router.replace(homeHref)
         }

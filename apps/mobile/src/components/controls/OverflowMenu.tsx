@@ -31,21 +31,26 @@ export function OverflowMenu({
     if (entries.length === 0) {
         return null
     }
+    const button = (
+        <IconAction
+            icon="dots-vertical"
+            label={t('common.moreActions')}
+            isDisabled={isDisabled}
+            onPress={menu.onOpen}
+        />
+    )
+    // Paper's Menu starts a hide animation on mount, and never shows if it is opened during it.
+    if (!menu.isOpen) {
+        return button
+    }
     return (
         <Menu
-            visible={menu.isOpen}
+            visible
             onDismiss={menu.onClose}
             overlayAccessibilityLabel={t('common.close')}
             anchorPosition="bottom"
             contentStyle={styles.menu}
-            anchor={
-                <IconAction
-                    icon="dots-vertical"
-                    label={t('common.moreActions')}
-                    isDisabled={isDisabled}
-                    onPress={menu.onOpen}
-                />
-            }
+            anchor={button}
         >
             {entries.map(({ label, icon, isDestructive, onPress }) => {
                 const color = isDestructive ? colors.error : colors.onSurface
