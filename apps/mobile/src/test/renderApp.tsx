@@ -2,7 +2,7 @@ import { addCalendarDays, getDateAtOffset, type Role } from '@tapcrib/domain'
 import { createMemoryServer } from '@tapcrib/dev/memory-server'
 import { createStandIns } from '@tapcrib/dev/stand-ins'
 import * as components from '@tapcrib/dev/stand-ins/components'
-import { act, userEvent } from '@testing-library/react-native'
+import { act, screen, userEvent } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
 import { AppProviders } from '../context/AppProviders'
 import { createAppStore } from '../store/createAppStore'
@@ -114,8 +114,23 @@ export async function renderApp(
         await advanceTime()
     }
 
+    const user = userEvent.setup()
+
+    async function pressElement(role: string, name: string | RegExp) {
+        await user.press(screen.getByRole(role, { name }))
+        await advanceTime()
+    }
+
+    async function fillField(label: string, text: string) {
+        await user.paste(screen.getByLabelText(label), text)
+        await advanceTime()
+    }
+
     return {
-        user: userEvent.setup(),
+        user,
+        pressButton: (name) => pressElement('button', name),
+        selectOption: (name) => pressElement('radio', name),
+        fillField,
         services,
         controls,
         getPathname: () => view.getPathname(),

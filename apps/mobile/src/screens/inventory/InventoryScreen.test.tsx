@@ -1,0 +1,144 @@
+import { screen } from '@testing-library/react-native'
+import {
+    advanceTime,
+    createTeam,
+    renderApp,
+    TAG_UID,
+} from '../../test/renderApp'
+
+const ITEM_NAMES = ['Drill', 'Ladder', 'Saw']
+
+function listShownItemNames() {
+    return ITEM_NAMES.filter((name) => screen.queryByText(name))
+}
+
+describe('Inventory', () => {
+    async function openInventory() {
+        const team = createTeam()
+        const otherSite = team.server.addSite(team.owner, 'Mill Lane')
+        team.addAssignedItem(team.siteWorker, {
+            name: 'Drill',
+            dueInDays: -1,
+            tagUid: TAG_UID,
+        })
+        team.addItem({
+            name: 'Ladder',
+            category: 'Access',
+            siteId: otherSite.id,
+        })
+        team.addItem({ name: 'Saw' })
+        return renderApp(team, { member: team.admin, url: '/inventory' })
+    }
+
+    it.each([
+        ['Available: 2', ['Ladder', 'Saw']],
+        ['Overdue 1', ['Drill']],
+        ['No tag 2', ['Ladder', 'Saw']],
+    ])('filters by "%s"', async (buttonName, expectedNames) => {
+        const app = await openInventory()
+
+        await app.pressButton(buttonName)
+
+        expect(listShownItemNames()).toEqual(expectedNames)
+    })
+
+    it.each([
+        ['Site: All sites', 'Mill Lane'],
+        ['Category: All categories', 'Access'],
+    ])('filters by an option of "%s"', async (chipName, optionName) => {
+        const app = await openInventory()
+
+        await app.pressButton(chipName)
+        await app.selectOption(optionName)
+
+        expect(listShownItemNames()).toEqual(['Ladder'])
+    })
+
+    it('searches by holder', async () => {
+        const app = await openInventory()
+
+        await app.fillField('Name, serial number or holder', 'marco')
+
+        expect(listShownItemNames()).toEqual(['Drill'])
+    })
+
+    it('clears a search without results', async () => {
+        const app = await openInventory()
+        await app.fillField('Name, serial number or holder', 'crane')
+
+        await app.pressButton('Clear filters')
+
+        expect(listShownItemNames()).toEqual(ITEM_NAMES)
+    })
+
+    it('starts a selection with a long press', async () => {
+        const app = await openInventory()
+
+        await app.user.longPress(screen.getByText('Saw'))
+        await advanceTime()
+
+        expect(screen.getByText('1 selected')).toBeVisible()
+    })
+
+    it('tells an admin how to add the first item', async () => {
+        const team = createTeam()
+
+        await renderApp(team, { member: team.admin, url: '/inventory' })
+
+        expect(
+            screen.getByText('No items yet — tap a tag to add one'),
+        ).toBeVisible()
+    })
+
+    it('loads with Retry after a failure', async () => {
+        const team = createTeam()
+        team.addItem({ name: 'Saw' })
+        const stopFailing = team.server.failRequests('GET /items', {
+            code: 'unavailable',
+        })
+        const app = await renderApp(team, {
+            member: team.admin,
+            url: '/inventory',
+            preferences: { isOfflineStorageOn: false },
+        })
+        stopFailing()
+
+        await app.pressButton('Retry')
+
+        expect(listShownItemNames()).toEqual(['Saw'])
+    })
+})
+
+describe('My tools', () => {
+    async function openMyTools() {
+        const team = createTeam()
+        team.addAssignedItem(team.siteWorker, { name: 'Drill', dueInDays: -2 })
+        team.addAssignedItem(team.siteWorker, { name: 'Ladder', dueInDays: 0 })
+        team.addAssignedItem(team.admin, { name: 'Saw' })
+        return renderApp(team, { member: team.siteWorker, url: '/my-tools' })
+    }
+
+    it('lists only the member’s items', async () => {
+        await openMyTools()
+
+        expect(listShownItemNames()).toEqual(['Drill', 'Ladder'])
+    })
+
+    it('counts an item as overdue after midnight', async () => {
+        const app = await openMyTools()
+
+        await app.updateSettings({ clockOffsetMs: 24 * 60 * 60 * 1000 })
+        await advanceTime(15_000)
+
+        expect(screen.getByLabelText('Overdue: 2')).toBeVisible()
+    })
+
+    it('removes a returned item', async () => {
+        const app = await openMyTools()
+
+        await app.pressButton('Return Drill')
+        await app.pressButton('Return')
+
+        expect(listShownItemNames()).toEqual(['Ladder'])
+    })
+})

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto'
+import {
+    captureScreen,
+    createTagUid,
+    expect,
+    fetchTaggedItems,
+    test,
+} from '../harness'
+
+const QUERY_BY_STATE = {
+    overdue: 'search=Rotary hammer',
+    available: 'search=Circular saw',
+    maintenance: 'status=maintenance',
+    missing: 'missing=true',
+    retired: 'status=retired',
+}
+
+test('Item detail in each status', async ({ demo, startPhone }) => {
+    const phone = await startPhone(demo.admin)
+    for (const [state, queryString] of Object.entries(QUERY_BY_STATE)) {
+        const [item] = await fetchTaggedItems(demo.admin, queryString)
+        await phone.openRoute(`/items/${item.id}`)
+        await expect(phone.getByRole('heading', item.name)).toBeVisible()
+        await captureScreen(phone, state)
+        await phone.pressButton('Back')
+    }
+})
+
+test('an item that cannot be shown', async ({ demo, startPhone }) => {
+    const phone = await startPhone(demo.site)
+    const stopFailing = await phone.network.failRequests('GET /items/')
+    const releaseRequests = await phone.network.holdRequests('GET /items/')
+    await phone.openRoute(`/items/${randomUUID()}`)
+    await captureScreen(phone, 'loading')
+
+    releaseRequests()
+    await expect(phone.getByRole('button', 'Retry')).toBeVisible()
+    await captureScreen(phone, 'failed')
+
+    stopFailing()
+    await phone.startApp(`/items/${randomUUID()}`)
+    await expect(
+        phone.getByText('This item is not visible to you'),
+    ).toBeVisible()
+    await captureScreen(phone, 'not-visible')
+    await phone.openRoute('/items/new')
+    await captureScreen(phone, 'not-permitted')
+})
+
+test('creating and editing', async ({ organisation, startPhone }) => {
+    const tagUid = createTagUid()
+    const phone = await startPhone(organisation.owner)
+    await phone.tapTag(tagUid)
+    await phone.pressButton('Save')
+    await captureScreen(phone, 'new-invalid')
+
+    await phone.fillField('Name', 'Cordless drill 18 V')
+    await phone.pressButton('Power tools')
+    await captureScreen(phone, 'new')
+    await phone.pressButton('Close')
+    await captureScreen(phone, 'new-discard')
+
+    await phone.pressButton('Keep editing')
+    await phone.pressButton('Save, scan next')
+    await expect(phone.getByText('Ready for a tag')).toBeVisible()
+    await captureScreen(phone, 'new-scan-next')
+    await phone.tapTag(tagUid)
+    await captureScreen(phone, 'new-tag-used')
+
+    await phone.tapTag(createTagUid())
+    await phone.fillField(
+        'Name',
+        'Diamond core drilling rig with vacuum base plate and water recycling unit, 350 mm',
+    )
+    await phone.fillField(
+        'Serial number (optional)',
+        'DD350-CA-2026-000482217-REV-B',
+    )
+    await phone.pressButton('Save')
+    await expect(phone.getByText('History')).toBeVisible()
+    await captureScreen(phone, 'long-name')
+    await phone.pressButton('Edit')
+    await captureScreen(phone, 'edit')
+})

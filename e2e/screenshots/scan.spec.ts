@@ -1,0 +1,61 @@
+import {
+    captureScreen,
+    createTagUid,
+    expect,
+    fetchTaggedItems,
+    RANDOM_TAG_UID,
+    test,
+} from '../harness'
+
+test('scanning and searching', async ({ demo, startPhone }) => {
+    const [saw] = await fetchTaggedItems(demo.admin, 'search=Circular saw')
+    const [level] = await fetchTaggedItems(
+        demo.admin,
+        'search=Rotary laser level',
+    )
+    const phone = await startPhone(demo.admin)
+    await expect(phone.getByText(/items are overdue/)).toBeVisible()
+    await captureScreen(phone, 'first-use')
+
+    await phone.tapTag(level.tagUid)
+    await phone.pressButton('Not now')
+    await phone.tapTag(saw.tagUid)
+    await expect(phone.getByRole('heading', saw.name)).toBeVisible()
+    await phone.pressButton('Back')
+    await captureScreen(phone, 'recently-scanned')
+
+    await phone.pressButton('Menu')
+    await captureScreen(phone, 'drawer')
+
+    await phone.restartApp()
+    await phone.pressButton(/items are overdue/)
+    await captureScreen(phone, 'overdue')
+
+    await phone.pressButton('Back')
+    await phone.pressButton('Search')
+    await captureScreen(phone, 'search')
+    await phone.fillField(/^Name, serial/, 'saw')
+    await captureScreen(phone, 'search-results')
+    await phone.fillField(/^Name, serial/, 'crane')
+    await captureScreen(phone, 'search-no-results')
+})
+
+test('reader problems', async ({ demo, startPhone }) => {
+    const phone = await startPhone(demo.site)
+    await phone.tapTag(createTagUid())
+    await expect(phone.getByText('Tag not registered')).toBeVisible()
+    await captureScreen(phone, 'not-registered')
+
+    await phone.pressButton('OK')
+    await phone.tapTag(createTagUid(), 'unreadable')
+    await captureScreen(phone, 'unreadable')
+    await phone.tapTag(RANDOM_TAG_UID)
+    await captureScreen(phone, 'random-uid')
+    await phone.controls.endNfcSession('timeout')
+    await captureScreen(phone, 'timeout')
+
+    await phone.controls.updateSettings({ nfcAvailability: 'disabled' })
+    await captureScreen(phone, 'nfc-off')
+    await phone.controls.updateSettings({ nfcAvailability: 'unsupported' })
+    await captureScreen(phone, 'nfc-unsupported')
+})

@@ -1,0 +1,46 @@
+import {
+    captureScreen,
+    createTagUid,
+    expect,
+    fetchTaggedItems,
+    pressMenuItem,
+    selectOption,
+    tapItems,
+    test,
+} from '../harness'
+
+test('counting a site', async ({ demo, startPhone }) => {
+    const items = await fetchTaggedItems(demo.admin, 'status=available')
+    const siteItems = items.filter(
+        ({ siteId }) => siteId === demo.site.homeSiteId,
+    )
+    const otherItems = items.filter((item) => !siteItems.includes(item))
+    const phone = await startPhone(demo.admin)
+    await phone.pressButton('Stocktake')
+    await selectOption(phone, 'Harbour Street')
+    await captureScreen(phone, 'set-up')
+
+    await phone.pressButton('Start stocktake')
+    await phone.pressButton('Found 0')
+    await captureScreen(phone, 'nothing-found')
+    await tapItems(phone, [...siteItems.slice(3), ...otherItems.slice(0, 2)])
+    await phone.tapTag(createTagUid())
+    await captureScreen(phone, 'found')
+    await phone.pressButton(/^Not yet found/)
+    await captureScreen(phone, 'not-yet-found')
+    await phone.pressButton(/^Belongs elsewhere/)
+    await captureScreen(phone, 'elsewhere')
+    await phone.pressButton(/^Unregistered/)
+    await captureScreen(phone, 'unregistered')
+    await phone.pressButton(/^Assigned/)
+    await captureScreen(phone, 'assigned')
+
+    await pressMenuItem(phone, 'Discard stocktake')
+    await captureScreen(phone, 'discard')
+    await phone.pressButton('Cancel')
+    await phone.pressButton('Finish counting')
+    await expect(phone.getByText('Move 2 here')).toBeVisible()
+    await captureScreen(phone, 'summary')
+    await phone.pressButton(/as missing$/)
+    await captureScreen(phone, 'mark-missing')
+})

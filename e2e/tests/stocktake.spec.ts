@@ -1,0 +1,38 @@
+import { createTagUid, expect, tapItems, test } from '../harness'
+
+test('a stocktake survives a restart offline and corrects the records', async ({
+    organisation,
+    startPhone,
+}) => {
+    const otherSite = await organisation.addSite('Mill Lane')
+    const drill = await organisation.addItem({ name: 'Drill A' })
+    const lostSaw = await organisation.addItem({ name: 'Saw' })
+    const ladder = await organisation.addItem({
+        name: 'Ladder',
+        siteId: otherSite.id,
+    })
+    const phone = await startPhone(await organisation.addMember('admin'))
+    await phone.pressButton('Stocktake')
+    await phone.pressButton('Start stocktake')
+    await expect(phone.getByText('0 of 2 found')).toBeVisible()
+
+    await phone.setOnline(false)
+    await tapItems(phone, [drill, ladder])
+    await phone.tapTag(createTagUid())
+    await expect(phone.getByText('Unregistered 1')).toBeVisible()
+    await phone.restartApp()
+    await phone.pressButton('Continue stocktake')
+    await phone.pressButton('Finish counting')
+    await phone.pressButton('Move 1 here')
+    await phone.pressButton('Mark 1 as missing')
+    await phone.pressButton('Mark as missing')
+    await phone.pressButton('End stocktake')
+    await phone.setOnline(true)
+
+    await expect
+        .poll(() => organisation.fetchItemDetail(lostSaw))
+        .toMatchObject({ item: { missingSince: expect.any(String) } })
+    expect(await organisation.fetchItemDetail(ladder)).toMatchObject({
+        item: { siteId: organisation.site.id },
+    })
+})
