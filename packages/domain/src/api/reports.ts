@@ -1,5 +1,5 @@
 import * as yup from 'yup'
-import type { IsoDate } from '../dates'
+import { addCalendarDays, countDaysBetween, type IsoDate } from '../dates'
 import type { AuditEvent } from '../records/event'
 import type { Item } from '../records/item'
 import { createObjectSchema, idField } from '../schemas/fields'
@@ -17,7 +17,12 @@ export const REPORT_TYPES = [
     'activity',
 ] as const
 export type ReportType = (typeof REPORT_TYPES)[number]
-export type EventReportType = Exclude<ReportType, 'overdue'>
+
+/** The reports whose rows are events. */
+export const EVENT_REPORT_TYPES = REPORT_TYPES.filter(
+    (type) => type !== 'overdue',
+)
+export type EventReportType = (typeof EVENT_REPORT_TYPES)[number]
 
 export const reportQuerySchema = createObjectSchema({
     ...pageFields,
@@ -36,27 +41,40 @@ export interface LocalEvent extends AuditEvent {
     localTime: string
 }
 
+interface ReportedItem extends Pick<Item, 'category' | 'serial'> {
+    itemId: string
+    itemName: string
+}
+
 export interface EventReportRow
-    extends LocalEvent, Pick<Item, 'category' | 'serial'> {
+    extends Omit<LocalEvent, keyof ReportedItem>, ReportedItem {
     /** For an `assigned` event whose assignment is still open, the due date after any extension. */
     openDueAt: IsoDate | null
 }
 
-export interface OverdueReportRow extends Pick<
-    Item,
-    'id' | 'category' | 'serial' | 'siteId' | 'holderId'
-> {
-    itemId: string
-    itemName: string
+export interface OverdueReportRow
+    extends Pick<Item, 'id' | 'siteId' | 'holderId'>, ReportedItem {
     dueAt: IsoDate
 }
 
 export type BucketUnit = 'day' | 'week' | 'month'
 
 /** Both dates are included. */
-export interface PeriodBucket {
+export interface DateRange {
     fromDate: IsoDate
     toDate: IsoDate
+}
+
+/** Returns the range of `dayCount` days that ends on `today`. */
+export function getLastDays(dayCount: number, today: IsoDate): DateRange {
+    return { fromDate: addCalendarDays(today, 1 - dayCount), toDate: today }
+}
+
+export function countRangeDays({ fromDate, toDate }: DateRange): number {
+    return countDaysBetween(fromDate, toDate) + 1
+}
+
+export interface PeriodBucket extends DateRange {
     count: number
 }
 
@@ -67,6 +85,8 @@ export interface HolderBucket {
 
 export interface EventReportSummary {
     totalCount: number
+    /** The dates that `buckets` cover. */
+    range: DateRange
     bucketUnit: BucketUnit
     /** Oldest first, including the empty ones. */
     buckets: PeriodBucket[]
