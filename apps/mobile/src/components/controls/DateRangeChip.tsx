@@ -1,10 +1,12 @@
-import { addCalendarDays, type IsoDate } from '@tapcrib/domain'
+import { getLastDays, type DateRange, type IsoDate } from '@tapcrib/domain'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { useMembership } from '../../context/MemberContext'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useDateFormat } from '../../i18n/useDateFormat'
+import { useDateRangeFormat } from '../../i18n/useDateRangeFormat'
+import type { IconName } from '../AppIcon'
 import { ActionBar } from '../layout/ActionBar'
 import { ModalSheet } from '../layout/ModalSheet'
 import { PageBlock } from '../layout/PageBlock'
@@ -17,38 +19,30 @@ import { RadioRow } from './RadioRow'
 
 const PRESET_DAY_COUNTS = [1, 7, 30, 90, 365]
 
-/** Both dates are included. */
-export interface DateRange {
-    fromDate: IsoDate
-    toDate: IsoDate
-}
-
 interface DateRangeChipProps {
+    readonly label: string
+    /** The option that clears the range. */
+    readonly allLabel: string
+    /** With an icon, the chip always names its value and is never highlighted. */
+    readonly icon?: IconName
     /** Undefined means any date. */
     readonly range: DateRange | undefined
-    readonly onChange: (range: DateRange) => void
-    /** Adds the option "Any date". */
-    readonly onClear?: () => void
+    readonly onChange: (range: DateRange | undefined) => void
 }
 
 export function DateRangeChip(props: DateRangeChipProps): ReactNode {
-    const { t } = useTranslation()
-    const { formatDate } = useDateFormat()
+    const formatRange = useDateRangeFormat()
     const sheet = useDisclosure()
-    const { range, onClear } = props
-    const rangeLabel =
-        range &&
-        [...new Set([range.fromDate, range.toDate])]
-            .map((date) => formatDate(date))
-            .join(' – ')
+    const { label, allLabel, icon, range } = props
+    const rangeLabel = range && formatRange(range)
 
     return (
         <>
             <FilterChip
-                label={rangeLabel ?? t('common.dateRange.label')}
-                accessibilityLabel={`${t('common.dateRange.label')}: ${rangeLabel ?? t('common.dateRange.any')}`}
-                icon={range && 'calendar-outline'}
-                isSelected={range !== undefined && onClear !== undefined}
+                label={rangeLabel ?? (icon ? allLabel : label)}
+                accessibilityLabel={`${label}: ${rangeLabel ?? allLabel}`}
+                icon={icon}
+                isSelected={!icon && range !== undefined}
                 hasDropdown
                 onPress={sheet.onOpen}
             />
@@ -64,9 +58,10 @@ interface DateRangeSheetProps extends DateRangeChipProps {
 }
 
 function DateRangeSheet({
+    label,
+    allLabel,
     range,
     onChange,
-    onClear,
     onDismiss,
 }: DateRangeSheetProps): ReactNode {
     const { t } = useTranslation()
@@ -77,14 +72,22 @@ function DateRangeSheet({
     )
     const [editedEnd, setEditedEnd] = useState<keyof DateRange | null>(null)
 
-    function applyRange(newRange: DateRange): void {
+    function applyRange(newRange?: DateRange): void {
         onDismiss()
         onChange(newRange)
     }
 
+    /** Moves the other end too if `date` passes it. */
+    function pickDate(end: keyof DateRange, date: IsoDate): void {
+        const newRange = { ...customRange, [end]: date }
+        const isOrdered = newRange.fromDate <= newRange.toDate
+        setCustomRange(isOrdered ? newRange : { fromDate: date, toDate: date })
+        setEditedEnd(null)
+    }
+
     return (
         <ModalSheet
-            title={t('common.dateRange.label')}
+            title={label}
             onDismiss={onDismiss}
             footer={
                 <ActionBar>
@@ -98,18 +101,15 @@ function DateRangeSheet({
             }
         >
             <ScrollView>
-                {onClear && (
-                    <RadioRow
-                        title={t('common.dateRange.any')}
-                        isChecked={range === undefined}
-                        onPress={() => {
-                            onDismiss()
-                            onClear()
-                        }}
-                    />
-                )}
+                <RadioRow
+                    title={allLabel}
+                    isChecked={range === undefined}
+                    onPress={() => {
+                        applyRange()
+                    }}
+                />
                 {PRESET_DAY_COUNTS.map((dayCount) => {
-                    const fromDate = addCalendarDays(today, 1 - dayCount)
+                    const preset = getLastDays(dayCount, today)
                     return (
                         <RadioRow
                             key={dayCount}
@@ -117,11 +117,11 @@ function DateRangeSheet({
                                 count: dayCount,
                             })}
                             isChecked={
-                                range?.fromDate === fromDate &&
-                                range.toDate === today
+                                range?.fromDate === preset.fromDate &&
+                                range.toDate === preset.toDate
                             }
                             onPress={() => {
-                                applyRange({ fromDate, toDate: today })
+                                applyRange(preset)
                             }}
                         />
                     )
@@ -147,17 +147,9 @@ function DateRangeSheet({
             {editedEnd && (
                 <DatePickerDialog
                     value={customRange[editedEnd]}
-                    minDate={
-                        editedEnd === 'toDate'
-                            ? customRange.fromDate
-                            : undefined
-                    }
-                    maxDate={
-                        editedEnd === 'fromDate' ? customRange.toDate : today
-                    }
+                    maxDate={today}
                     onPick={(date) => {
-                        setCustomRange({ ...customRange, [editedEnd]: date })
-                        setEditedEnd(null)
+                        pickDate(editedEnd, date)
                     }}
                     onDismiss={() => {
                         setEditedEnd(null)

@@ -1,7 +1,9 @@
+import { hasPermission } from '@tapcrib/domain'
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BottomNavigation } from 'react-native-paper'
+import { useMembership } from '../../context/MemberContext'
 import type { IconName } from '../AppIcon'
 
 const ICON_BY_ROUTE_NAME: Record<string, IconName> = {
@@ -13,6 +15,7 @@ const ICON_BY_ROUTE_NAME: Record<string, IconName> = {
 
 export function TabNavigator(): ReactNode {
     const { t } = useTranslation()
+    const { member } = useMembership()
 
     return (
         <Tabs
@@ -31,6 +34,12 @@ export function TabNavigator(): ReactNode {
                 name="my-tools"
                 options={{ title: t('navigation.myTools') }}
             />
+            <Tabs.Protected guard={hasPermission(member, 'runReports')}>
+                <Tabs.Screen
+                    name="reports"
+                    options={{ title: t('navigation.reports') }}
+                />
+            </Tabs.Protected>
         </Tabs>
     )
 }

@@ -79,10 +79,14 @@ export function AuditFilterChips({
                 }}
             />
             <DateRangeChip
+                label={t('common.dateRange.label')}
+                allLabel={t('common.dateRange.any')}
                 range={fromDate && toDate ? { fromDate, toDate } : undefined}
-                onChange={updateFilter}
-                onClear={() => {
-                    updateFilter({ fromDate: undefined, toDate: undefined })
+                onChange={(range) => {
+                    updateFilter({
+                        fromDate: range?.fromDate,
+                        toDate: range?.toDate,
+                    })
                 }}
             />
         </ChipRow>

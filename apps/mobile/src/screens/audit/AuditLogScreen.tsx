@@ -1,26 +1,32 @@
-import type { EventFilter } from '@tapcrib/domain'
+import { hasPermission, type EventFilter } from '@tapcrib/domain'
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { toFailure } from '../../api/ApiError'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { IconAction } from '../../components/controls/IconAction'
 import { SearchField } from '../../components/controls/SearchField'
+import { FailureNotice } from '../../components/feedback/FailureNotice'
+import { FailureState } from '../../components/feedback/FailureState'
 import { MessageState } from '../../components/feedback/MessageState'
-import { QueryContent } from '../../components/feedback/QueryContent'
 import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { StoredDataNotice } from '../../components/sync/StoredDataNotice'
+import { useMembership } from '../../context/MemberContext'
 import { useServerSearchQuery } from '../../hooks/useSearchQuery'
 import { useListEventsInfiniteQuery } from '../../store/endpoints/eventApi'
 import { useListPendingEventsQuery } from '../../store/endpoints/itemApi'
 import { AuditFilterChips } from './AuditFilterChips'
 import { EventList } from './EventList'
+import { ExportAuditLogAction } from './ExportAuditLogAction'
+import { mergeWaitingEvents } from './mergeWaitingEvents'
 
 export function AuditLogScreen(): ReactNode {
     const { t } = useTranslation()
+    const membership = useMembership()
     const params = useLocalSearchParams<{ itemId?: string }>()
     const [chipFilter, setChipFilter] = useState<EventFilter>({
         itemId: params.itemId,
@@ -32,13 +38,13 @@ export function AuditLogScreen(): ReactNode {
         search: useServerSearchQuery(searchText ?? ''),
     }
     const query = useListEventsInfiniteQuery(filter)
-    const { data: pendingEvents = [] } = useListPendingEventsQuery(undefined)
-
-    // Only the server evaluates the other filters, and it does not have the pending events yet.
-    const { itemId, ...serverFilter } = filter
-    const hasServerFilter = Object.values(serverFilter).some(Boolean)
-    const shownPendingEvents = pendingEvents.filter(
-        (event) => !hasServerFilter && (!itemId || event.itemId === itemId),
+    const { currentData, error } = query
+    const { data: waitingEvents = [] } = useListPendingEventsQuery(undefined)
+    const events = mergeWaitingEvents(
+        waitingEvents,
+        currentData?.pages.flatMap((page) => page.rows) ?? [],
+        filter,
+        membership,
     )
 
     function clearFilters(): void {
@@ -46,26 +52,40 @@ export function AuditLogScreen(): ReactNode {
         setSearchText(null)
     }
 
-    const emptyState =
-        hasServerFilter || itemId ? (
-            <MessageState
-                icon="magnify-close"
-                title={t('audit.noResults.title')}
-                hint={t('audit.noResults.hint')}
-            >
-                <ActionButton
-                    variant="tonal"
-                    label={t('common.clearFilters')}
-                    onPress={clearFilters}
-                />
-            </MessageState>
+    function renderContent(): ReactNode {
+        if (!currentData && !error) {
+            return <SkeletonRows rowCount={9} leading="circle" />
+        }
+        const notice = currentData ? (
+            <StoredDataNotice query={query} />
         ) : (
-            <MessageState
-                icon="history"
-                title={t('audit.empty.title')}
-                hint={t('audit.empty.hint')}
-            />
+            <PageBlock style={styles.notice}>
+                <FailureNotice failure={toFailure(error)} />
+            </PageBlock>
         )
+        if (events.length > 0) {
+            return (
+                <EventList
+                    key={JSON.stringify(filter)}
+                    events={events}
+                    query={query}
+                    header={notice}
+                />
+            )
+        }
+        if (error && !currentData) {
+            return <FailureState error={error} onRetry={query.refetch} />
+        }
+        return (
+            <>
+                {notice}
+                <EmptyLog
+                    isFiltered={Object.values(filter).some(Boolean)}
+                    onClearFilters={clearFilters}
+                />
+            </>
+        )
+    }
 
     return (
         <Screen
@@ -82,6 +102,12 @@ export function AuditLogScreen(): ReactNode {
                             setSearchText(searchText === null ? '' : null)
                         }}
                     />
+                    {hasPermission(membership.member, 'runReports') && (
+                        <ExportAuditLogAction
+                            filter={filter}
+                            isDisabled={events.length === 0}
+                        />
+                    )}
                 </ScreenHeader>
             }
         >
@@ -96,35 +122,41 @@ export function AuditLogScreen(): ReactNode {
                 </PageBlock>
             )}
             <AuditFilterChips filter={chipFilter} onChange={setChipFilter} />
-            <StoredDataNotice query={query} />
-            <QueryContent
-                query={query}
-                skeleton={<SkeletonRows rowCount={9} leading="circle" />}
-            >
-                {({ pages }) => {
-                    const events = [
-                        ...shownPendingEvents,
-                        ...pages.flatMap((page) => page.rows),
-                    ]
-                    return events.length === 0 ? (
-                        emptyState
-                    ) : (
-                        <EventList
-                            events={events}
-                            isLoadingMore={query.isFetchingNextPage}
-                            onEndReached={() => {
-                                if (query.hasNextPage) {
-                                    void query.fetchNextPage()
-                                }
-                            }}
-                        />
-                    )
-                }}
-            </QueryContent>
+            {renderContent()}
         </Screen>
+    )
+}
+
+interface EmptyLogProps {
+    readonly isFiltered: boolean
+    readonly onClearFilters: () => void
+}
+
+function EmptyLog({ isFiltered, onClearFilters }: EmptyLogProps): ReactNode {
+    const { t } = useTranslation()
+
+    return isFiltered ? (
+        <MessageState
+            icon="magnify-close"
+            title={t('audit.noResults.title')}
+            hint={t('audit.noResults.hint')}
+        >
+            <ActionButton
+                variant="tonal"
+                label={t('common.clearFilters')}
+                onPress={onClearFilters}
+            />
+        </MessageState>
+    ) : (
+        <MessageState
+            icon="history"
+            title={t('audit.empty.title')}
+            hint={t('audit.empty.hint')}
+        />
     )
 }
 
 const styles = StyleSheet.create({
     search: { paddingVertical: 4 },
+    notice: { paddingVertical: 8 },
 })

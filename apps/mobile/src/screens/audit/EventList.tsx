@@ -1,48 +1,38 @@
-import { FlashList } from '@shopify/flash-list'
 import { formatIsoDate, type AuditEvent, type IsoDate } from '@tapcrib/domain'
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { EventRow } from '../../components/events/EventRow'
-import { SkeletonRows } from '../../components/feedback/Skeleton'
-import { usePullToRefresh } from '../../hooks/usePullToRefresh'
+import { PagedList, type PagedQuery } from '../../components/layout/PagedList'
 import { DayDivider } from './DayDivider'
 
 interface EventListProps {
     readonly events: AuditEvent[]
-    readonly isLoadingMore: boolean
-    readonly onEndReached: () => void
+    readonly query: PagedQuery
+    readonly header: ReactElement
 }
 
 /** Events under a heading for each day. */
 export function EventList({
     events,
-    isLoadingMore,
-    onEndReached,
+    query,
+    header,
 }: EventListProps): ReactNode {
-    const pullToRefresh = usePullToRefresh()
     const dates = events.map(({ at }) => formatIsoDate(new Date(at)))
     const rows = events.map((event, index) => ({
+        id: event.id,
         event,
         headingDate:
             dates[index] === dates[index - 1] ? undefined : dates[index],
     }))
 
     return (
-        <FlashList
-            {...pullToRefresh}
-            data={rows}
-            keyExtractor={({ event }) => event.id}
-            renderItem={({ item: row }) => <DatedEventRow {...row} />}
-            onEndReached={onEndReached}
-            onEndReachedThreshold={2}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            ListFooterComponent={
-                isLoadingMore ? (
-                    <SkeletonRows rowCount={1} leading="circle" />
-                ) : null
-            }
+        <PagedList
+            query={query}
+            rows={rows}
+            header={header}
+            renderRow={({ event, headingDate }) => (
+                <DatedEventRow event={event} headingDate={headingDate} />
+            )}
         />
     )
 }

@@ -1,1 +1,55 @@
-export const reports = {}
+export const reports = {
+    types: {
+        assignments: 'Assignments',
+        returns: 'Returns',
+        overdue: 'Overdue',
+        activity: 'Activity',
+    },
+    dueDate: 'Due date',
+    anyDueDate: 'Any due date',
+    totals: {
+        assignments_one: 'assignment',
+        assignments_other: 'assignments',
+        returns_one: 'return',
+        returns_other: 'returns',
+        overdue_one: 'item is overdue',
+        overdue_other: 'items are overdue',
+        activity_one: 'event',
+        activity_other: 'events',
+    },
+    duration_one: 'in one day',
+    duration_other: 'in {{count, number}} days',
+    chartTitles: {
+        day: 'Per day',
+        week: 'Per week',
+        month: 'Per month',
+        holder: 'Per holder',
+    },
+    chartDescription: 'Bar chart. {{title}}. {{bars}}',
+    otherHolders: '{{count, number}} others',
+    dayPattern: 'd',
+    axisPatterns: {
+        weekday: 'EEE',
+        date: 'd MMM',
+        month: 'LLL',
+        monthAndYear: 'LLL yyyy',
+    },
+    columns: {
+        item: 'Item',
+        holder: 'Holder',
+        returner: 'Holder',
+        event: 'Event',
+        due: 'Due',
+        returned: 'Returned',
+        date: 'Date',
+    },
+    emptyTitles: {
+        assignments: 'No assignments',
+        returns: 'No returns',
+        overdue: 'Nothing is overdue',
+        activity: 'No activity',
+    },
+    emptyHint: 'This report fills up as your team hands out and returns tools.',
+    filteredHint:
+        'Nothing matches these filters. Try other dates or another site.',
+}

@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { ActivityIndicator } from 'react-native-paper'
+import { toFailure } from '../../api/ApiError'
+import { usePullToRefresh } from '../../hooks/usePullToRefresh'
+import { describeFailure } from '../../i18n/describeFailure'
+import { AppText } from '../AppText'
+import { TextButton } from '../controls/TextButton'
+import { PageBlock } from './PageBlock'
+
+/** The part of an infinite query's result that drives paging. */
+export interface PagedQuery {
+    hasNextPage: boolean
+    isFetching: boolean
+    error?: unknown
+    fetchNextPage: () => unknown
+}
+
+interface PagedListProps<Row> {
+    readonly query: PagedQuery
+    readonly rows: Row[]
+    readonly renderRow: (row: Row) => ReactElement
+    readonly header?: ReactElement
+}
+
+/** A list that loads its next page near the end, and offers Retry if that fails. */
+export function PagedList<Row extends { id: string }>({
+    query,
+    rows,
+    renderRow,
+    header,
+}: PagedListProps<Row>): ReactNode {
+    const pullToRefresh = usePullToRefresh()
+
+    return (
+        <FlashList
+            {...pullToRefresh}
+            data={rows}
+            keyExtractor={(row) => row.id}
+            renderItem={({ item: row }) => renderRow(row)}
+            onEndReached={() => {
+                if (query.hasNextPage && !query.error) {
+                    query.fetchNextPage()
+                }
+            }}
+            onEndReachedThreshold={2}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            ListHeaderComponent={header}
+            ListFooterComponent={
+                query.hasNextPage ? <NextPageStatus query={query} /> : null
+            }
+        />
+    )
+}
+
+interface NextPageStatusProps {
+    readonly query: PagedQuery
+}
+
+function NextPageStatus({ query }: NextPageStatusProps): ReactNode {
+    const { t } = useTranslation()
+
+    if (!query.error || query.isFetching) {
+        return (
+            <ActivityIndicator
+                aria-label={t('common.loading')}
+                style={styles.footer}
+            />
+        )
+    }
+    return (
+        <PageBlock style={styles.footer}>
+            <AppText variant="bodyMedium" tone="muted" style={styles.message}>
+                {describeFailure(t, toFailure(query.error))}
+            </AppText>
+            <TextButton
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={query.fetchNextPage}
+            />
+        </PageBlock>
+    )
+}
+
+const styles = StyleSheet.create({
+    footer: { paddingVertical: 16, alignItems: 'center', gap: 4 },
+    message: { textAlign: 'center' },
+})

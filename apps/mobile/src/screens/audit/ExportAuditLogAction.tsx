@@ -1,0 +1,41 @@
+import type { EventFilter, LocalEvent } from '@tapcrib/domain'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+import { IconAction } from '../../components/controls/IconAction'
+import { createReportLoader } from '../../store/thunks/csvExport'
+import { buildEventColumns } from '../export/columns'
+import { ExportDialog } from '../export/ExportDialog'
+import { useCsvExport } from '../export/useCsvExport'
+
+interface ExportAuditLogActionProps {
+    readonly filter: EventFilter
+    readonly isDisabled: boolean
+}
+
+export function ExportAuditLogAction({
+    filter,
+    isDisabled,
+}: ExportAuditLogActionProps): ReactNode {
+    const { t } = useTranslation()
+    const csvExport = useCsvExport()
+
+    return (
+        <>
+            <IconAction
+                icon="share-variant-outline"
+                label={t('csvExport.action')}
+                isDisabled={isDisabled}
+                onPress={() => {
+                    Keyboard.dismiss()
+                    void csvExport.startExport<LocalEvent>({
+                        title: t('navigation.auditLog'),
+                        buildColumns: buildEventColumns,
+                        loadPage: createReportLoader('audit-log', filter),
+                    })
+                }}
+            />
+            <ExportDialog csvExport={csvExport} />
+        </>
+    )
+}
