@@ -252,9 +252,9 @@ CREATE INDEX "rate_limit_hits_key_idx" ON "rate_limit_hits" USING btree ("key_ha
 CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "actions_conflict_idx" ON "actions" USING btree ("org_id","revision","ordinal") WHERE refusal_reason is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "events_applied_order_idx" ON "events" USING btree ("org_id","revision","ordinal");--> statement-breakpoint
-CREATE INDEX "events_at_idx" ON "events" USING btree ("org_id","at","revision","ordinal");--> statement-breakpoint
+CREATE INDEX "events_at_idx" ON "events" USING btree ("org_id","at","revision","ordinal","item_id","site_id","from_site_id");--> statement-breakpoint
 CREATE INDEX "events_item_idx" ON "events" USING btree ("org_id","item_id","revision","ordinal");--> statement-breakpoint
-CREATE INDEX "events_type_idx" ON "events" USING btree ("org_id","type","at");--> statement-breakpoint
+CREATE INDEX "events_type_idx" ON "events" USING btree ("org_id","type","at","item_id");--> statement-breakpoint
 CREATE INDEX "events_site_idx" ON "events" USING btree ("org_id","site_id","at");--> statement-breakpoint
 CREATE INDEX "events_from_site_idx" ON "events" USING btree ("org_id","from_site_id","at") WHERE from_site_id is not null;--> statement-breakpoint
 CREATE INDEX "events_actor_idx" ON "events" USING btree ("org_id","actor_id","at");--> statement-breakpoint

@@ -63,11 +63,15 @@ export const events = pgTable(
             table.revision,
             table.ordinal,
         ),
+        // The trailing ids here and in events_type_idx let a report count rows from the index alone. The policy reads item_id.
         index('events_at_idx').on(
             table.orgId,
             table.at,
             table.revision,
             table.ordinal,
+            table.itemId,
+            table.siteId,
+            table.fromSiteId,
         ),
         index('events_item_idx').on(
             table.orgId,
@@ -75,7 +79,12 @@ export const events = pgTable(
             table.revision,
             table.ordinal,
         ),
-        index('events_type_idx').on(table.orgId, table.type, table.at),
+        index('events_type_idx').on(
+            table.orgId,
+            table.type,
+            table.at,
+            table.itemId,
+        ),
         index('events_site_idx').on(table.orgId, table.siteId, table.at),
         index('events_from_site_idx')
             .on(table.orgId, table.fromSiteId, table.at)

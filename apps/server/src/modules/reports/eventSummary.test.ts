@@ -130,7 +130,7 @@ describe('the buckets', () => {
 
     it.each([
         [{}, TODAY],
-        [{ fromDate: '2030-01-01' }, '2030-01-01'],
+        [{ fromDate: '9999-12-31' }, '9999-12-31'],
         [{ toDate: '1000-01-01' }, '1000-01-01'],
     ])('are one day for the range %j without events', async (range, date) => {
         const owner = await createOwner(server)

@@ -3,13 +3,14 @@ import {
     type DateRange,
     type EventReportSummary,
     type EventReportType,
+    type PeriodBucket,
     type ReportFilter,
 } from '@tapcrib/domain'
-import { count, min, sql, type SQL } from 'drizzle-orm'
+import { and, min, sql, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
 import { getOnlyRow } from '../../db/database'
 import { events } from '../../db/schema'
-import { getLocalDate, getStartOfDay } from '../../timeZones'
+import { getEndOfDay, getLocalDate, getStartOfDay } from '../../timeZones'
 import { matchReportEvents } from './eventRows'
 import { getBucketUnit, listPeriods } from './periods'
 
@@ -25,11 +26,7 @@ export async function summariseReportEvents(
     const range = await getChartRange(context, filter, condition)
     const bucketUnit = getBucketUnit(range)
     const periods = listPeriods(range, bucketUnit)
-    const countByIndex = await countEventsByPeriod(context, periods, condition)
-    const buckets = periods.map((period, index) => ({
-        ...period,
-        count: countByIndex.get(index) ?? 0,
-    }))
+    const buckets = await countEventsByPeriod(context, periods, condition)
     return {
         totalCount: buckets.reduce((sum, bucket) => sum + bucket.count, 0),
         range,
@@ -65,25 +62,29 @@ async function getChartRange(
     }
 }
 
-/** Maps the index of each non-empty period to its event count. */
+/** Counts each period in an index-only scan of its own, which is faster than grouping the rows. */
 async function countEventsByPeriod(
     { db, organisation: { timeZone } }: MemberContext,
     periods: DateRange[],
     condition: SQL | undefined,
-): Promise<Map<number, number>> {
-    // The boundaries come from the same time zone database as the range filter. PostgreSQL's can differ.
-    const boundaries = periods
-        .slice(1)
-        .map(({ fromDate }) => getStartOfDay(fromDate, timeZone))
+): Promise<PeriodBucket[]> {
+    // The bounds come from the same time zone database as the range filter. PostgreSQL's can differ.
+    const startTimes = periods.map(({ fromDate }) =>
+        getStartOfDay(fromDate, timeZone),
+    )
+    const endTimes = periods.map(({ toDate }) => getEndOfDay(toDate, timeZone))
+    const isInPeriod = sql`${events.at} between start_at and end_at`
     const rows = await db
-        .select({
-            index: sql<number>`width_bucket(${events.at}, ${sql.param(boundaries)}::timestamptz[])`.as(
-                'period_index',
-            ),
-            eventCount: count(),
-        })
-        .from(events)
-        .where(condition)
-        .groupBy(({ index }) => index)
-    return new Map(rows.map(({ index, eventCount }) => [index, eventCount]))
+        .select({ eventCount: db.$count(events, and(condition, isInPeriod)) })
+        .from(
+            sql`unnest(
+                ${sql.param(startTimes)}::timestamptz[],
+                ${sql.param(endTimes)}::timestamptz[]
+            ) as periods (start_at, end_at)`,
+        )
+        .orderBy(sql`start_at`)
+    return periods.map((period, index) => ({
+        ...period,
+        count: rows[index]?.eventCount ?? 0,
+    }))
 }
