@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { expect, it } from 'vitest'
-import { describeContract, listRows, NOW, TODAY } from './test/servers'
+import {
+    describeContract,
+    getFailure,
+    listRows,
+    NOW,
+    TODAY,
+} from './test/servers'
 
 function buildAction(type, item, payload = {}, at = NOW) {
     return {
@@ -174,4 +180,25 @@ describeContract('GET /sync', () => {
             true,
         )
     })
+})
+
+describeContract('X-Member-Id', () => {
+    it.for([
+        ['POST', { actions: [] }],
+        ['GET', undefined],
+    ])(
+        'refuses %s /sync for another membership',
+        async ([method, body], { owner }) => {
+            const headers = { 'X-Member-Id': randomUUID() }
+
+            const failure = await getFailure(
+                owner.sendRequest(method, '/sync', body, headers),
+            )
+
+            expect(failure).toMatchObject({
+                status: 403,
+                code: 'no_membership',
+            })
+        },
+    )
 })

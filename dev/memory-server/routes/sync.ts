@@ -9,7 +9,7 @@ import {
     type PushResponse,
     type PushResult,
 } from '@tapcrib/domain'
-import { parseOrThrow } from '../errors'
+import { parseOrThrow, RequestError } from '../errors'
 import { executeAction } from '../executeAction'
 import { compareText } from '../lists'
 import { defineMemberRoute, type RouteRequest } from '../route'
@@ -27,7 +27,11 @@ export const syncRoutes = [
     defineMemberRoute('GET /sync', null, pullChanges),
 ]
 
-function pushActions(scope: MemberScope, { body }: RouteRequest): PushResponse {
+function pushActions(
+    scope: MemberScope,
+    { body, headers }: RouteRequest,
+): PushResponse {
+    assertExpectedMember(scope, headers)
     const { actions: inputs } = parseOrThrow(pushRequestSchema, body)
     const results: PushResult[] = []
     const validActions: { index: number; action: Action }[] = []
@@ -55,8 +59,9 @@ function pushActions(scope: MemberScope, { body }: RouteRequest): PushResponse {
 /** The cursor is `ACCESS@REVISION`. No two items share a revision, so it also serves for paging. */
 function pullChanges(
     scope: MemberScope,
-    { query }: RouteRequest,
+    { query, headers }: RouteRequest,
 ): PullResponse {
+    assertExpectedMember(scope, headers)
     const { tenant, actor } = scope
     const { cursor, limit } = parseOrThrow(pullQuerySchema, query)
     const access = [actor.id, actor.role, actor.homeSiteId].join()
@@ -117,4 +122,13 @@ function listEverReadableStates({ tenant, actor }: MemberScope): StoredItem[] {
     return [...tenant.itemsById.values()].filter(({ item }) =>
         itemIds.has(item.id),
     )
+}
+
+function assertExpectedMember(
+    { actor }: MemberScope,
+    headers: RouteRequest['headers'],
+): void {
+    if ((headers['x-member-id'] ?? actor.id) !== actor.id) {
+        throw new RequestError('no_membership')
+    }
 }
