@@ -1,0 +1,73 @@
+import { ACTION_TYPES } from '@tapcrib/domain'
+import { afterAll, beforeAll, expect, it, vi } from 'vitest'
+import { startRealServer } from '../contract/test/servers'
+import {
+    assertCacheEqualsServer,
+    assertItemMatchesEvents,
+    assertOneOutcomePerAction,
+    listAllRows,
+    listItemEvents,
+} from './test/invariants'
+import { runSimulation } from './test/runSimulation'
+
+const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1)
+const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 10)
+const SEEDS = Array.from(
+    { length: SEED_COUNT },
+    (_, index) => FIRST_SEED + index,
+)
+const STEP_COUNT = 100
+const LONG_RUN_STEP_COUNT = 750
+
+vi.setConfig({ testTimeout: 300_000 })
+
+const environment = { server: undefined, clock: { nowMs: 0 } }
+
+beforeAll(async () => {
+    environment.server = await startRealServer(
+        () => new Date(environment.clock.nowMs),
+    )
+})
+
+afterAll(() => environment.server.close())
+
+it.each(SEEDS)(
+    'three phones converge on the server with seed %i',
+    async (seed) => {
+        const { owner, phones } = await runSimulation(
+            environment,
+            seed,
+            STEP_COUNT,
+        )
+
+        const items = await listAllRows(owner, '/items')
+        const events = await listItemEvents(owner, items)
+        const conflicts = await listAllRows(owner, '/conflicts')
+        for (const phone of phones) {
+            expect(phone.store.getState().sync.failure).toBeNull()
+            assertOneOutcomePerAction(phone, events, conflicts)
+            await assertCacheEqualsServer(phone)
+        }
+        for (const item of items) {
+            assertItemMatchesEvents(item, events)
+        }
+    },
+)
+
+it('the simulation produces conflicts, and applies every action type', async () => {
+    const { owner, phones } = await runSimulation(
+        environment,
+        0,
+        LONG_RUN_STEP_COUNT,
+    )
+
+    const conflictIds = (await listAllRows(owner, '/conflicts')).map(
+        ({ id }) => id,
+    )
+    const appliedTypes = phones
+        .flatMap(({ confirmedActions }) => confirmedActions)
+        .filter(({ id }) => !conflictIds.includes(id))
+        .map(({ type }) => type)
+    expect(conflictIds).not.toEqual([])
+    expect(new Set(appliedTypes)).toEqual(new Set(ACTION_TYPES))
+})
