@@ -1,4 +1,5 @@
-import { formatIsoDate, type IsoTimestamp } from '@tapcrib/domain'
+import type { IsoTimestamp } from '@tapcrib/domain'
+import { isSameDay } from 'date-fns/isSameDay'
 import type { ReactNode } from 'react'
 import { useServices } from '../../context/ServicesContext'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
@@ -31,8 +32,7 @@ export function ChangeRow({
     const { clock } = useServices()
     const isNarrow = useIsNarrow()
     const { formatTime, formatDateTime } = useDateFormat()
-    const isToday =
-        formatIsoDate(new Date(at)) === formatIsoDate(clock.getNow())
+    const isToday = isSameDay(at, clock.getNow())
     const time = isToday ? formatTime(at) : formatDateTime(at)
     const isTimeTrailing = isToday && !isNarrow
 

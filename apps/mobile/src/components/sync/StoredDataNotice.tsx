@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDateFormat } from '../../i18n/useDateFormat'
+import { useAppSelector } from '../../store/hooks'
 import { Notice } from '../feedback/Notice'
 import { PageBlock } from '../layout/PageBlock'
 
@@ -15,13 +16,14 @@ interface StoredDataNoticeProps {
     }
 }
 
-/** Says when the displayed data was loaded, if the server cannot be reached now. */
+/** Says when the displayed data was loaded, if it cannot be refreshed now. */
 export function StoredDataNotice({ query }: StoredDataNoticeProps): ReactNode {
     const { t } = useTranslation()
     const { formatDateTime } = useDateFormat()
+    const isOnline = useAppSelector((state) => state.sync.isOnline)
     const { currentData, error, fulfilledTimeStamp } = query
     const fulfilledAt =
-        error && fulfilledTimeStamp
+        (error || !isOnline) && fulfilledTimeStamp
             ? new Date(fulfilledTimeStamp).toISOString()
             : undefined
     const loadedAt = currentData?.pages[0]?.storedAt ?? fulfilledAt
@@ -31,10 +33,15 @@ export function StoredDataNotice({ query }: StoredDataNoticeProps): ReactNode {
             <PageBlock style={styles.block}>
                 <Notice
                     tone="neutral"
-                    icon="cloud-off-outline"
-                    title={t('common.lastLoaded', {
-                        time: formatDateTime(loadedAt),
-                    })}
+                    icon={
+                        isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'
+                    }
+                    title={t(
+                        isOnline ? 'sync.notRefreshed' : 'common.lastLoaded',
+                        {
+                            time: formatDateTime(loadedAt),
+                        },
+                    )}
                 />
             </PageBlock>
         )

@@ -7,10 +7,10 @@ import { TextButton } from '../../components/controls/TextButton'
 import { ListRow } from '../../components/layout/ListRow'
 import { SectionHeader } from '../../components/layout/SectionHeader'
 import { TonalCard } from '../../components/layout/TonalCard'
+import { PhotoBlock } from '../../components/sync/PhotoBlock'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { DiscardDialog } from './DiscardDialog'
 import { EntryRow } from './EntryRow'
-import { PhotoBlock } from './PhotoBlock'
 import { useUnsentWork } from './useUnsentWork'
 
 /** Lists what a removed member did not send. Needs no membership, and renders nothing if all was sent. */

@@ -4,7 +4,7 @@ import { useListUnsentEntriesQuery } from '../../store/endpoints/outboxApi'
 import { useAppSelector } from '../../store/hooks'
 import { selectAccount } from '../../store/slices/session'
 
-export interface UnsentWork {
+interface UnsentWork {
     /** Oldest first, like the other lists. */
     waitingEntries: OutboxEntry[]
     refusedEntries: OutboxEntry[]

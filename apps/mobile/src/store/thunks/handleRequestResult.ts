@@ -2,7 +2,8 @@ import { isNetworkFailure, type Failure } from '../../api/ApiError'
 import type { RequestSource } from '../../api/createApiClient'
 import { membershipEnded, selectToken, sessionExpired } from '../slices/session'
 import { connectionChanged, syncRequested } from '../slices/sync'
-import type { AppThunk, RootState } from '../types'
+import type { AppThunk } from '../types'
+import { refreshMembership } from './membership'
 
 /** Updates the connection and session state after any request. `failure` is null for a success. */
 export function handleRequestResult(
@@ -18,8 +19,8 @@ export function handleRequestResult(
             return
         }
         // A loop's own result must not wake the loops, which would bypass their backoff.
-        if (source === 'screen' && isSyncDue(getState(), failure)) {
-            dispatch(syncRequested())
+        if (source === 'screen') {
+            dispatch(refreshOutdatedState(failure))
         }
         dispatch(connectionChanged(true))
 
@@ -35,13 +36,17 @@ export function handleRequestResult(
     }
 }
 
-function isSyncDue(
-    { sync, preferences }: RootState,
-    failure: Failure | null,
-): boolean {
-    const isReconnected = !sync.isOnline && sync.failure !== null
-    // With storage off, every sync reloads the queries and would repeat a forbidden one at once.
-    const hasRoleChanged =
-        failure?.code === 'forbidden' && preferences.isOfflineStorageOn
-    return isReconnected || hasRoleChanged
+/** A response can show that the connection is back, or that the member's role has changed. */
+function refreshOutdatedState(failure: Failure | null): AppThunk {
+    return (dispatch, getState) => {
+        const { sync, preferences } = getState()
+        const isReconnected = !sync.isOnline && sync.failure !== null
+        const isForbidden = failure?.code === 'forbidden'
+        if (isReconnected || (isForbidden && preferences.isOfflineStorageOn)) {
+            dispatch(syncRequested())
+        } else if (isForbidden) {
+            // With storage off, a sync would repeat the forbidden query. The next poll covers a failure.
+            dispatch(refreshMembership()).catch(() => null)
+        }
+    }
 }

@@ -3,7 +3,8 @@ import type { sync as english } from '../en/sync'
 export const sync: typeof english = {
     syncNow: 'Jetzt abgleichen',
     lastSync: 'Letzter Abgleich: {{time}}',
-    neverSynced: 'Noch nicht abgeglichen',
+    lastSyncToday: 'Letzter Abgleich: heute, {{time}}',
+    notRefreshed: 'Nicht aktualisiert. Zuletzt geladen: {{time}}',
     storedItems_one:
         '{{count}} Gerät ist auf diesem Handy gespeichert und ohne Empfang nutzbar.',
     storedItems_other:

@@ -1,7 +1,8 @@
 export const sync = {
     syncNow: 'Sync now',
     lastSync: 'Last synced {{time}}',
-    neverSynced: 'Not synced yet',
+    lastSyncToday: 'Last synced today at {{time}}',
+    notRefreshed: 'Could not refresh. Last loaded {{time}}',
     storedItems_one:
         '{{count}} item is on this phone and works without signal.',
     storedItems_other:

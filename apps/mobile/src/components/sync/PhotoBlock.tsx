@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { PageBlock } from '../../components/layout/PageBlock'
-import { PhotoStrip } from '../../components/photos/PhotoStrip'
+import { PageBlock } from '../layout/PageBlock'
+import { PhotoStrip } from '../photos/PhotoStrip'
 
 interface PhotoBlockProps {
     readonly photoKeys: string[]

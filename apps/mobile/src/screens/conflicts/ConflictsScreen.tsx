@@ -1,0 +1,121 @@
+import type { ConflictState } from '@tapcrib/domain'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { SegmentedControl } from '../../components/controls/SegmentedControl'
+import { MessageState } from '../../components/feedback/MessageState'
+import { Notice } from '../../components/feedback/Notice'
+import { QueryContent } from '../../components/feedback/QueryContent'
+import { SkeletonBlock } from '../../components/feedback/Skeleton'
+import { PageBlock } from '../../components/layout/PageBlock'
+import { Screen } from '../../components/layout/Screen'
+import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { PermissionGate } from '../../components/navigation/PermissionGate'
+import { usePullToRefresh } from '../../hooks/usePullToRefresh'
+import { useListConflictsInfiniteQuery } from '../../store/endpoints/conflictApi'
+import { useAppSelector } from '../../store/hooks'
+import { PAGE_MARGIN, RADIUS } from '../../theme/theme'
+import { joinParts } from '../../utils/joinParts'
+import { ConflictCard } from './ConflictCard'
+
+export function ConflictsScreen(): ReactNode {
+    const { t } = useTranslation()
+
+    return (
+        <PermissionGate permission="reviewConflicts">
+            <Screen header={<ScreenHeader title={t('navigation.conflicts')} />}>
+                <ConflictList />
+            </Screen>
+        </PermissionGate>
+    )
+}
+
+function ConflictList(): ReactNode {
+    const { t } = useTranslation()
+    const pullToRefresh = usePullToRefresh()
+    const isOnline = useAppSelector(({ sync }) => sync.isOnline)
+    const [state, setState] = useState<ConflictState>('open')
+    const query = useListConflictsInfiniteQuery(state)
+    const conflicts = query.currentData?.pages.flatMap(({ rows }) => rows)
+    const openCount = query.data?.pages[0]?.openCount ?? 0
+
+    return (
+        <>
+            <PageBlock style={styles.controls}>
+                <SegmentedControl
+                    label={t('navigation.conflicts')}
+                    segments={[
+                        {
+                            value: 'open',
+                            label: joinParts([
+                                t('conflicts.toReview'),
+                                openCount > 0 && String(openCount),
+                            ]),
+                        },
+                        { value: 'reviewed', label: t('conflicts.reviewed') },
+                    ]}
+                    value={state}
+                    onChange={setState}
+                />
+                {!isOnline && conflicts && (
+                    <Notice
+                        tone="neutral"
+                        icon="cloud-off-outline"
+                        title={t('errors.needsConnection')}
+                    />
+                )}
+            </PageBlock>
+            <FlatList
+                {...pullToRefresh}
+                data={conflicts}
+                renderItem={({ item }) => <ConflictCard conflict={item} />}
+                onEndReached={() => {
+                    if (query.hasNextPage) {
+                        void query.fetchNextPage()
+                    }
+                }}
+                contentContainerStyle={styles.content}
+                ListEmptyComponent={
+                    <QueryContent
+                        query={{ ...query, data: query.currentData }}
+                        skeleton={<ConflictSkeleton />}
+                    >
+                        {() => (
+                            <MessageState
+                                icon={
+                                    state === 'open'
+                                        ? 'cloud-check-outline'
+                                        : 'history'
+                                }
+                                title={t(`conflicts.empty.${state}.title`)}
+                                hint={t(`conflicts.empty.${state}.hint`)}
+                            />
+                        )}
+                    </QueryContent>
+                }
+            />
+        </>
+    )
+}
+
+function ConflictSkeleton(): ReactNode {
+    const { t } = useTranslation()
+
+    return (
+        <View
+            accessible
+            role="progressbar"
+            aria-label={t('common.loading')}
+            style={styles.skeleton}
+        >
+            <SkeletonBlock height={300} radius={RADIUS.card} />
+            <SkeletonBlock height={300} radius={RADIUS.card} />
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    controls: { paddingTop: 4, paddingBottom: 10 },
+    content: { flexGrow: 1, paddingBottom: 16 },
+    skeleton: { paddingHorizontal: PAGE_MARGIN, paddingTop: 6, gap: 12 },
+})

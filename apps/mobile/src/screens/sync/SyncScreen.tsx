@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { AppText } from '../../components/AppText'
+import { ActionButton } from '../../components/controls/ActionButton'
+import { FailureNotice } from '../../components/feedback/FailureNotice'
+import { MessageState } from '../../components/feedback/MessageState'
+import { ActionBar } from '../../components/layout/ActionBar'
+import { Screen } from '../../components/layout/Screen'
+import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { FirstSyncNotice } from '../../components/sync/FirstSyncNotice'
+import { useAsyncTask } from '../../hooks/useAsyncTask'
+import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { selectWaitingCount } from '../../store/slices/sync'
+import { enableOfflineStorage } from '../../store/thunks/offlineStorage'
+import { requestSyncAndWait } from '../../store/thunks/sync'
+import { QueueList } from './QueueList'
+import { useSyncStatus } from './useSyncStatus'
+
+export function SyncScreen(): ReactNode {
+    const { t } = useTranslation()
+    const status = useSyncStatus()
+    const hasUnsentWork = useAppSelector(
+        (state) => selectWaitingCount(state) + state.sync.refusedCount > 0,
+    )
+
+    return (
+        <Screen
+            header={<ScreenHeader title={t('navigation.sync')} />}
+            footer={<SyncActionBar />}
+        >
+            {hasUnsentWork ? (
+                <QueueList status={status} />
+            ) : (
+                <MessageState {...status}>
+                    <FirstSyncNotice />
+                    <AppText
+                        variant="labelLarge"
+                        tone="muted"
+                        style={styles.lastSync}
+                    >
+                        {status.lastSyncText}
+                    </AppText>
+                </MessageState>
+            )}
+        </Screen>
+    )
+}
+
+function SyncActionBar(): ReactNode {
+    const { t } = useTranslation()
+    const dispatch = useAppDispatch()
+    const isStorageOn = useAppSelector(
+        (state) => state.preferences.isOfflineStorageOn,
+    )
+    const isOnline = useAppSelector((state) => state.sync.isOnline)
+    const failure = useAppSelector((state) => state.sync.failure)
+    const { isRunning, hasSucceeded: hasFinished, runTask } = useAsyncTask()
+    // With storage on, being offline is an error only in answer to a press.
+    const isFailureShown = isOnline || hasFinished || !isStorageOn
+
+    return (
+        <ActionBar
+            notice={isFailureShown && <FailureNotice failure={failure} />}
+        >
+            {isStorageOn ? (
+                <ActionButton
+                    icon="sync"
+                    label={t('sync.syncNow')}
+                    isBusy={isRunning}
+                    onPress={() =>
+                        runTask(() => dispatch(requestSyncAndWait()))
+                    }
+                />
+            ) : (
+                <ActionButton
+                    label={t('sync.storage.enable')}
+                    onPress={() => {
+                        dispatch(enableOfflineStorage())
+                    }}
+                />
+            )}
+        </ActionBar>
+    )
+}
+
+const styles = StyleSheet.create({
+    lastSync: { textAlign: 'center' },
+})
