@@ -163,6 +163,8 @@ export default defineConfig(
     {
         files: ['e2e/**/*.spec.ts'],
         extends: [playwright.configs['flat/recommended']],
+        // It does not know expect.poll. playwright/expect-expect makes the same check.
+        rules: { 'sonarjs/assertions-in-tests': 'off' },
     },
     prettier,
 )

@@ -36,3 +36,33 @@ test('a stocktake survives a restart offline and corrects the records', async ({
         item: { siteId: organisation.site.id },
     })
 })
+
+test('the summary exports one row for each item and unknown tag', async ({
+    organisation,
+    startPhone,
+}) => {
+    const drill = await organisation.addItem({ name: 'Drill A' })
+    await organisation.addItem({ name: 'Saw' })
+    const phone = await startPhone(await organisation.addMember('office'))
+    await phone.pressButton('Stocktake')
+    await phone.pressButton('Start stocktake')
+    await phone.tapTag(drill.tagUid)
+    await phone.tapTag('04A23F1B6C8091')
+    await expect(phone.getByText('Unregistered 1')).toBeVisible()
+
+    await phone.pressButton('Finish counting')
+    await phone.pressButton('Export CSV')
+
+    await expect
+        .poll(async () =>
+            (await phone.controls.getRecords()).sharedFiles[0]?.text
+                .trim()
+                .split('\r\n'),
+        )
+        .toEqual([
+            expect.stringMatching(/^Result,Name,/),
+            expect.stringMatching(/^Not found,Saw,/),
+            expect.stringMatching(/^Found,Drill A,/),
+            'Unregistered,,,,,04 A2 3F 1B 6C 80 91,,,,',
+        ])
+})

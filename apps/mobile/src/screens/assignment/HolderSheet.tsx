@@ -6,6 +6,7 @@ import {
     type Member,
 } from '@tapcrib/domain'
 import { useState, type ReactNode } from 'react'
+import { Divider } from 'react-native-paper'
 import { SubmitBar } from '../../components/controls/SubmitBar'
 import { RouteSheet } from '../../components/layout/RouteSheet'
 import { useMembership } from '../../context/MemberContext'
@@ -89,6 +90,7 @@ export function HolderSheet({
                 header={<>{notice}</>}
                 onSelect={setHolder}
             />
+            <Divider />
             <DueDateField dueAt={dueAt} onChange={setDueAt} />
         </RouteSheet>
     )

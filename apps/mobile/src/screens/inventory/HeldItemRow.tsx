@@ -36,7 +36,10 @@ export function HeldItemRow({ item }: HeldItemRowProps): ReactNode {
             )
         }
         return dueAt === today
-            ? getSiteName(item.siteId)
+            ? joinParts([
+                  t('inventory.myTools.dueToday'),
+                  getSiteName(item.siteId),
+              ])
             : t('items.due.heading', { date: formatDate(dueAt, 'weekday') })
     }
 

@@ -69,6 +69,15 @@ export function ItemActionBar({ item }: ItemActionBarProps): ReactNode {
                     }}
                 />
             )}
+            {item.status === 'maintenance' && !isMissing && (
+                <ActionButton
+                    icon="wrench-outline"
+                    label={t('items.actions.showReports')}
+                    onPress={() => {
+                        router.navigate(`/items/${item.id}/maintenance`)
+                    }}
+                />
+            )}
             {isMissing && (
                 <ActionButton
                     icon="check"

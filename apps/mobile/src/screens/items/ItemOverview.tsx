@@ -78,7 +78,25 @@ export function ItemOverview({ detail }: ItemOverviewProps): ReactNode {
                 }
             />
             {events.map((event) => (
-                <EventRow key={event.id} event={event} variant="history" />
+                <EventRow
+                    key={event.id}
+                    event={event}
+                    variant="history"
+                    onPress={
+                        event.reportId
+                            ? () => {
+                                  router.push({
+                                      pathname:
+                                          '/items/[itemId]/maintenance/[reportId]',
+                                      params: {
+                                          itemId: item.id,
+                                          reportId: event.reportId,
+                                      },
+                                  })
+                              }
+                            : undefined
+                    }
+                />
             ))}
         </ScrollView>
     )

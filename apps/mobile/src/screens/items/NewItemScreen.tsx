@@ -53,6 +53,7 @@ export function NewItemScreen(): ReactNode {
                 name: '',
                 category: previous?.category ?? '',
                 serial: '',
+                photoKeys: [],
                 siteId,
                 tagUid: !previous && isTagUid(tagUid) ? tagUid : null,
             }}

@@ -14,16 +14,12 @@ import {
 } from '../../store/slices/stocktake'
 import { ReaderCard } from '../scan/ReaderCard'
 import { resolveTag } from '../scan/resolveTag'
-import type { StockGroups, StockResult } from './classifyStock'
+import {
+    STOCK_GROUPS,
+    type StockGroups,
+    type StockResult,
+} from './classifyStock'
 import { StockList } from './StockList'
-
-const GROUPS = [
-    'notFound',
-    'found',
-    'elsewhere',
-    'unregistered',
-    'assigned',
-] as const
 
 interface StocktakeCountProps {
     readonly result: StockResult
@@ -65,7 +61,7 @@ export function StocktakeCount({ result }: StocktakeCountProps): ReactNode {
         onTag: (tagUid) => void countTag(tagUid),
     })
 
-    const chips = GROUPS.map((group) => (
+    const chips = STOCK_GROUPS.map((group) => (
         <FilterChip
             key={group}
             label={[t(`stocktake.groups.${group}`), result[group].length].join(

@@ -19,6 +19,7 @@ import { stocktakeEnded } from '../../store/slices/stocktake'
 import { buildMoveRequest } from '../itemActions/buildMoveRequest'
 import type { StockResult } from './classifyStock'
 import { CorrectionCard } from './CorrectionCard'
+import { StockExportButton } from './StockExportButton'
 import { useStockResult } from './useStockResult'
 
 export function StocktakeSummaryScreen(): ReactNode {
@@ -60,6 +61,7 @@ function SiteSummary({ siteId }: SiteSummaryProps): ReactNode {
             }
             footer={
                 <ActionBar>
+                    {query.data && <StockExportButton result={query.data} />}
                     <ActionButton
                         label={t('stocktake.end')}
                         onPress={endStocktake}

@@ -1,6 +1,14 @@
 import type { Item } from '@tapcrib/domain'
 import type { UnresolvedTag } from '../../store/slices/stocktake'
 
+export const STOCK_GROUPS = [
+    'notFound',
+    'found',
+    'assigned',
+    'elsewhere',
+    'unregistered',
+] as const
+
 export interface StockGroups {
     found: Item[]
     notFound: Item[]

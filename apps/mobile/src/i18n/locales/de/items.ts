@@ -60,6 +60,7 @@ export const items: typeof english = {
         assign: 'Ausgeben',
         return: 'Zurückgeben',
         reportFault: 'Defekt melden',
+        showReports: 'Meldungen',
         edit: 'Bearbeiten',
         markFound: 'Gefunden',
     },

@@ -6,6 +6,7 @@ export const stocktake: typeof english = {
     start: 'Inventur starten',
     finish: 'Zählung abschließen',
     summary: 'Ergebnis',
+    result: 'Ergebnis',
     end: 'Beenden',
     ended: 'Inventur für {{site}} beendet.',
     introTitle: 'Scanne alles, was am Standort ist',

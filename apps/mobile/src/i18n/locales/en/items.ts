@@ -52,6 +52,7 @@ export const items = {
         assign: 'Assign',
         return: 'Return',
         reportFault: 'Report fault',
+        showReports: 'See reports',
         edit: 'Edit',
         markFound: 'Mark as found',
     },

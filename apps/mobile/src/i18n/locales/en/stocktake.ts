@@ -4,6 +4,7 @@ export const stocktake = {
     start: 'Start stocktake',
     finish: 'Finish counting',
     summary: 'Summary',
+    result: 'Result',
     end: 'End stocktake',
     ended: 'Stocktake of {{site}} ended.',
     introTitle: 'Tap everything that is on the site',
