@@ -13,6 +13,7 @@ import { useServices } from '../../context/ServicesContext'
 import { useAsyncTask } from '../../hooks/useAsyncTask'
 import { useAppDispatch } from '../../store/hooks'
 import { createOrganisation } from '../../store/thunks/membership'
+import { DisplayNameField } from './DisplayNameField'
 
 export function CreateOrganisationScreen(): ReactNode {
     const { t } = useTranslation()
@@ -70,14 +71,9 @@ export function CreateOrganisationScreen(): ReactNode {
                     setFocus('displayName')
                 }}
             />
-            <FormTextField
+            <DisplayNameField
                 control={control}
                 name="displayName"
-                label={t('onboarding.displayName')}
-                hint={t('onboarding.displayNameHint')}
-                maxLength={MAX_NAME_LENGTH}
-                autoComplete="name"
-                autoCapitalize="words"
                 onSubmitEditing={() => void submitForm()}
             />
         </FormScreen>

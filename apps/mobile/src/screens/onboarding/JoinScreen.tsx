@@ -1,9 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup'
 import {
     INVITE_CODE_LENGTH,
-    MAX_NAME_LENGTH,
+    nameField,
     redeemInviteSchema,
-    updateProfileSchema,
 } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
@@ -13,8 +12,11 @@ import { FormTextField } from '../../components/forms/FormTextField'
 import { useAsyncTask } from '../../hooks/useAsyncTask'
 import { useAppDispatch } from '../../store/hooks'
 import { redeemInvite } from '../../store/thunks/membership'
+import { DisplayNameField } from './DisplayNameField'
 
-const formSchema = redeemInviteSchema.pick(['code']).concat(updateProfileSchema)
+const formSchema = redeemInviteSchema.shape({
+    displayName: nameField.required(),
+})
 
 export function JoinScreen(): ReactNode {
     const { t } = useTranslation()
@@ -55,14 +57,9 @@ export function JoinScreen(): ReactNode {
                     setFocus('displayName')
                 }}
             />
-            <FormTextField
+            <DisplayNameField
                 control={control}
                 name="displayName"
-                label={t('onboarding.displayName')}
-                hint={t('onboarding.displayNameHint')}
-                maxLength={MAX_NAME_LENGTH}
-                autoComplete="name"
-                autoCapitalize="words"
                 onSubmitEditing={() => void submitForm()}
             />
         </FormScreen>
