@@ -5,7 +5,7 @@ import { MessageState } from './MessageState'
 
 interface NoMatchesStateProps {
     readonly title: string
-    readonly hint?: string
+    readonly hint: string
     readonly onSearchChange: (search: string) => void
 }
 
@@ -18,11 +18,7 @@ export function NoMatchesState({
     const { t } = useTranslation()
 
     return (
-        <MessageState
-            icon="magnify-close"
-            title={title}
-            hint={hint ?? t('common.noMatches')}
-        >
+        <MessageState icon="magnify-close" title={title} hint={hint}>
             <ActionButton
                 variant="tonal"
                 label={t('common.clearSearch')}

@@ -17,7 +17,7 @@ export function RequestNotice({
 
     return useIsOffline() ? (
         <Notice
-            tone="neutral"
+            tone="warning"
             icon="cloud-off-outline"
             title={t('errors.needsConnection')}
         />

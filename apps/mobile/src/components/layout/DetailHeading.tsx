@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { AppText } from '../AppText'
 
 export const DETAIL_PICTURE_SIZE = 64
@@ -17,12 +18,14 @@ export function DetailHeading({
     title,
     subtitle,
 }: DetailHeadingProps): ReactNode {
+    const isNarrow = useIsNarrow()
+
     return (
         <View style={styles.heading}>
             {picture}
             <View style={styles.texts}>
                 <AppText
-                    variant="headlineSmall"
+                    variant={isNarrow ? 'titleLarge' : 'headlineSmall'}
                     role="heading"
                     maxFontSizeMultiplier={1.3}
                 >

@@ -71,6 +71,7 @@ export function MemberList(): ReactNode {
             ListEmptyComponent={
                 <NoMatchesState
                     title={t('members.noMatches')}
+                    hint={t('members.noMatchesHint')}
                     onSearchChange={setSearch}
                 />
             }

@@ -19,18 +19,24 @@ export function MembersScreen(): ReactNode {
     const invitesQuery = useListInvitesQuery(undefined)
     const [segment, setSegment] = useState<'members' | 'invites'>('members')
     const memberCount = members.filter(({ active }) => active).length
+    const isListLoaded =
+        segment === 'members'
+            ? members.length > 0
+            : invitesQuery.data !== undefined
 
     return (
         <Screen
             header={<ScreenHeader title={t('members.title')} />}
             footer={
-                <RequestBar
-                    icon="account-plus-outline"
-                    label={t('members.invites.new')}
-                    onPress={() => {
-                        router.navigate('/invites/new')
-                    }}
-                />
+                isListLoaded && (
+                    <RequestBar
+                        icon="account-plus-outline"
+                        label={t('members.invites.new')}
+                        onPress={() => {
+                            router.navigate('/invites/new')
+                        }}
+                    />
+                )
             }
         >
             <PageBlock style={styles.segments}>

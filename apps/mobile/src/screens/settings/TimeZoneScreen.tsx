@@ -1,15 +1,11 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet } from 'react-native'
-import { AppText } from '../../components/AppText'
 import { RadioRow } from '../../components/controls/RadioRow'
 import { RequestBar } from '../../components/controls/RequestBar'
-import { SearchField } from '../../components/controls/SearchField'
-import { NoMatchesState } from '../../components/feedback/NoMatchesState'
 import { DiscardGuard } from '../../components/forms/DiscardGuard'
-import { PageBlock } from '../../components/layout/PageBlock'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { SearchableList } from '../../components/layout/SearchableList'
 import { useMembership } from '../../context/MemberContext'
 import { useAsyncTask } from '../../hooks/useAsyncTask'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
@@ -25,7 +21,6 @@ export function TimeZoneScreen(): ReactNode {
     const { organisation } = useMembership()
     const task = useAsyncTask()
     const [timeZone, setTimeZone] = useState(organisation.timeZone)
-    const [search, setSearch] = useState('')
     const isChanged = timeZone !== organisation.timeZone
     const city = getTimeZoneLabel(timeZone)
 
@@ -51,33 +46,17 @@ export function TimeZoneScreen(): ReactNode {
                 />
             }
         >
-            <FlatList
-                data={searchTimeZones(organisation.timeZone, search)}
-                keyExtractor={({ name }) => name}
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
-                initialNumToRender={16}
-                contentContainerStyle={styles.content}
-                ListHeaderComponent={
-                    <PageBlock style={styles.header}>
-                        <AppText variant="bodyMedium" tone="muted">
-                            {t('settings.timeZone.intro')}
-                        </AppText>
-                        <SearchField
-                            placeholder={t('settings.timeZone.search')}
-                            value={search}
-                            onChange={setSearch}
-                        />
-                    </PageBlock>
+            <SearchableList
+                intro={t('settings.timeZone.intro')}
+                placeholder={t('settings.timeZone.search')}
+                noMatches={{
+                    title: t('settings.timeZone.noMatches'),
+                    hint: t('settings.timeZone.noMatchesHint'),
+                }}
+                searchRows={(search) =>
+                    searchTimeZones(organisation.timeZone, search)
                 }
-                ListEmptyComponent={
-                    <NoMatchesState
-                        title={t('settings.timeZone.noMatches')}
-                        hint={t('settings.timeZone.noMatchesHint')}
-                        onSearchChange={setSearch}
-                    />
-                }
-                renderItem={({ item: option }) => (
+                renderRow={(option) => (
                     <RadioRow
                         title={option.label}
                         subtitle={option.description}
@@ -96,8 +75,3 @@ export function TimeZoneScreen(): ReactNode {
         </Screen>
     )
 }
-
-const styles = StyleSheet.create({
-    content: { flexGrow: 1 },
-    header: { paddingBottom: 12 },
-})

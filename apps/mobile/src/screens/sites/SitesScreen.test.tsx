@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native'
-import { pressControl } from '../../test/pressControl'
 import { createTeam, renderApp } from '../../test/renderApp'
 
 function renderSites(team, options = {}) {
@@ -7,14 +6,14 @@ function renderSites(team, options = {}) {
 }
 
 async function saveName(app, name) {
-    await app.user.paste(screen.getByLabelText('Site name'), name)
-    await pressControl(app, 'Save')
+    await app.fillField('Site name', name)
+    await app.pressButton('Save')
 }
 
 async function archiveSite(app, namePattern) {
-    await pressControl(app, namePattern)
-    await pressControl(app, 'Archive site')
-    await pressControl(app, 'Archive')
+    await app.pressButton(namePattern)
+    await app.pressButton('Archive site')
+    await app.pressButton('Archive')
 }
 
 it('shows the member and item counts', async () => {
@@ -30,7 +29,7 @@ it.each([{ isOfflineStorageOn: true }, { isOfflineStorageOn: false }])(
     async (preferences) => {
         const app = await renderSites(createTeam(), { preferences })
 
-        await pressControl(app, 'Add site')
+        await app.pressButton('Add site')
         await saveName(app, 'Mill Lane')
 
         expect(screen.getByRole('button', { name: /Mill Lane/ })).toBeVisible()
@@ -60,7 +59,7 @@ it('renames a site', async () => {
     const team = createTeam()
     const app = await renderSites(team, { url: `/sites/${team.site.id}` })
 
-    await pressControl(app, 'Rename site')
+    await app.pressButton('Rename site')
     await saveName(app, 'Harbour Road')
 
     expect(screen.getByRole('heading', { name: 'Harbour Road' })).toBeVisible()

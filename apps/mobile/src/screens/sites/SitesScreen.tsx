@@ -35,13 +35,15 @@ export function SitesScreen(): ReactNode {
         <Screen
             header={<ScreenHeader title={t('sites.title')} />}
             footer={
-                <RequestBar
-                    icon="plus"
-                    label={t('sites.add')}
-                    onPress={() => {
-                        router.navigate('/sites/new')
-                    }}
-                />
+                sites.length > 0 && (
+                    <RequestBar
+                        icon="plus"
+                        label={t('sites.add')}
+                        onPress={() => {
+                            router.navigate('/sites/new')
+                        }}
+                    />
+                )
             }
         >
             <SectionList

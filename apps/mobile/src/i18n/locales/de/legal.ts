@@ -4,5 +4,7 @@ export const legal: typeof english = {
     intro: 'Tapcrib ist mit {{count, number}} Open-Source-Paketen gebaut. Danke an alle, die sie entwickelt haben.',
     search: 'Paket oder Lizenz',
     noMatches: 'Kein Paket gefunden',
+    noMatchesHint:
+        'Suche nach einem Teil des Namens oder einer Lizenz wie MIT.',
     noText: 'Dieses Paket nennt seine Lizenz, enthält aber ihren Text nicht.',
 }

@@ -5,6 +5,7 @@ export const members: typeof english = {
     team: 'Team',
     search: 'Name, Rolle oder Standort',
     noMatches: 'Kein Mitglied gefunden',
+    noMatchesHint: 'Suche nach Name, E-Mail-Adresse, Rolle oder Standort.',
     you: '{{name}} (du)',
     removedHolders: 'Entfernt, aber noch mit Geräten',
     heldItems: 'Ausgegebene Geräte',
@@ -60,7 +61,7 @@ export const members: typeof english = {
         invite: 'Einladung',
         new: 'Person einladen',
         create: 'Einladung erstellen',
-        validity: 'Ein Einladungscode gilt {{count}} Tage und für eine Person.',
+        validity: 'Ein Code gilt {{count}} Tage und für eine Person.',
         emptyTitle: 'Keine offenen Einladungen',
         expires: 'Gültig bis {{time}}',
         instructions:

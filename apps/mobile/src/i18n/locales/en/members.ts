@@ -3,6 +3,7 @@ export const members = {
     team: 'Team',
     search: 'Name, role or site',
     noMatches: 'No member found',
+    noMatchesHint: 'Try another name, email address, role or site.',
     you: '{{name}} (you)',
     removedHolders: 'Removed, still holding items',
     heldItems: 'Items held',

@@ -17,7 +17,7 @@ export const onboarding = {
     },
     join: {
         title: 'Join with a code',
-        summary: 'Your company has sent you an invite',
+        summary: 'Your company has invited you',
         intro: 'An owner or admin of your organisation can give you an invite code.',
         code: 'Invite code',
         codeInvalid: 'The code has {{length}} letters and digits',
