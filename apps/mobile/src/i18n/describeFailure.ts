@@ -8,6 +8,7 @@ export function describeFailure(t: TFunction, failure: Failure): string {
     if (failure.reason) {
         return t(`errors.reasons.${failure.reason}`, {
             itemName: failure.itemName,
+            rowNumber: failure.rowNumber,
         })
     }
     if (failure.code === 'rate_limited' && failure.retryAfterSeconds) {

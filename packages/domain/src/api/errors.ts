@@ -35,7 +35,9 @@ export type FileErrorReason =
     | 'file_not_utf8'
     | 'file_unreadable'
     | 'file_empty'
+    | 'malformed_quote'
     | 'too_many_rows'
+    | 'too_many_columns'
     | 'name_column_missing'
 
 export type ErrorReason =
@@ -48,6 +50,8 @@ export interface ErrorBody {
     reason?: ErrorReason
     fields?: FieldErrors
     itemName?: string
+    /** The row of an import file that `reason` refers to. */
+    rowNumber?: number
 }
 
 /** Returns the error that a direct route sends for `refusal`. */

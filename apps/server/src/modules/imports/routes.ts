@@ -1,5 +1,29 @@
-import type { FastifyInstance } from 'fastify'
+import type { FastifyInstance, FastifyRequest } from 'fastify'
+import { runAsMember, writeAsMember } from '../../http/transactions'
+import { parseImportFile } from './parseImportFile'
+import { readUpload } from './readUpload'
+import { importItems, previewImport, type ImportRequest } from './service'
 
 export function registerImportRoutes(app: FastifyInstance): void {
-    app.log.debug('The imports module has no routes')
+    const options = { config: { access: 'createItems' } } as const
+
+    app.post('/imports/preview', options, async (request) => {
+        const input = await readImportRequest(request)
+        return runAsMember(request, (context) => previewImport(context, input))
+    })
+
+    app.post('/imports', options, async (request) => {
+        const input = await readImportRequest(request)
+        return writeAsMember(request, (context) => importItems(context, input))
+    })
+}
+
+/** Checks access first, then reads and parses the upload without holding a database connection. */
+async function readImportRequest(
+    request: FastifyRequest,
+): Promise<ImportRequest> {
+    await runAsMember(request, () => undefined)
+    const { bytes, options } = await readUpload(request)
+    const file = await parseImportFile(bytes, options)
+    return { file, siteId: options.siteId }
 }

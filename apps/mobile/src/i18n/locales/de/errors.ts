@@ -87,6 +87,10 @@ export const errors: typeof english = {
         file_empty: 'Die Datei enthält keine Zeilen zum Importieren.',
         too_many_rows:
             'Die Datei hat mehr als 20.000 Zeilen. Teile sie in mehrere Dateien.',
+        too_many_columns:
+            'Die Datei hat mehr als 500 Spalten. Lösche die, die du nicht brauchst.',
+        malformed_quote:
+            'In Zeile {{rowNumber}} ist ein Anführungszeichen (") nicht richtig geschlossen. Korrigiere es oder speichere die Datei als .xlsx.',
         name_column_missing: 'Wähle die Spalte mit den Gerätenamen.',
     },
 }

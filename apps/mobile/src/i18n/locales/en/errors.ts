@@ -81,6 +81,10 @@ export const errors = {
         file_empty: 'The file has no rows to import.',
         too_many_rows:
             'The file has more than 20,000 rows. Split it into several files.',
+        too_many_columns:
+            'The file has more than 500 columns. Delete those that you do not need.',
+        malformed_quote:
+            'Row {{rowNumber}} has a quotation mark (") that is not closed properly. Correct it, or save the file as .xlsx.',
         name_column_missing: 'Choose the column that has the items’ names.',
     },
 }

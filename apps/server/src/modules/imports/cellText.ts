@@ -1,0 +1,28 @@
+import { unescapeCsvCell } from '@tapcrib/domain'
+
+/** Longer than every field's limit, so a truncated cell is still refused as too long. */
+const MAX_CELL_LENGTH = 500
+
+/** Soft hyphen, zero-width space, direction marks, word joiner and byte order mark. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g
+/** The formula `="000420"` keeps leading zeros when Excel opens a CSV file. */
+const TEXT_FORMULA = /^="([^"]*)"$/
+
+/** Returns the text that a person sees in `cell`, on one line. */
+export function cleanCellText(cell: string): string {
+    return unescapeCsvCell(cell.trim().slice(0, MAX_CELL_LENGTH))
+        .replace(INVISIBLE_CHARACTERS, '')
+        .replace(TEXT_FORMULA, '$1')
+        .replace(/\s+/g, ' ')
+        .trim()
+        .normalize()
+}
+
+export function isEmptyCell(cell: string): boolean {
+    return cell === '' || cleanCellText(cell) === ''
+}
+
+/** A stored value and the cell that it was exported to have the same key. */
+export function buildMatchKey(text: string): string {
+    return cleanCellText(text).toLowerCase()
+}

@@ -1,0 +1,60 @@
+import readXlsxFile from 'read-excel-file/universal'
+import { HttpError } from '../../../http/errors'
+import { InvalidFileError } from '../errors'
+import { appendRow, type Sheet, type SheetRow } from './sheet'
+import { assertWorkbookSize } from './workbookLimits'
+
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04')
+
+/** Excel shows 15 significant digits. The file can have an exponent or binary rounding errors. */
+const numberFormat = new Intl.NumberFormat('en', {
+    useGrouping: false,
+    maximumSignificantDigits: 15,
+})
+
+export function isWorkbook(bytes: Buffer): boolean {
+    return bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)
+}
+
+export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+    try {
+        assertWorkbookSize(bytes)
+        // The universal build unpacks with fflate, so it sees the entries that were just checked.
+        const sheets = await readXlsxFile(bytes, { parseNumber: formatNumber })
+        return sheets.map(({ sheet, data }) => toSheet(sheet, data))
+    } catch (error) {
+        throw error instanceof HttpError
+            ? error
+            : new InvalidFileError(
+                  'file_unreadable',
+                  'file is not a readable .xlsx workbook; save it as CSV UTF-8 or .xlsx',
+              )
+    }
+}
+
+function toSheet(name: string, data: unknown[][]): Sheet {
+    const rows: SheetRow[] = []
+    data.forEach((values, index) => {
+        appendRow(rows, { rowNumber: index + 1, cells: values.map(formatCell) })
+    })
+    return { name, delimiter: null, rows }
+}
+
+function formatNumber(storedText: string): string {
+    return /^\d+$/.test(storedText)
+        ? storedText
+        : numberFormat.format(Number(storedText))
+}
+
+function formatCell(value: unknown): string {
+    if (value instanceof Date) {
+        // A long number in a cell with a date format is outside the range of Date.
+        return Number.isNaN(value.getTime())
+            ? ''
+            : value.toISOString().replace(/T.*/, '')
+    }
+    if (typeof value === 'boolean') {
+        return String(value).toUpperCase()
+    }
+    return typeof value === 'string' ? value : ''
+}

@@ -1,0 +1,71 @@
+import {
+    MAX_IMPORT_ROW_COUNT,
+    MAX_IMPORT_UNCOMPRESSED_BYTES,
+} from '@tapcrib/domain'
+import { strFromU8, unzipSync } from 'fflate'
+import { FileLimitError, RowLimitError } from '../errors'
+import { assertSheetSize, MAX_COLUMN_COUNT, parseColumnNumber } from './sheet'
+
+/** read-excel-file allocates every cell up to a sheet's last row and column, also the empty ones. */
+const MAX_ALLOCATED_CELL_COUNT = MAX_IMPORT_ROW_COUNT * MAX_COLUMN_COUNT
+
+/** Captures the `r` attribute of a row or cell element, and the rest of its tag. */
+const ADDRESS_ATTRIBUTE = /\sr\s*=\s*["']([^"'<]*)["']([^<>]*)/g
+const ADDRESS = /^([A-Z]{0,3})(\d{1,7})$/
+
+/** Throws if parsing the workbook would exceed a limit. */
+export function assertWorkbookSize(bytes: Uint8Array): void {
+    if (sumUncompressedBytes(bytes) > MAX_IMPORT_UNCOMPRESSED_BYTES) {
+        throw new FileLimitError(
+            'file_too_large',
+            `${MAX_IMPORT_UNCOMPRESSED_BYTES} bytes when uncompressed`,
+        )
+    }
+    const entries = unzipSync(bytes, {
+        filter: ({ name }) => /\.xml(?:\.rels)?$/.test(name),
+    })
+    const cellCount = Object.values(entries)
+        .map((entry) => strFromU8(entry))
+        .filter((xml) => xml.includes('sheetData'))
+        .reduce((count, xml) => count + countAllocatedCells(xml), 0)
+    if (cellCount > MAX_ALLOCATED_CELL_COUNT) {
+        throw new RowLimitError()
+    }
+}
+
+/** Reads only the archive's directory. fflate never outputs more than an entry's declared size. */
+function sumUncompressedBytes(bytes: Uint8Array): number {
+    let byteCount = 0
+    unzipSync(bytes, {
+        filter: ({ size, originalSize }) => {
+            byteCount += Math.max(size, originalSize)
+            return false
+        },
+    })
+    return byteCount
+}
+
+function countAllocatedCells(sheetXml: string): number {
+    const filledRowNumbers = new Set<number>()
+    let lastRowNumber = 0
+    let columnCount = 0
+    for (const [, address = '', tagEnd = ''] of sheetXml.matchAll(
+        ADDRESS_ATTRIBUTE,
+    )) {
+        const [, letters, digits] = ADDRESS.exec(address) ?? []
+        if (!digits) {
+            throw new SyntaxError('A row or cell has an invalid address')
+        }
+        lastRowNumber = Math.max(lastRowNumber, Number(digits))
+        // A self-closing cell has a style but no value.
+        if (letters && !tagEnd.endsWith('/')) {
+            filledRowNumbers.add(Number(digits))
+            columnCount = Math.max(columnCount, parseColumnNumber(letters))
+            assertSheetSize(filledRowNumbers.size, columnCount)
+        }
+    }
+    return Math.max(
+        lastRowNumber,
+        Math.max(0, ...filledRowNumbers) * columnCount,
+    )
+}

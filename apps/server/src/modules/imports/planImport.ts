@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto'
+import type { ImportRow, Site } from '@tapcrib/domain'
+import type { MemberContext } from '../../context'
+import { items } from '../../db/schema'
+import { ConflictError } from '../../http/errors'
+import { listSites } from '../sites/queries'
+import { buildMatchKey } from './cellText'
+import { findExistingCandidates } from './matchItems'
+
+export interface PlannedRow extends ImportRow {
+    /** Null if the row names no site and the request has no `siteId`. */
+    siteId: string | null
+}
+
+interface ImportPlan {
+    rows: PlannedRow[]
+    /** The sites that must be created for the new rows. */
+    newSites: Site[]
+}
+
+/** Compares `fileRows` with the organisation's items and sites. Writes nothing. */
+export async function planImport(
+    { db, organisation }: MemberContext,
+    fileRows: ImportRow[],
+    defaultSiteId: string | null = null,
+): Promise<ImportPlan> {
+    const storedSites = await listSites(db)
+    assertSiteAvailable(storedSites, defaultSiteId)
+    const storedItems = await db
+        .select({
+            name: items.name,
+            serial: items.serial,
+            tagUid: items.tagUid,
+            siteId: items.siteId,
+        })
+        .from(items)
+
+    const siteByName = resolveSites(fileRows, storedSites, organisation.id)
+    const locatedRows = fileRows.map((row): PlannedRow => {
+        const site = siteByName.get(row.siteName)
+        return {
+            ...row,
+            siteName: site?.name ?? null,
+            siteId: site?.id ?? defaultSiteId,
+        }
+    })
+    const existingRows = findExistingCandidates(
+        locatedRows.filter(({ status }) => status === 'new'),
+        storedItems,
+    )
+    const archivedSiteIds = new Set<string | null>(
+        storedSites.filter(({ archived }) => archived).map(({ id }) => id),
+    )
+    const rows = locatedRows.map((row): PlannedRow => {
+        if (existingRows.has(row)) {
+            return { ...row, status: 'existing' }
+        }
+        return row.status === 'new' && archivedSiteIds.has(row.siteId)
+            ? { ...row, status: 'invalid', reason: 'site_archived' }
+            : row
+    })
+
+    const missingSiteIds = new Set(
+        rows.filter(({ status }) => status === 'new').map((row) => row.siteId),
+    )
+    for (const { id } of storedSites) {
+        missingSiteIds.delete(id)
+    }
+    const newSites = [...new Set(siteByName.values())].filter(({ id }) =>
+        missingSiteIds.has(id),
+    )
+    return { rows, newSites }
+}
+
+function assertSiteAvailable(sites: Site[], siteId: string | null): void {
+    if (siteId && !sites.some((site) => site.id === siteId && !site.archived)) {
+        throw new ConflictError(
+            'site_unavailable',
+            `siteId ${siteId} is not an active site`,
+        )
+    }
+}
+
+/** Maps each site name in `rows` to a stored site, or else to an unsaved one with its first spelling. */
+function resolveSites(
+    rows: ImportRow[],
+    storedSites: Site[],
+    orgId: string,
+): Map<string | null, Site> {
+    const storedSiteByName = new Map(
+        storedSites.map((site) => [buildMatchKey(site.name), site]),
+    )
+    const siteByKey = new Map(
+        storedSites.map((site) => [buildSpellingKey(site.name), site]),
+    )
+    const siteByName = new Map<string | null, Site>()
+    for (const name of new Set(rows.flatMap((row) => row.siteName ?? []))) {
+        const key = buildSpellingKey(name)
+        const site = siteByKey.get(key) ?? {
+            id: randomUUID(),
+            orgId,
+            name,
+            archived: false,
+        }
+        siteByKey.set(key, site)
+        // Two stored sites can share a spelling key, so the one with this exact name wins.
+        siteByName.set(name, storedSiteByName.get(buildMatchKey(name)) ?? site)
+    }
+    return siteByName
+}
+
+/** Also ignores full-width letters and a final period, as in "Harbour St." and "Harbour St". */
+function buildSpellingKey(name: string): string {
+    return buildMatchKey(name.normalize('NFKC')).replace(/\.$/, '')
+}
