@@ -156,6 +156,11 @@ export function createNfc({ settings, records }: DeviceState): {
                 return Promise.resolve()
             },
             startReadSession,
+            updatePrompt: (prompt) => {
+                records.updateState(({ nfcSession }) => ({
+                    nfcSession: nfcSession && { ...nfcSession, prompt },
+                }))
+            },
             writeTag,
         },
         controls: {

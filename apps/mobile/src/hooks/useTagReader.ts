@@ -78,6 +78,13 @@ export function useTagReader({
         })
     }, [nfc, isListening, isContinuous])
 
+    // A lookup or save can change the prompt long after the read.
+    useEffect(() => {
+        if (isListening && prompt !== undefined) {
+            nfc.updatePrompt(prompt)
+        }
+    }, [nfc, isListening, prompt])
+
     return {
         availability,
         isListening,

@@ -47,5 +47,7 @@ export interface NfcService {
     openSettings: () => Promise<void>
     /** Returns a function that stops the session. A new session replaces the current one. */
     startReadSession: (options: ReadSessionOptions) => Unsubscribe
+    /** Replaces the text of the iOS system sheet, if it is open. */
+    updatePrompt: (prompt: string) => void
     writeTag: (options: WriteTagOptions) => Promise<WriteTagResult>
 }

@@ -10,6 +10,8 @@ export interface TagReader {
         options: Omit<ReadSessionOptions, 'onEnd'>,
         signal: AbortSignal,
     ) => Promise<TagRead>
+    /** Absent on a platform without a system sheet. */
+    updatePrompt?: (prompt: string) => void
     /** Opens a session and waits for a tag. Resolves to null if no NDEF technology connected. */
     connectNdefTag: (
         prompt: string,

@@ -51,6 +51,16 @@ describe('system sheet', () => {
 
         expect(phone.sheetMessage).toBe('1 scanned')
     })
+
+    it('shows a prompt that changes between reads', async () => {
+        const { phone, nfc, startRead } = createNfcFixture(installIosNfc)
+        await startRead()
+
+        nfc.updatePrompt('Next: Ladder')
+        await jest.advanceTimersByTimeAsync(0)
+
+        expect(phone.sheetMessage).toBe('Next: Ladder')
+    })
 })
 
 describe('session end', () => {

@@ -56,6 +56,10 @@ export function createNfcService(): NfcService {
             }
         },
 
+        updatePrompt(prompt) {
+            reader.updatePrompt?.(prompt)
+        },
+
         writeTag(options) {
             return runSession(options.signal, async (signal) => {
                 const technology = await reader.connectNdefTag(

@@ -19,6 +19,7 @@ export const iosTagReader: TagReader = {
     hasSystemSheet: true,
     openSettings: () => Linking.openSettings(),
     readTags,
+    updatePrompt,
     connectNdefTag: openSession,
     closeSession,
 }
@@ -76,6 +77,11 @@ async function readTags(
         }
         await waitInSession(NfcManager.restartTechnologyRequestIOS())
     }
+}
+
+function updatePrompt(prompt: string): void {
+    // The call rejects if no sheet is open, and then there is no text to replace.
+    NfcManager.setAlertMessageIOS(prompt).catch(() => undefined)
 }
 
 /** If the session ends between two calls, only this event has the cause. */
