@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react'
+import { FailureState } from '../../components/feedback/FailureState'
+import { SkeletonRows } from '../../components/feedback/Skeleton'
+import { Screen } from '../../components/layout/Screen'
+import { useDisclosure } from '../../hooks/useDisclosure'
+import type { TaggingFilter } from '../../store/endpoints/taggingApi'
+import { NfcUnavailableState } from '../scan/NfcUnavailableState'
+import { CurrentItem } from './CurrentItem'
+import { FinishedState } from './FinishedState'
+import { TaggingActionBar } from './TaggingActionBar'
+import { UntaggedItemSheet } from './UntaggedItemSheet'
+import { useTagging } from './useTagging'
+import { useTaggingQueue } from './useTaggingQueue'
+
+interface TaggingSessionProps {
+    readonly filter: TaggingFilter
+    readonly header: ReactNode
+}
+
+export function TaggingSession({
+    filter,
+    header,
+}: TaggingSessionProps): ReactNode {
+    const searchSheet = useDisclosure()
+    const queue = useTaggingQueue(filter)
+    const tagging = useTagging(queue, searchSheet.isOpen)
+    const { availability } = tagging.reader
+    const footer = <TaggingActionBar queue={queue} tagging={tagging} />
+
+    if (queue.isFinished) {
+        return (
+            <Screen header={header} footer={footer}>
+                <FinishedState queue={queue} />
+            </Screen>
+        )
+    }
+    if (availability === 'disabled' || availability === 'unsupported') {
+        return (
+            <Screen header={header}>
+                <NfcUnavailableState availability={availability} />
+            </Screen>
+        )
+    }
+    if (!queue.currentItem) {
+        const { error, refetch } = queue.query
+        return (
+            <Screen header={header}>
+                {error ? (
+                    <FailureState error={error} onRetry={refetch} />
+                ) : (
+                    <SkeletonRows />
+                )}
+            </Screen>
+        )
+    }
+    return (
+        <Screen header={header} footer={footer}>
+            <CurrentItem
+                item={queue.currentItem}
+                queue={queue}
+                tagging={tagging}
+                onSearch={searchSheet.onOpen}
+            />
+            {searchSheet.isOpen && (
+                <UntaggedItemSheet
+                    filter={filter}
+                    onSelect={tagging.selectItem}
+                    onDismiss={searchSheet.onClose}
+                />
+            )}
+        </Screen>
+    )
+}

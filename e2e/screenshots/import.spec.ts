@@ -1,0 +1,76 @@
+import { captureScreen, expect, test } from '../harness'
+import { chooseImportFile } from '../harness/imports'
+
+const TOOL_LIST = `Tool,Type,Serial no.,Location,Purchased,Price
+Rotary hammer 18 V,Power tools,0048-2217,Harbour Street,2024,489
+Circular saw 190 mm,Power tools,CS-77120,Harbour Street,2023,219
+Rotary laser level,Measuring,7730-A,Van 2,2025,940
+Step ladder,Access,,,2021,85
+Petrol cut-off saw with water kit and 350 mm diamond blade,Plant,TS-420-00918,Van 3,2022,1150
+Cable reel 50 m,Electrical,,Riverside school,2022,60
+Generator 3 kW,Plant,,Main yard,2020,700
+,Access,,Van 2,2021,85
+Saw, large,Power tools,S-1,Van 2,2021,85
+Total,,,,,3713`
+
+test('the steps of an import', async ({ organisation, startPhone }) => {
+    await organisation.addItem({ name: 'Generator 3 kW' })
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute('/import')
+    await expect(phone.getByText('Bring in your tool list')).toBeVisible()
+    await captureScreen(phone, 'file')
+
+    await chooseImportFile(phone, TOOL_LIST)
+    await expect(phone.getByText('10 rows')).toBeVisible()
+    await captureScreen(phone, 'columns')
+
+    await phone.pressButton('Category: Type')
+    await captureScreen(phone, 'column-options')
+
+    await phone.getByRole('radio', /^Type/).click()
+    await phone.pressButton('Continue')
+    await captureScreen(phone, 'new-rows')
+
+    await phone.pressButton(/4 sites will be created/)
+    await captureScreen(phone, 'new-sites')
+
+    await phone.pressButton('Close')
+    await phone.pressButton('Invalid: 3')
+    await captureScreen(phone, 'invalid-rows')
+
+    const releaseImport = await phone.network.holdRequests('POST /imports')
+    await phone.pressButton('Import 6 items')
+    await captureScreen(phone, 'importing')
+
+    releaseImport()
+    await expect(phone.getByText('Start tagging')).toBeVisible()
+    await captureScreen(phone, 'result')
+})
+
+test('files that cannot be imported', async ({ organisation, startPhone }) => {
+    await organisation.addItem({ name: 'Generator 3 kW' })
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute('/import')
+    await chooseImportFile(phone, 'Name,Site\n"Saw,Yard')
+    await expect(phone.getByText(/Row 2 has a quotation mark/)).toBeVisible()
+    await captureScreen(phone, 'unreadable')
+
+    await chooseImportFile(
+        phone,
+        'What,Where\nGenerator 3 kW,Main yard',
+        'Copy of all tools and machines, checked in January (final).csv',
+    )
+    await expect(phone.getByText('1 row')).toBeVisible()
+    await captureScreen(phone, 'unknown-headings')
+
+    await phone.pressButton('Name')
+    await phone.getByRole('radio', /^What/).click()
+    await phone.pressButton('Continue')
+    await expect(phone.getByText('Nothing to import')).toBeVisible()
+    await captureScreen(phone, 'nothing-new')
+
+    await phone.pressButton('Back')
+    await phone.pressButton('Back')
+    await phone.setOnline(false)
+    await captureScreen(phone, 'offline')
+})

@@ -1,0 +1,59 @@
+import { captureScreen, createTagUid, expect, test } from '../harness'
+import { importCsv } from '../harness/imports'
+
+const TOOL_LIST = `Name,Category,Serial number,Site
+Angle grinder 125 mm,Power tools,0048-2217,Harbour Street
+Cut-off saw with water kit and 350 mm diamond blade,Plant,TS-420-00918,Riverside primary school extension
+Generator 3 kW,Plant,G-5521,Main yard
+Step ladder,Access,,Main yard`
+
+test('the steps of tagging', async ({ organisation, startPhone }) => {
+    const tagUid = createTagUid()
+    await importCsv(organisation, TOOL_LIST)
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute('/tagging')
+    await expect(phone.getByText('0 of 4 tagged')).toBeVisible()
+    await captureScreen(phone, 'first-item')
+
+    await phone.tapTag(tagUid)
+    await expect(phone.getByText('1 of 4 tagged')).toBeVisible()
+    await phone.tapTag(tagUid)
+    await expect(phone.getByText(/Tag already used/)).toBeVisible()
+    await captureScreen(phone, 'tag-used')
+
+    await phone.pressButton('Skip')
+    await phone.setOnline(false)
+    await phone.tapTag(createTagUid())
+    await expect(phone.getByRole('heading', 'Step ladder')).toBeVisible()
+    await captureScreen(phone, 'offline')
+
+    await phone.setOnline(true)
+    await phone.tapTag(createTagUid())
+    await expect(phone.getByText('3 items tagged')).toBeVisible()
+    await captureScreen(phone, 'finished-with-skipped')
+
+    await phone.pressButton('Tag skipped items')
+    await phone.tapTag(createTagUid())
+    await expect(phone.getByText('4 items tagged')).toBeVisible()
+    await captureScreen(phone, 'finished')
+})
+
+test('tagging while the reader is not listening', async ({
+    organisation,
+    startPhone,
+}) => {
+    await importCsv(organisation, TOOL_LIST)
+    const phone = await startPhone(organisation.owner, {
+        settings: { hasSystemSheet: true },
+    })
+    await phone.openRoute('/tagging')
+    await expect(phone.getByText('0 of 4 tagged')).toBeVisible()
+    await captureScreen(phone, 'paused')
+
+    await phone.pressButton('Search')
+    await captureScreen(phone, 'search')
+
+    await phone.controls.updateSettings({ nfcAvailability: 'disabled' })
+    await expect(phone.getByText('NFC is switched off')).toBeVisible()
+    await captureScreen(phone, 'nfc-off')
+})
