@@ -7,6 +7,7 @@ import type { AppConfig } from './config'
 import type { Mailer } from './mailer'
 import { registerAccountRoutes } from './modules/account/routes'
 import { registerActionRoutes } from './modules/actions/routes'
+import { registerAppLinkRoutes } from './modules/appLinks/routes'
 import { registerAuthRoutes } from './modules/auth/routes'
 import { registerConflictRoutes } from './modules/conflicts/routes'
 import { registerEventRoutes } from './modules/events/routes'
@@ -18,6 +19,7 @@ import { registerMaintenanceRoutes } from './modules/maintenance/routes'
 import { registerMediaRoutes } from './modules/media/routes'
 import { registerMemberRoutes } from './modules/members/routes'
 import { registerOrganisationRoutes } from './modules/organisations/routes'
+import { registerPageRoutes } from './modules/pages/routes'
 import { registerReportRoutes } from './modules/reports/routes'
 import { registerSiteRoutes } from './modules/sites/routes'
 import { registerSyncRoutes } from './modules/sync/routes'
@@ -25,6 +27,9 @@ import { registerAccessControl } from './plugins/accessControl'
 import { registerErrorHandler, sendError } from './plugins/errorHandler'
 import { registerHttpDefaults } from './plugins/httpDefaults'
 import { serialiseError } from './plugins/logging'
+
+/** Limits only the time to receive a request. A handler, such as deleting a large organisation, has no timeout. */
+const REQUEST_TIMEOUT_MS = 300_000
 
 export interface Dependencies {
     config: AppConfig
@@ -48,6 +53,7 @@ export async function buildApp(
         logger: { level: logLevel, serializers: { err: serialiseError } },
         trustProxy,
         bodyLimit: MAX_BODY_BYTES,
+        requestTimeout: REQUEST_TIMEOUT_MS,
         frameworkErrors: sendError,
         // Fastify's own 503 lacks the API's error body, so requests are served until the last connection closes.
         return503OnClosing: false,
@@ -61,6 +67,7 @@ export async function buildApp(
 
     registerAccountRoutes(app)
     registerActionRoutes(app)
+    registerAppLinkRoutes(app)
     registerAuthRoutes(app)
     registerConflictRoutes(app)
     registerEventRoutes(app)
@@ -75,6 +82,7 @@ export async function buildApp(
     registerReportRoutes(app)
     registerSiteRoutes(app)
     registerSyncRoutes(app)
+    await app.register(registerPageRoutes)
 
     return app
 }

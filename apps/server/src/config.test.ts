@@ -32,6 +32,9 @@ it.each([
     ['PORT', '70000'],
     ['PORT', 'http'],
     ['LOG_LEVEL', 'verbose'],
+    ['APP_ID', 'Tapcrib'],
+    ['ANDROID_CERTIFICATE_FINGERPRINTS', '14:6D:E9'],
+    ['APPLE_TEAM_ID', 'A1B2C3D4E5.com.tapcrib.app'],
 ])('rejects %s=%s', (name, value) => {
     expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(
         name,

@@ -11,6 +11,7 @@ const LOG_LEVELS = [
     'trace',
     'silent',
 ] as const
+const FINGERPRINT_PATTERN = /^(?:[0-9A-F]{2}:){31}[0-9A-F]{2}$/
 
 /** The settings that `buildApp` reads. */
 export interface AppConfig {
@@ -19,6 +20,12 @@ export interface AppConfig {
     trustProxy: boolean | string
     corsOrigins: string[]
     logLevel: (typeof LOG_LEVELS)[number]
+    /** The Android package name and iOS bundle identifier. */
+    appId: string
+    androidCertificateFingerprints: string[]
+    appleTeamId?: string
+    operatorName?: string
+    operatorContact?: string
 }
 
 export interface Config extends AppConfig {
@@ -43,6 +50,10 @@ function createUrlField(schemes: string[]): yup.StringSchema<string> {
         })
 }
 
+function splitList(list: string | undefined): string[] {
+    return list?.split(',').map((element) => element.trim()) ?? []
+}
+
 const environmentSchema = createObjectSchema({
     DATABASE_URL: createUrlField(['postgres', 'postgresql']),
     SMTP_URL: createUrlField(['smtp', 'smtps']),
@@ -62,6 +73,32 @@ const environmentSchema = createObjectSchema({
     TRUST_PROXY: yup.string().default('loopback'),
     CORS_ORIGIN: yup.string(),
     LOG_LEVEL: yup.string().oneOf(LOG_LEVELS).default('info'),
+    APP_ID: yup
+        .string()
+        .matches(
+            /^\w+(?:\.\w+)+$/,
+            '${path} must have the form com.example.app',
+        )
+        .default('com.tapcrib.app'),
+    ANDROID_CERTIFICATE_FINGERPRINTS: yup
+        .string()
+        .uppercase()
+        .test(
+            'fingerprints',
+            '${path} must be comma-separated SHA-256 fingerprints of the form 14:6D:E9:...',
+            (list) =>
+                splitList(list).every((fingerprint) =>
+                    FINGERPRINT_PATTERN.test(fingerprint),
+                ),
+        ),
+    APPLE_TEAM_ID: yup
+        .string()
+        .matches(
+            /^[0-9A-Z]{10}$/,
+            '${path} must be 10 digits and upper-case letters',
+        ),
+    OPERATOR_NAME: yup.string(),
+    OPERATOR_CONTACT: yup.string(),
 })
 
 /** Throws an error that names every invalid variable. An empty variable counts as unset. */
@@ -91,9 +128,14 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
         trustProxy: isTrustProxyBoolean
             ? variables.TRUST_PROXY === 'true'
             : variables.TRUST_PROXY,
-        corsOrigins:
-            variables.CORS_ORIGIN?.split(',').map((origin) => origin.trim()) ??
-            [],
+        corsOrigins: splitList(variables.CORS_ORIGIN),
         logLevel: variables.LOG_LEVEL,
+        appId: variables.APP_ID,
+        androidCertificateFingerprints: splitList(
+            variables.ANDROID_CERTIFICATE_FINGERPRINTS,
+        ),
+        appleTeamId: variables.APPLE_TEAM_ID,
+        operatorName: variables.OPERATOR_NAME,
+        operatorContact: variables.OPERATOR_CONTACT,
     }
 }

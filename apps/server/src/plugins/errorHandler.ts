@@ -1,4 +1,8 @@
-import { MAX_BODY_BYTES, STATUS_BY_ERROR_CODE } from '@tapcrib/domain'
+import {
+    MAX_BODY_BYTES,
+    STATUS_BY_ERROR_CODE,
+    type ErrorBody,
+} from '@tapcrib/domain'
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 import pg from 'pg'
 import { DatabaseUnavailableError } from '../db/transaction'
@@ -21,12 +25,22 @@ export function sendError(
     request: FastifyRequest,
     reply: FastifyReply,
 ): void {
+    reply.send(prepareErrorReply(error, request, reply))
+}
+
+/** Sets the status and headers for `error`, logs it if the server is at fault, and returns the error body. */
+export function prepareErrorReply(
+    error: RequestError,
+    request: FastifyRequest,
+    reply: FastifyReply,
+): ErrorBody {
     const { body, headers } = toHttpError(error)
     const statusCode = STATUS_BY_ERROR_CODE[body.code]
     if (statusCode >= 500) {
         request.log.error({ err: error }, body.message)
     }
-    reply.code(statusCode).headers(headers).send(body)
+    reply.code(statusCode).headers(headers)
+    return body
 }
 
 function toHttpError(error: RequestError): HttpError {

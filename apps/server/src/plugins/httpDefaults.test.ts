@@ -11,12 +11,17 @@ function sendPreflight(origin) {
     })
 }
 
-it.each(['/health', '/me'])(
+it.each(['/health', '/me', '/privacy', '/unknown'])(
     'sends cache and security headers for %s',
     async (url) => {
         expect((await client.get(url)).headers).toMatchObject({
             'cache-control': 'no-store',
             'x-content-type-options': 'nosniff',
+            'content-security-policy':
+                expect.stringContaining("default-src 'none'"),
+            'strict-transport-security': expect.stringContaining('max-age'),
+            'referrer-policy': 'no-referrer',
+            'x-frame-options': 'DENY',
         })
     },
 )

@@ -10,7 +10,21 @@ export async function registerHttpDefaults(
         reply.header('Cache-Control', 'no-store')
         done()
     })
-    await app.register(helmet)
+    await app.register(helmet, {
+        // The web pages have no scripts and load nothing from another origin.
+        contentSecurityPolicy: {
+            useDefaults: false,
+            directives: {
+                defaultSrc: "'none'",
+                styleSrc: "'self'",
+                imgSrc: "'self'",
+                formAction: "'self'",
+                baseUri: "'none'",
+                frameAncestors: "'none'",
+            },
+        },
+        xFrameOptions: { action: 'deny' },
+    })
     await app.register(cors, {
         origin: app.dependencies.config.corsOrigins,
         methods: ['GET', 'POST', 'PATCH', 'DELETE'],

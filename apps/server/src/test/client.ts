@@ -2,12 +2,55 @@ import { randomUUID } from 'node:crypto'
 
 let clientCount = 0
 
+async function injectRequest({ app }, request) {
+    const response = await app.inject(request)
+    const isJson =
+        response.headers['content-type']?.startsWith('application/json') &&
+        !response.headers['content-encoding']
+    return {
+        status: response.statusCode,
+        headers: response.headers,
+        body: isJson ? response.json() : response.rawPayload,
+    }
+}
+
+/** Sends the request to a server process, as a reverse proxy on loopback would. */
+async function fetchResponse(
+    { origin },
+    { method, url, query, body, headers, remoteAddress },
+) {
+    const hasJsonBody = body !== undefined && !(body instanceof FormData)
+    const response = await fetch(
+        `${origin}${url}?${new URLSearchParams(query)}`,
+        {
+            method,
+            body: hasJsonBody ? JSON.stringify(body) : body,
+            headers: {
+                'x-forwarded-for': remoteAddress,
+                ...(hasJsonBody && { 'content-type': 'application/json' }),
+                ...headers,
+            },
+        },
+    )
+    const isJson = response.headers
+        .get('content-type')
+        ?.startsWith('application/json')
+    return {
+        status: response.status,
+        headers: Object.fromEntries(response.headers),
+        body: isJson
+            ? await response.json()
+            : Buffer.from(await response.arrayBuffer()),
+    }
+}
+
 /** Returns an API client with its own IP address. Each method resolves to `{ status, headers, body }`. */
 export function createClient(server, token) {
     const remoteAddress = `2001:db8::${(++clientCount).toString(16)}`
+    const getResponse = server.app ? injectRequest : fetchResponse
 
-    async function sendRequest(method, url, { body, query, headers } = {}) {
-        const response = await server.app.inject({
+    function sendRequest(method, url, { body, query, headers } = {}) {
+        return getResponse(server, {
             method,
             url,
             query,
@@ -18,14 +61,6 @@ export function createClient(server, token) {
                 ...headers,
             },
         })
-        const isJson =
-            response.headers['content-type']?.startsWith('application/json') &&
-            !response.headers['content-encoding']
-        return {
-            status: response.statusCode,
-            headers: response.headers,
-            body: isJson ? response.json() : response.rawPayload,
-        }
     }
 
     return {
@@ -79,10 +114,11 @@ export function createEmail() {
 /** Returns the code that the server mailed to `email`. */
 export async function requestCode(server, email) {
     await readBody(createClient(server).post('/auth/request', { email }))
-    const [mail] = server.mailer.sendMail.mock.calls.findLast(
-        ([{ to }]) => to === email,
-    )
-    return /\d{6}/.exec(mail.text)[0]
+    return getLatestCode(server, email)
+}
+
+export function getLatestCode(server, email) {
+    return /\d{6}/.exec(server.findLatestMail(email).text)[0]
 }
 
 export async function signInUser(server, email = createEmail()) {

@@ -15,6 +15,8 @@ import { deactivateMember } from '../members/service'
 import { lockOrganisation } from '../organisations/lock'
 import { lockUser } from './queries'
 
+type AccountContext = Pick<UserContext, 'db' | 'now' | 'user'>
+
 export function buildMembership({
     member,
     organisation,
@@ -57,24 +59,15 @@ export async function updateProfile(
 
 /** Erases the email address and the sessions. Member rows keep their display names for the audit log. */
 export async function deleteAccount(
-    { db, now, user }: UserContext,
+    { db, now, user }: AccountContext,
     deviceId: string,
 ): Promise<void> {
     await bypassRowSecurity(db)
     // Sign-in also locks the code before the user.
     await db.delete(signInCodes).where(eq(signInCodes.email, user.email))
-    const member = await lockUser(db, user.id)
-    if (member) {
-        const lock = await lockOrganisation(db, member.orgId)
-        const membership = await reloadMembership(db, member)
-        if (lock && membership) {
-            await deactivateMember(
-                { db, now, deviceId, ...membership, ...lock },
-                membership.member,
-                'member_left',
-            )
-        }
-        // `reloadMembership` restricted the transaction to the member.
+    const context = await lockMembership({ db, now, user }, deviceId)
+    if (context) {
+        await deactivateMember(context, context.member, 'member_left')
         await bypassRowSecurity(db)
     }
     await db
@@ -82,4 +75,18 @@ export async function deleteAccount(
         .set({ userId: null, email: null })
         .where(eq(members.userId, user.id))
     await db.delete(users).where(eq(users.id, user.id))
+}
+
+/** Locks the user and their organisation, if any. Needs an unrestricted transaction, and restricts it to the member. */
+export async function lockMembership(
+    { db, now, user }: AccountContext,
+    deviceId: string,
+): Promise<WriteContext | undefined> {
+    const member = await lockUser(db, user.id)
+    if (!member) {
+        return undefined
+    }
+    const lock = await lockOrganisation(db, member.orgId)
+    const membership = await reloadMembership(db, member)
+    return lock && membership && { db, now, deviceId, ...membership, ...lock }
 }

@@ -60,6 +60,7 @@ export async function enforceIpAddressLimit(
 export async function sendSignInCode(
     dependencies: Dependencies,
     { email, language = 'en' }: RequestCodeInput,
+    buildMail = buildSignInMail,
 ): Promise<void> {
     const hitIds = await runWithoutSession(dependencies, async (context) => [
         await consumeRateLimit(context, DAILY_CODE_LIMIT, email),
@@ -67,9 +68,7 @@ export async function sendSignInCode(
     ])
     const code = generateSignInCode()
     try {
-        await dependencies.mailer.sendMail(
-            buildSignInMail(email, code, language),
-        )
+        await dependencies.mailer.sendMail(buildMail(email, code, language))
     } catch (cause) {
         await runWithoutSession(dependencies, ({ db }) =>
             refundRateLimitHits(db, hitIds),
@@ -87,23 +86,31 @@ export async function sendSignInCode(
     )
 }
 
-export async function verifySignInCode(
+export function verifySignInCode(
     dependencies: Dependencies,
     input: VerifyCodeInput,
 ): Promise<SignInResponse> {
-    const response = await runWithoutSession(dependencies, async (context) => {
-        if (!(await consumeSignInCode(context, input))) {
-            // Throwing here would roll back the attempt count.
-            return null
-        }
+    return runWithSignInCode(dependencies, input, async (context) => {
         const userId = await upsertUser(context, input.email)
         return {
             token: await createSession(context, userId),
             member: await findActiveMemberOfUser(context.db, userId),
         }
     })
-    if (!response) {
+}
+
+/** Consumes the code and runs `work` in one unrestricted transaction. Throws a 401 for an invalid code. */
+export async function runWithSignInCode<Result extends object>(
+    dependencies: Dependencies,
+    input: VerifyCodeInput,
+    work: (context: TransactionContext) => Promise<Result>,
+): Promise<Result> {
+    const result = await runWithoutSession(dependencies, async (context) =>
+        (await consumeSignInCode(context, input)) ? work(context) : null,
+    )
+    // Throwing inside the transaction would roll back the attempt count.
+    if (!result) {
         throw new UnauthorizedError('code is wrong, used or expired')
     }
-    return response
+    return result
 }

@@ -8,6 +8,7 @@ import {
 } from '@tapcrib/domain'
 import { and, eq, ne } from 'drizzle-orm'
 import type { WriteContext } from '../../context'
+import type { Database } from '../../db/database'
 import { invites, members, organisations } from '../../db/schema'
 import {
     ConflictError,
@@ -113,10 +114,10 @@ async function prepareDemotion(
     await revokeInvites(context, eq(invites.createdBy, target.id))
 }
 
-async function transferOwnership(
-    { db, organisation }: WriteContext,
-    owner: Member,
-): Promise<void> {
+export async function findOtherOwner(
+    db: Database,
+    member: Member,
+): Promise<Member | undefined> {
     const [otherOwner] = await db
         .select()
         .from(members)
@@ -124,10 +125,18 @@ async function transferOwnership(
             and(
                 eq(members.role, 'owner'),
                 members.active,
-                ne(members.id, owner.id),
+                ne(members.id, member.id),
             ),
         )
         .limit(1)
+    return otherOwner
+}
+
+async function transferOwnership(
+    { db, organisation }: WriteContext,
+    owner: Member,
+): Promise<void> {
+    const otherOwner = await findOtherOwner(db, owner)
     if (!otherOwner) {
         throw new ConflictError(
             'last_owner',

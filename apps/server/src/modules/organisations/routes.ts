@@ -1,4 +1,3 @@
-import { rm } from 'node:fs/promises'
 import {
     createOrganisationSchema,
     updateOrganisationSchema,
@@ -8,8 +7,8 @@ import { getDeviceId, getIdParam, validateInput } from '../../http/input'
 import { runAsUser, writeAsMember } from '../../http/transactions'
 import {
     createOrganisation,
+    deleteMediaDirectory,
     deleteOrganisation,
-    getMediaDirectory,
     updateOrganisation,
 } from './service'
 
@@ -44,19 +43,7 @@ export function registerOrganisationRoutes(app: FastifyInstance): void {
             await writeAsMember(request, (context) =>
                 deleteOrganisation(context, getIdParam(request)),
             )
-            // Files go after the commit, because a rollback could not restore them.
-            const directory = getMediaDirectory(
-                app.dependencies.config,
-                getIdParam(request),
-            )
-            await rm(directory, { recursive: true, force: true }).catch(
-                (error: unknown) => {
-                    request.log.error(
-                        { err: error, directory },
-                        'Deleting the media directory failed',
-                    )
-                },
-            )
+            await deleteMediaDirectory(request, getIdParam(request))
             return reply.code(204).send()
         },
     )
