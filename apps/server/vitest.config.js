@@ -1,13 +1,35 @@
-import { defineConfig } from 'vitest/config'
+import { defaultExclude, defineConfig } from 'vitest/config'
+
+const RELEASE_TESTS = 'src/test/release/*.test.ts'
+
+const sharedOptions = {
+    // Each file has its own app and database, and no module keeps state.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+}
 
 export default defineConfig({
     test: {
-        globalSetup: 'src/test/globalSetup.ts',
-        // Each file has its own app and database, and no module keeps state.
-        isolate: false,
-        // Each worker opens up to 11 connections.
+        // Each worker opens up to 21 connections.
         maxWorkers: 3,
-        testTimeout: 60_000,
-        hookTimeout: 60_000,
+        projects: [
+            {
+                test: {
+                    ...sharedOptions,
+                    name: 'api',
+                    exclude: [...defaultExclude, RELEASE_TESTS],
+                    globalSetup: 'src/test/globalSetup.ts',
+                },
+            },
+            {
+                test: {
+                    ...sharedOptions,
+                    name: 'release',
+                    include: [RELEASE_TESTS],
+                    globalSetup: 'src/test/release/installRelease.ts',
+                },
+            },
+        ],
     },
 })

@@ -2,7 +2,8 @@ import closeWithGrace from 'close-with-grace'
 import { parseConfig } from './config'
 import { startServer } from './server'
 
-const SHUTDOWN_TIMEOUT_MS = 15_000
+/** Long enough to finish deleting a large organisation, and shorter than systemd's 90 s. */
+const SHUTDOWN_TIMEOUT_MS = 80_000
 
 const app = await startServer(parseConfig(process.env))
 

@@ -2,6 +2,8 @@ import { fileURLToPath } from 'node:url'
 import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
+import { CONNECTION_TIMEOUT_MS } from './pool'
+import { DatabaseUnavailableError } from './transaction'
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
     new URL('migrations', import.meta.url),
@@ -9,8 +11,13 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
 
 /** Applies pending migrations as the login user, who then owns the tables. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
-    const client = new pg.Client(databaseUrl)
-    await client.connect()
+    const client = new pg.Client({
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    })
+    await client.connect().catch((error: unknown) => {
+        throw new DatabaseUnavailableError(error)
+    })
     try {
         // Serialises processes that start together. Disconnecting releases the lock.
         await client.query(

@@ -1,7 +1,9 @@
 import pg from 'pg'
 import { RESTRICTED_ROLE } from './schema/policies'
 
-const CONNECTION_TIMEOUT_MS = 8000
+export const CONNECTION_TIMEOUT_MS = 8000
+/** The system default would detect a lost connection only after two hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000
 
 const CONNECTION_SETTINGS = [
     // A query without a member's context then returns no rows.
@@ -19,6 +21,7 @@ export function createPool(databaseUrl: string): pg.Pool {
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         keepAlive: true,
+        keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
         options: CONNECTION_SETTINGS.map((setting) => `-c ${setting}`).join(
             ' ',
         ),

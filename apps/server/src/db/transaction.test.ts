@@ -1,9 +1,12 @@
-import { expect, it } from 'vitest'
+import { expect, it, onTestFinished, vi } from 'vitest'
 import { createClient, readRows } from '../test/client'
 import { runWhileLocked, waitUntilBlocked } from '../test/concurrency'
 import { runMaintenanceSql } from '../test/databases'
 import { createOwner } from '../test/fixtures'
+import { startTcpProxy } from '../test/tcpProxy'
 import { createTestServer } from '../test/testServer'
+import { CONNECTION_TIMEOUT_MS, createPool } from './pool'
+import { DatabaseUnavailableError, runTransaction } from './transaction'
 
 const server = await createTestServer()
 
@@ -48,4 +51,21 @@ it('returns 503 while the database refuses connections, and recovers', async () 
         body: { code: 'unavailable' },
     })
     expect((await client.get('/health')).status).toBe(200)
+})
+
+it('discards a pooled connection that no longer responds', async () => {
+    const proxy = await startTcpProxy(server.database.url)
+    const pool = createPool(proxy.url)
+    onTestFinished(() => pool.end())
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+    onTestFinished(() => vi.useRealTimers())
+    await runTransaction(pool, vi.fn())
+    proxy.setMode('hang')
+
+    const pendingError = runTransaction(pool, vi.fn()).catch((error) => error)
+    await proxy.waitForData()
+    await vi.advanceTimersByTimeAsync(CONNECTION_TIMEOUT_MS)
+
+    expect(await pendingError).toBeInstanceOf(DatabaseUnavailableError)
+    expect(pool.totalCount).toBe(0)
 })

@@ -1,5 +1,6 @@
-import type { Pool } from 'pg'
+import type { Pool, PoolClient } from 'pg'
 import { getDatabase, type Database } from './database'
+import { CONNECTION_TIMEOUT_MS } from './pool'
 
 export class DatabaseUnavailableError extends Error {
     constructor(cause: unknown) {
@@ -13,12 +14,13 @@ export async function runTransaction<Result>(
     work: (db: Database) => Promise<Result>,
     beginCommand = 'begin',
 ): Promise<Result> {
-    const client = await pool.connect().catch((error: unknown) => {
-        throw new DatabaseUnavailableError(error)
-    })
+    const client = await beginTransaction(pool, beginCommand).catch(
+        (error: unknown) => {
+            throw new DatabaseUnavailableError(error)
+        },
+    )
     let isConnectionLost = false
     try {
-        await client.query(beginCommand)
         const result = await work(getDatabase(client))
         await client.query('commit')
         return result
@@ -30,5 +32,21 @@ export async function runTransaction<Result>(
         throw isConnectionLost ? new DatabaseUnavailableError(error) : error
     } finally {
         client.release(isConnectionLost)
+    }
+}
+
+async function beginTransaction(
+    pool: Pool,
+    beginCommand: string,
+): Promise<PoolClient> {
+    // Without a timeout, connections that the network lost silently would fill the pool.
+    const query = { text: beginCommand, query_timeout: CONNECTION_TIMEOUT_MS }
+    const client = await pool.connect()
+    try {
+        await client.query(query)
+        return client
+    } catch (error) {
+        client.release(true)
+        throw error
     }
 }

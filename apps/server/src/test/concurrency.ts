@@ -8,15 +8,20 @@ async function countBlockedQueries(server) {
     return count
 }
 
-/** Runs `work` while another connection holds the lock of every organisation. */
-export async function runWhileLocked(server, work) {
+/** Runs `work` while another connection holds a lock, by default that of every organisation. */
+export async function runWhileLocked(
+    server,
+    work,
+    lockStatement = 'select from revisions for update',
+) {
     const client = new pg.Client({
         connectionString: server.database.url,
         application_name: 'lock_holder',
     })
     await client.connect()
     try {
-        await client.query('begin; select from revisions for update')
+        await client.query('begin')
+        await client.query(lockStatement)
         await work()
     } finally {
         await client.end()

@@ -7,6 +7,8 @@ import { HttpError, NotFoundError } from '../../http/errors'
 import { getMediaDirectory } from '../organisations/service'
 import { PHOTO_SIZES, type EncodedPhoto, type PhotoSize } from './encodePhoto'
 
+export const STAGING_DIRECTORY_PREFIX = 'upload-'
+
 export interface PhotoId {
     orgId: string
     key: string
@@ -24,7 +26,7 @@ export async function runWithStagedPhoto(
     // It is on the same file system as the final paths, so a rename is atomic.
     const stagingDirectory = join(
         config.mediaDirectory,
-        `upload-${randomUUID()}`,
+        STAGING_DIRECTORY_PREFIX + randomUUID(),
     )
 
     async function publishPhoto(photoId: PhotoId): Promise<void> {
