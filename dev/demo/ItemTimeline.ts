@@ -8,6 +8,7 @@ import type {
 } from '@tapcrib/domain'
 import type { MemberClient } from '../api-client'
 import type { Calendar, WorkingDay } from './calendar'
+import type { PhotoScene } from './photos/renderPhoto'
 import type { MemberKey, SiteKey, Team } from './team'
 
 /** Each action type has a time slot, which orders the actions of one day. */
@@ -41,6 +42,8 @@ export interface PlannedAction {
     actor: MemberClient
     action: Action
     expectedStatus: 'applied' | 'conflict'
+    /** The photos whose keys the action lists. */
+    photos?: { key: string; scene: PhotoScene }[]
 }
 
 /** Plans the actions of one item. Dana assigns, the holder returns, and Jonas does the admin work. */

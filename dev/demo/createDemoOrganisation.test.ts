@@ -69,6 +69,14 @@ describe.each([
         },
     )
 
+    it('has two photos on each open report', () => {
+        const { rows } = readPath('/maintenance-reports?state=open')
+
+        expect(rows.map(({ photoKeys }) => photoKeys.length)).toEqual([
+            2, 2, 2, 2,
+        ])
+    })
+
     it('has one open conflict', () => {
         expect(readPath('/conflicts').rows).toMatchObject([
             { state: 'open', reason: 'already_assigned' },

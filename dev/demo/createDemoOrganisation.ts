@@ -1,5 +1,6 @@
 import type { ApiServer } from '../api-client'
 import { createCalendar, FIRST_DAY } from './calendar'
+import { uploadPhotos } from './photos/uploadPhotos'
 import { planHistory } from './planHistory'
 import { submitHistory } from './submitHistory'
 import { createTeam, type Team } from './team'
@@ -23,5 +24,6 @@ export async function createDemoOrganisation(
         ({ action }) => action.at <= now.toISOString(),
     )
     await submitHistory(pastActions, setServerTime)
+    await uploadPhotos(pastActions)
     return team
 }

@@ -60,6 +60,15 @@ describe('seedDemo after several interrupted seeds', () => {
         ])
     })
 
+    it('uploads every photo that a record lists', async () => {
+        const { rows } = await queryDatabase(
+            storage.databaseUrl,
+            'select bool_and(uploaded_at is not null and record_id is not null) as is_complete from media',
+        )
+
+        expect(rows).toEqual([{ is_complete: true }])
+    })
+
     it('keeps that organisation when it runs again', async () => {
         const organisations = await listOrganisations()
 

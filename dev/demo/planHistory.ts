@@ -11,6 +11,7 @@ import {
     type PlanContext,
     type PlannedAction,
 } from './ItemTimeline'
+import { attachPhotos } from './photos/attachPhotos'
 import { planRoutine } from './routine'
 import { LOAN_SCENARIOS } from './scenarios/loans'
 import { MAINTENANCE_SCENARIOS } from './scenarios/maintenance'
@@ -65,7 +66,9 @@ function planItem(
         lastLoanDay: scenario ? LAST_LOAN_DAY_BEFORE_SCENARIO : 0,
     })
     scenario?.planActions(timeline, calendar)
-    return timeline.plannedActions
+    return timeline.plannedActions.map((plannedAction) =>
+        attachPhotos(plannedAction, name),
+    )
 }
 
 /** Returns a 7-byte UID with NXP's manufacturer code, as NTAG stickers have. */

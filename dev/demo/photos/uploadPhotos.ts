@@ -1,0 +1,34 @@
+import type { ApiClient } from '../../api-client'
+import type { PlannedAction } from '../ItemTimeline'
+import { renderPhoto, type PhotoScene } from './renderPhoto'
+
+const WORKER_COUNT = 4
+
+/** Renders the photos of `plannedActions`, and uploads each as the member who attached it. */
+export async function uploadPhotos(
+    plannedActions: PlannedAction[],
+): Promise<void> {
+    const queue = plannedActions
+        .flatMap(({ actor, photos = [] }) =>
+            photos.map((photo) => ({ ...photo, actor })),
+        )
+        .values()
+    // The workers share one iterator, so each photo is taken once.
+    async function runWorker(): Promise<void> {
+        for (const { actor, key, scene } of queue) {
+            await uploadPhoto(actor, key, scene)
+        }
+    }
+    await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker))
+}
+
+async function uploadPhoto(
+    client: ApiClient,
+    key: string,
+    scene: PhotoScene,
+): Promise<void> {
+    const bytes = new Uint8Array(await renderPhoto(scene))
+    const form = new FormData()
+    form.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg')
+    await client.sendRequest('POST', '/media', form, { 'Idempotency-Key': key })
+}
