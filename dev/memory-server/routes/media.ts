@@ -1,4 +1,9 @@
-import { idField, MAX_PHOTO_BYTES } from '@tapcrib/domain'
+import {
+    getAttachedPhotoKeys,
+    hasPermission,
+    idField,
+    MAX_PHOTO_BYTES,
+} from '@tapcrib/domain'
 import {
     createInputError,
     parseOrThrow,
@@ -48,7 +53,25 @@ function findReadablePhoto(scope: MemberScope, key: string): Blob | undefined {
     const detail = photo?.record && findItemDetail(scope, photo.record.itemId)
     const records = detail ? [detail.item, ...detail.maintenanceReports] : []
     const isListed = records.some(({ photoKeys }) => photoKeys.includes(key))
-    return isListed || photo?.ownerId === scope.actor.id
-        ? photo?.file
-        : undefined
+    const isReadable =
+        photo &&
+        (isListed ||
+            photo.ownerId === scope.actor.id ||
+            isListedInConflict(scope, key, photo.ownerId))
+    return isReadable ? photo.file : undefined
+}
+
+function isListedInConflict(
+    { tenant, actor }: MemberScope,
+    key: string,
+    ownerId: string,
+): boolean {
+    return (
+        hasPermission(actor, 'reviewConflicts') &&
+        tenant.conflicts.some(
+            ({ actorId, action }) =>
+                actorId === ownerId &&
+                getAttachedPhotoKeys(action).includes(key),
+        )
+    )
 }

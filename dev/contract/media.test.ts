@@ -1,18 +1,13 @@
 import { randomUUID } from 'node:crypto'
-import { beforeEach, describe, expect, it } from 'vitest'
-import {
-    createOrganisationFixture,
-    getFailure,
-} from '../../contract/test/servers'
-import { createMemoryServer } from '../index'
+import sharp from 'sharp'
+import { expect, it } from 'vitest'
+import { describeContract, getFailure, NOW } from './test/servers'
 
-function uploadPhoto(client, key) {
+async function uploadPhoto(client, key) {
+    const create = { width: 8, height: 8, channels: 3, background: 'blue' }
+    const jpeg = await sharp({ create }).jpeg().toBuffer()
     const form = new FormData()
-    form.append(
-        'file',
-        new Blob(['photo'], { type: 'image/jpeg' }),
-        'photo.jpg',
-    )
+    form.append('file', new Blob([jpeg], { type: 'image/jpeg' }), 'photo.jpg')
     return client.sendRequest('POST', '/media', form, {
         'Idempotency-Key': key,
     })
@@ -22,14 +17,7 @@ function downloadPhoto(client, key) {
     return client.sendRequest('GET', `/media/${key}`)
 }
 
-describe('media', () => {
-    beforeEach(async (context) => {
-        Object.assign(
-            context,
-            await createOrganisationFixture(createMemoryServer()),
-        )
-    })
-
+describeContract('media', () => {
     it('returns the same key for a retried upload', async ({ owner }) => {
         const key = randomUUID()
         await uploadPhoto(owner, key)
@@ -66,6 +54,29 @@ describe('media', () => {
         const request = downloadPhoto(await inviteMember('site'), key)
 
         expect(await getFailure(request)).toMatchObject({ status: 404 })
+    })
+
+    it('shows the photo of a conflict to its reviewer', async ({
+        owner,
+        inviteMember,
+    }) => {
+        const worker = await inviteMember('site')
+        const { key } = await uploadPhoto(worker, randomUUID())
+        const action = {
+            id: randomUUID(),
+            type: 'open_maintenance_report',
+            itemId: randomUUID(),
+            at: NOW,
+            deviceId: 'phone-1',
+            payload: {
+                type: 'fault',
+                description: 'Cracked',
+                photoKeys: [key],
+            },
+        }
+        await worker.sendRequest('POST', '/sync', { actions: [action] })
+
+        expect((await downloadPhoto(owner, key)).type).toBe('image/jpeg')
     })
 
     it('refuses the key of another member', async ({ owner, inviteMember }) => {
