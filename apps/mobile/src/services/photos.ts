@@ -26,7 +26,7 @@ export type PickPhotosResult =
 
 export interface PhotoService {
     pickFromLibrary: (maxCount: number) => Promise<PickPhotosResult>
-    /** Returns the URI of a temporary, upright JPEG within the photo limits. */
+    /** Replaces the temporary file at `uri` with an upright JPEG within the photo limits, and returns its URI. */
     resizePhoto: (uri: string) => Promise<string>
     /** Deletes the downloaded images from memory and disk. */
     clearImageCache: () => Promise<void>
@@ -34,6 +34,7 @@ export interface PhotoService {
 
 /** Photo files by media key, in a directory that the system does not purge. */
 export interface PhotoFileService {
+    /** Takes over the temporary file at `sourceUri`. */
     saveFile: (photoKey: string, sourceUri: string) => Promise<void>
     /** Returns null if there is no file. The URI is valid until the app restarts. */
     getFileUri: (photoKey: string) => string | null

@@ -16,10 +16,7 @@ function getPhotoFile(photoKey: string): File {
 export const photoFiles: PhotoFileService = {
     async saveFile(photoKey, sourceUri) {
         getPhotoDirectory().create({ idempotent: true })
-        // The source is kept, because a form still shows it and may retry a failed save.
-        await new File(sourceUri).copy(getPhotoFile(photoKey), {
-            overwrite: true,
-        })
+        await new File(sourceUri).move(getPhotoFile(photoKey))
     },
 
     getFileUri(photoKey) {

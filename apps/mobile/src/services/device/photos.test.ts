@@ -2,6 +2,7 @@ import { Image } from 'expo-image'
 import { ImageManipulator } from 'expo-image-manipulator'
 import { launchImageLibraryAsync } from 'expo-image-picker'
 import { photos } from './photos'
+import { createCacheFile } from './test/files'
 
 jest.mock('expo-image', () => ({
     Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
@@ -62,6 +63,15 @@ describe('resizePhoto', () => {
             )
         },
     )
+
+    it('deletes the full-size copy in the cache directory', async () => {
+        mockSourceImage(4000, 3000)
+        const source = createCacheFile('photo.heic', 'content')
+
+        await photos.resizePhoto(source.uri)
+
+        expect(source.exists).toBe(false)
+    })
 
     it('releases the native images if saving fails', async () => {
         const { saveImage, nativeObjects } = mockSourceImage(4000, 3000)

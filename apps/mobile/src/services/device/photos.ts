@@ -1,4 +1,5 @@
 import { MAX_PHOTO_EDGE_PIXELS, PHOTO_QUALITY_PERCENT } from '@tapcrib/domain'
+import { File, Paths } from 'expo-file-system'
 import { Image } from 'expo-image'
 import {
     ImageManipulator,
@@ -48,10 +49,19 @@ export const photos: PhotoService = {
             resizedImage?.release()
             originalImage?.release()
             context.release()
+            deleteCacheFile(uri)
         }
     },
 
     async clearImageCache() {
         await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])
     },
+}
+
+/** The camera and the picker write their results to the cache, which sign-out does not clear. */
+function deleteCacheFile(uri: string): void {
+    const file = new File(uri)
+    if (file.uri.startsWith(Paths.cache.uri) && file.exists) {
+        file.delete()
+    }
 }
