@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, ne, not, notInArray } from 'drizzle-orm'
+import { and, desc, eq, inArray, ne, not, notInArray, sql } from 'drizzle-orm'
 import type { Database } from '../services/services'
 import { isAnyOf } from './bulk'
 import { uploads } from './schema'
@@ -28,7 +28,7 @@ export function listUnsentUploads(database: Database, email: string): Upload[] {
         .all()
 }
 
-/** Lists `waiting` before `failed`, so that a photo that keeps timing out does not delay new ones. */
+/** Lists `waiting` oldest first, then `failed` in random order, so that no photo blocks another. */
 export function listRetryableUploads(
     database: Database,
     memberId: string,
@@ -37,7 +37,10 @@ export function listRetryableUploads(
         .select()
         .from(uploads)
         .where(and(eq(uploads.memberId, memberId), IS_RETRYABLE))
-        .orderBy(desc(uploads.status), uploads.sequence)
+        .orderBy(
+            desc(uploads.status),
+            sql`iif(${uploads.status} = 'failed', random(), ${uploads.sequence})`,
+        )
         .all()
 }
 

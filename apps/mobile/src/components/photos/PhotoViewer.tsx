@@ -29,7 +29,7 @@ export function PhotoViewer({
 }: PhotoViewerProps): ReactNode {
     const { t } = useTranslation()
     const galleryRef = useRef<GalleryRefType>(null)
-    // A sync must not remove the page that the user is viewing.
+    // The gallery's index would shift if a sync changed the list.
     const [pageKeys] = useState(photoKeys)
     const [index, setIndex] = useState(initialIndex)
     const [gallerySize, setGallerySize] = useState({ width: 0, height: 0 })

@@ -6,7 +6,7 @@ import {
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import type { IconName } from '../../components/AppIcon'
 import { AppText } from '../../components/AppText'
 import { ListRow } from '../../components/layout/ListRow'
@@ -17,6 +17,8 @@ import { useDateFormat } from '../../i18n/useDateFormat'
 import { PAGE_MARGIN } from '../../theme/theme'
 import { joinParts } from '../../utils/joinParts'
 import { ReportBadges } from './ReportBadges'
+
+const NO_BREAK_SPACE = '\u00A0'
 
 const ICON_BY_TYPE: Record<MaintenanceType, IconName> = {
     fault: 'wrench-outline',
@@ -35,6 +37,7 @@ export function ReportCard({ report }: ReportCardProps): ReactNode {
     const { getMemberName } = useMembership()
     const { formatDate } = useDateFormat()
     const typeName = t(`maintenance.types.${report.type}`)
+    const dateText = formatDate(formatIsoDate(new Date(report.createdAt)))
 
     return (
         <TonalCard style={styles.card}>
@@ -45,7 +48,7 @@ export function ReportCard({ report }: ReportCardProps): ReactNode {
                 subtitle={joinParts([
                     report.itemName !== undefined && typeName,
                     getMemberName(report.createdBy),
-                    formatDate(formatIsoDate(new Date(report.createdAt))),
+                    dateText.replaceAll(' ', NO_BREAK_SPACE),
                 ])}
                 detail={
                     <>
@@ -56,10 +59,12 @@ export function ReportCard({ report }: ReportCardProps): ReactNode {
                     </>
                 }
                 leading={
-                    <RowTile
-                        icon={ICON_BY_TYPE[report.type]}
-                        photoKey={report.photoKeys[0]}
-                    />
+                    <View style={styles.tile}>
+                        <RowTile
+                            icon={ICON_BY_TYPE[report.type]}
+                            photoKey={report.photoKeys[0]}
+                        />
+                    </View>
                 }
                 onPress={() => {
                     router.navigate(
@@ -73,4 +78,5 @@ export function ReportCard({ report }: ReportCardProps): ReactNode {
 
 const styles = StyleSheet.create({
     card: { marginHorizontal: PAGE_MARGIN, marginVertical: 4 },
+    tile: { alignSelf: 'flex-start' },
 })

@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     },
     itemName: { flex: 1 },
     description: { minHeight: 112, maxHeight: 200 },
-    option: { marginTop: 4 },
+    option: { marginTop: 4, paddingVertical: 4 },
 })

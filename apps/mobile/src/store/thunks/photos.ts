@@ -14,6 +14,8 @@ import type { AppThunk } from '../types'
 import { loadLocalStatus } from './localStatus'
 
 const KEPT_PHOTO_COUNT = 100
+/** Limits the mobile data that a pass wastes while the server fails every upload. */
+const MAX_FAILURES_PER_PASS = 3
 
 /** Stores a resized copy of the photo at `uri` for a form, and resolves to its new key. */
 export function saveDraftPhoto(uri: string): AppThunk<Promise<string>> {
@@ -68,7 +70,7 @@ export function cancelObsoleteUploads(
     }
 }
 
-/** Attempts each queued photo once, and resolves to false if one must be retried. Only the upload loop calls it. */
+/** Makes one pass over the queue, and resolves to false if another is needed. Only the upload loop calls it. */
 export function syncPhotos(signal?: AbortSignal): AppThunk<Promise<boolean>> {
     return async (dispatch, _getState, dependencies) => {
         const { services, syncContext, isOnline, isOfflineStorageOn } =
@@ -80,7 +82,7 @@ export function syncPhotos(signal?: AbortSignal): AppThunk<Promise<boolean>> {
             keptPhotoCount: isOfflineStorageOn() ? KEPT_PHOTO_COUNT : 0,
         }
         const memberId = syncContext.getOwner().member.id
-        let isSuccess = true
+        let failureCount = 0
         for (const { photoKey } of listRetryableUploads(
             services.database,
             memberId,
@@ -93,10 +95,15 @@ export function syncPhotos(signal?: AbortSignal): AppThunk<Promise<boolean>> {
             const status = await uploadPhoto(context, photoKey).catch(
                 () => 'failed',
             )
-            isSuccess &&= status !== 'failed'
             dispatch(loadLocalStatus())
+            if (status === 'failed') {
+                failureCount += 1
+            }
+            if (failureCount === MAX_FAILURES_PER_PASS) {
+                break
+            }
         }
-        return isSuccess
+        return failureCount === 0
     }
 }
 

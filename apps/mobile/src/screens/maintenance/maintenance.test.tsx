@@ -1,0 +1,210 @@
+import { screen } from '@testing-library/react-native'
+import { createTeam, renderApp, TAG_UID } from '../../test/renderApp'
+
+function addReport(team, item, payload = {}) {
+    return team.server.applyAction(team.owner, {
+        type: 'open_maintenance_report',
+        itemId: item.id,
+        payload: {
+            type: 'fault',
+            description: 'The chuck slips',
+            outOfService: true,
+            ...payload,
+        },
+    }).maintenanceReports[0]
+}
+
+describe('the report form', () => {
+    async function renderForm(options = {}) {
+        const team = createTeam()
+        const item = team.addItem()
+        const app = await renderApp(team, {
+            member: team.siteWorker,
+            url: `/items/${item.id}`,
+            ...options,
+        })
+        await app.pressButton('Report fault')
+        return {
+            ...app,
+            server: team.server,
+            getDetail: () => team.getItemDetail(item.id),
+        }
+    }
+
+    async function saveReport(app) {
+        await app.fillField('Description', 'Worn cable')
+        await app.pressButton('Save report')
+    }
+
+    it('opens a report of the chosen type', async () => {
+        const app = await renderForm()
+
+        await app.selectOption('Inspection')
+        await saveReport(app)
+
+        expect(app.getDetail().maintenanceReports).toMatchObject([
+            {
+                type: 'inspection',
+                description: 'Worn cable',
+                state: 'open',
+                outOfService: false,
+            },
+        ])
+    })
+
+    it('takes the item out of service', async () => {
+        const app = await renderForm()
+
+        await app.user.press(
+            screen.getByRole('switch', { name: /Take out of service/ }),
+        )
+        await saveReport(app)
+
+        expect(app.getDetail().item.status).toBe('maintenance')
+    })
+
+    it('requires a description', async () => {
+        const app = await renderForm()
+
+        await app.pressButton('Save report')
+
+        expect(screen.getByText('Enter a description')).toBeOnTheScreen()
+    })
+
+    it('keeps the input if saving fails', async () => {
+        const app = await renderForm({
+            preferences: { isOfflineStorageOn: false },
+        })
+        app.server.failRequests('POST /items/:id/maintenance', {
+            code: 'unavailable',
+        })
+
+        await saveReport(app)
+
+        expect(screen.getByText(/The server is not available/)).toBeVisible()
+        expect(screen.getByDisplayValue('Worn cable')).toBeVisible()
+    })
+})
+
+describe('after a damaged return that hides the item from a site worker', () => {
+    it.each([
+        ['online', {}],
+        ['offline', { settings: { isOnline: false } }],
+        ['with storage off', { preferences: { isOfflineStorageOn: false } }],
+    ])(
+        'the offered report takes it out of service %s',
+        async (_description, options) => {
+            const team = createTeam()
+            const { id: siteId } = team.server.addSite(team.owner, 'Mill Lane')
+            const item = team.addAssignedItem(team.siteWorker, {
+                siteId,
+                tagUid: TAG_UID,
+            })
+            const app = await renderApp(team, {
+                member: team.siteWorker,
+                ...options,
+            })
+            await app.tapTag(TAG_UID)
+            await app.selectOption('Damaged')
+            await app.fillField('Note (optional)', 'Cracked')
+            await app.pressButton('Return')
+
+            await app.pressButton('Create report')
+            await app.pressButton('Save report')
+            await app.updateSettings({ isOnline: true })
+
+            expect(team.getItemDetail(item.id)).toMatchObject({
+                item: { status: 'maintenance' },
+                maintenanceReports: [{ description: 'Cracked' }],
+            })
+        },
+    )
+})
+
+describe('the page of a report', () => {
+    async function renderReport(memberName, { reportCount = 1 } = {}) {
+        const team = createTeam()
+        const item = team.addItem()
+        const [report] = Array.from({ length: reportCount }, () =>
+            addReport(team, item),
+        )
+        const app = await renderApp(team, {
+            member: team[memberName],
+            url: `/items/${item.id}/maintenance/${report.id}`,
+        })
+        return { ...app, getDetail: () => team.getItemDetail(item.id) }
+    }
+
+    it('lets an admin close it with a note', async () => {
+        const app = await renderReport('admin')
+
+        await app.pressButton('Close report')
+        await app.fillField('Note (optional)', 'New chuck')
+        await app.pressButton('Close report')
+
+        expect(app.getDetail().maintenanceReports).toMatchObject([
+            { state: 'closed', closingNote: 'New chuck' },
+        ])
+    })
+
+    it.each([
+        [1, 'The item goes back in service.'],
+        [2, 'Another open report keeps the item out of service.'],
+    ])('with %i open reports announces "%s"', async (reportCount, expected) => {
+        const app = await renderReport('admin', { reportCount })
+
+        await app.pressButton('Close report')
+
+        expect(screen.getByText(expected)).toBeVisible()
+    })
+
+    it('offers no closing to an office worker', async () => {
+        await renderReport('officeWorker')
+
+        expect(screen.getByText('The chuck slips')).toBeVisible()
+        expect(
+            screen.queryByRole('button', { name: 'Close report' }),
+        ).toBeNull()
+    })
+})
+
+describe('the report lists', () => {
+    async function renderList(getUrl) {
+        const team = createTeam()
+        const item = team.addItem()
+        const { id: reportId } = addReport(team, item, {
+            description: 'Old fault',
+        })
+        team.server.applyAction(team.owner, {
+            type: 'close_maintenance_report',
+            itemId: item.id,
+            payload: { reportId },
+        })
+        addReport(team, item, { description: 'New fault' })
+        return renderApp(team, { member: team.siteWorker, url: getUrl(item) })
+    }
+
+    it('start with the open reports', async () => {
+        await renderList(() => '/maintenance')
+
+        expect(screen.getByText(/^(Old|New) fault$/)).toHaveTextContent(
+            'New fault',
+        )
+    })
+
+    it('switch to the closed reports', async () => {
+        const app = await renderList(() => '/maintenance')
+
+        await app.selectOption('Closed')
+
+        expect(screen.getByText(/^(Old|New) fault$/)).toHaveTextContent(
+            'Old fault',
+        )
+    })
+
+    it('show both states for one item', async () => {
+        await renderList((item) => `/items/${item.id}/maintenance`)
+
+        expect(screen.getAllByText(/^(Old|New) fault$/)).toHaveLength(2)
+    })
+})
