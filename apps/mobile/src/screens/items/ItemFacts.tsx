@@ -1,5 +1,6 @@
 import {
     countDaysBetween,
+    hasPermission,
     isOverdue,
     type IsoDate,
     type ItemDetail,
@@ -26,11 +27,14 @@ export function ItemFacts({
     detail: { item, maintenanceReports },
 }: ItemFactsProps): ReactNode {
     const { t } = useTranslation()
-    const { today, getMemberName, getSiteName } = useMembership()
+    const { member, today, getMemberName, getSiteName } = useMembership()
     const { formatDate } = useDateFormat()
     const openReportCount = maintenanceReports.filter(
         ({ state }) => state === 'open',
     ).length
+    const { holderId } = item
+    const canOpenHolder =
+        holderId !== null && hasPermission(member, 'assignItems')
 
     function describeDueDate(dueAt: IsoDate): string {
         const dayCount = countDaysBetween(today, dueAt)
@@ -51,10 +55,16 @@ export function ItemFacts({
             <Fact
                 icon="account-outline"
                 label={t('items.facts.heldBy')}
+                tone={canOpenHolder ? 'primary' : undefined}
+                onPress={
+                    canOpenHolder
+                        ? () => {
+                              router.navigate(`/members/${holderId}`)
+                          }
+                        : undefined
+                }
                 value={
-                    item.holderId
-                        ? getMemberName(item.holderId)
-                        : t('items.facts.nobody')
+                    holderId ? getMemberName(holderId) : t('items.facts.nobody')
                 }
             />
             {item.dueAt ? (

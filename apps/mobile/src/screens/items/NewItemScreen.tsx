@@ -9,29 +9,22 @@ import { DiscardGuard } from '../../components/forms/DiscardGuard'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { DirectoryPlaceholder } from '../../components/sync/DirectoryPlaceholder'
-import { useMembership } from '../../context/MemberContext'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
-import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { useNewItemSiteId } from '../../hooks/useNewItemSiteId'
+import { useAppDispatch } from '../../store/hooks'
 import { defaultsChanged, itemScanned } from '../../store/slices/recents'
 import { ItemFields } from './ItemFields'
 import { useItemForm, type ItemFormValues } from './useItemForm'
 
 export function NewItemScreen(): ReactNode {
     const { t } = useTranslation()
-    const { member, sites } = useMembership()
+    const siteId = useNewItemSiteId()
     const { tagUid = '' } = useLocalSearchParams<{ tagUid?: string }>()
-    const lastSiteId = useAppSelector((state) => state.recents.newItemSiteId)
     const [previous, setPrevious] = useState<{
         itemId: string
         category: string
     } | null>(null)
 
-    const activeSiteIds = sites
-        .filter(({ archived }) => !archived)
-        .map(({ id }) => id)
-    const siteId = [lastSiteId, member.homeSiteId, ...activeSiteIds].find(
-        (id) => id && activeSiteIds.includes(id),
-    )
     if (!siteId) {
         return (
             <Screen
