@@ -1,7 +1,7 @@
 import { MAX_IMPORT_UNCOMPRESSED_BYTES } from '@tapcrib/domain'
 import { describe, expect, it } from 'vitest'
 import { parseImportFile } from '../parseImportFile'
-import { buildWorkbook } from '../test/files'
+import { buildWorkbook, ZERO_PADDED_STYLE_INDEX } from '../test/files'
 
 const TOOLS = [['Name'], ['Drill']]
 
@@ -17,6 +17,7 @@ describe('a workbook', () => {
     it.each([
         ['000420', '000420'],
         [{ number: '420' }, '420'],
+        [{ number: '420', styleIndex: ZERO_PADDED_STYLE_INDEX }, '000420'],
         [{ number: '1.23456789012E+11' }, '123456789012'],
         [{ number: '12345678901234567890' }, '12345678901234567890'],
         [{ number: '4.2000000000000002' }, '4.2'],

@@ -1,8 +1,10 @@
+import { strToU8, zipSync } from 'fflate'
 import readXlsxFile from 'read-excel-file/universal'
 import { HttpError } from '../../../http/errors'
 import { InvalidFileError } from '../errors'
+import { addLeadingZeros, listPaddedLengths } from './leadingZeros'
 import { appendRow, type Sheet, type SheetRow } from './sheet'
-import { assertWorkbookSize } from './workbookLimits'
+import { unpackWorkbook, type XmlEntry } from './unpackWorkbook'
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04')
 
@@ -18,9 +20,8 @@ export function isWorkbook(bytes: Buffer): boolean {
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     try {
-        assertWorkbookSize(bytes)
-        // The universal build unpacks with fflate, so it sees the entries that were just checked.
-        const sheets = await readXlsxFile(bytes, { parseNumber: formatNumber })
+        const archive = packWithLeadingZeros(unpackWorkbook(bytes))
+        const sheets = await readXlsxFile(archive, { parseNumber: formatNumber })
         return sheets.map(({ sheet, data }) => toSheet(sheet, data))
     } catch (error) {
         throw error instanceof HttpError
@@ -30,6 +31,18 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
                   'file is not a readable .xlsx workbook; save it as CSV UTF-8 or .xlsx',
               )
     }
+}
+
+function packWithLeadingZeros(entries: XmlEntry[]): Uint8Array {
+    const styles = entries.find(({ path }) => path === 'xl/styles.xml')
+    const paddedLengths = listPaddedLengths(styles?.xml ?? '')
+    const files = Object.fromEntries(
+        entries.map(({ path, xml }) => [
+            path,
+            strToU8(addLeadingZeros(xml, paddedLengths)),
+        ]),
+    )
+    return zipSync(files, { level: 0 })
 }
 
 function toSheet(name: string, data: unknown[][]): Sheet {

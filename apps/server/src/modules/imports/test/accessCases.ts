@@ -1,12 +1,17 @@
 import { ADMINS_AND_ABOVE, allowRoles } from '../../../test/accessTable'
-import { buildImportForm } from './files'
+import { buildImportForm, buildWorkbook } from './files'
 
-export const accessCases = ['POST /imports/preview', 'POST /imports'].map(
-    (route) => ({
-        route,
-        expected: allowRoles(ADMINS_AND_ABOVE),
-        buildRequest: () => ({
-            body: buildImportForm('Name,Site\nDrill,Yard'),
-        }),
-    }),
-)
+const ROWS = [
+    ['Name', 'Site'],
+    ['Drill', 'Yard'],
+]
+
+export const accessCases = [
+    ['POST /imports/preview', ROWS.join('\n')],
+    ['POST /imports', ROWS.join('\n')],
+    ['POST /imports', buildWorkbook({ Tools: ROWS })],
+].map(([route, content]) => ({
+    route,
+    expected: allowRoles(ADMINS_AND_ABOVE),
+    buildRequest: () => ({ body: buildImportForm(content) }),
+}))

@@ -4,6 +4,14 @@ import { formatColumnLetter } from '../files/sheet'
 const RELATIONSHIPS_NAMESPACE =
     'http://schemas.openxmlformats.org/officeDocument/2006/relationships'
 
+/** Has the number format `000000`. */
+export const ZERO_PADDED_STYLE_INDEX = 1
+const STYLES_XML = `<styleSheet>
+    <numFmts><numFmt numFmtId="164" formatCode="000000"/></numFmts>
+    <cellStyleXfs><xf numFmtId="0"/></cellStyleXfs>
+    <cellXfs><xf numFmtId="0"/><xf numFmtId="164"/></cellXfs>
+</styleSheet>`
+
 export function buildImportForm(content, fields = {}) {
     const form = new FormData()
     form.append('file', new Blob([content]), 'tools.csv')
@@ -16,14 +24,14 @@ export function buildImportForm(content, fields = {}) {
     return form
 }
 
-/** A string becomes a text cell, `{ number }` a numeric cell, and null a styled empty cell. */
+/** A string becomes a text cell, `{ number, styleIndex? }` a numeric cell, and null a styled empty cell. */
 function buildCellXml(value, address) {
     if (value === null) {
         return `<c r="${address}"/>`
     }
     return typeof value === 'string'
         ? `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`
-        : `<c r="${address}"><v>${value.number}</v></c>`
+        : `<c r="${address}" s="${value.styleIndex ?? 0}"><v>${value.number}</v></c>`
 }
 
 /** `rows` and their cells can be sparse arrays. */
@@ -48,6 +56,7 @@ export function buildWorkbook(rowsBySheetName, extraEntries = {}) {
             `<Relationship Id="rId${index}" Type="${RELATIONSHIPS_NAMESPACE}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
     )
     const entries = [
+        ['xl/styles.xml', STYLES_XML],
         [
             'xl/workbook.xml',
             `<workbook xmlns:r="${RELATIONSHIPS_NAMESPACE}"><sheets>${sheets.join('')}</sheets></workbook>`,
