@@ -24,6 +24,9 @@ test('the steps of an import', async ({ organisation, startPhone }) => {
     await expect(phone.getByText('10 rows')).toBeVisible()
     await captureScreen(phone, 'columns')
 
+    await phone.getByText(/^Purchased/).scrollIntoViewIfNeeded()
+    await captureScreen(phone, 'unused-columns')
+
     await phone.pressButton('Category: Type')
     await captureScreen(phone, 'column-options')
 

@@ -38,16 +38,17 @@ test('the steps of tagging', async ({ organisation, startPhone }) => {
     await captureScreen(phone, 'finished')
 })
 
-test('tagging while the reader is not listening', async ({
-    organisation,
-    startPhone,
-}) => {
+test('the states of the reader', async ({ organisation, startPhone }) => {
     await importCsv(organisation, TOOL_LIST)
     const phone = await startPhone(organisation.owner, {
         settings: { hasSystemSheet: true },
     })
     await phone.openRoute('/tagging')
     await expect(phone.getByText('0 of 4 tagged')).toBeVisible()
+    await expect(phone.page.getByText(/Tap the sticker of/)).toBeVisible()
+    await captureScreen(phone, 'ios-reader')
+
+    await phone.controls.endNfcSession('timeout')
     await captureScreen(phone, 'paused')
 
     await phone.pressButton('Search')
@@ -56,4 +57,7 @@ test('tagging while the reader is not listening', async ({
     await phone.controls.updateSettings({ nfcAvailability: 'disabled' })
     await expect(phone.getByText('NFC is switched off')).toBeVisible()
     await captureScreen(phone, 'nfc-off')
+
+    await phone.controls.updateSettings({ nfcAvailability: 'unsupported' })
+    await captureScreen(phone, 'nfc-unsupported')
 })

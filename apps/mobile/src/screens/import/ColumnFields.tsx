@@ -11,6 +11,7 @@ import { SelectField } from '../../components/forms/SelectField'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { SectionHeader } from '../../components/layout/SectionHeader'
 import { joinParts } from '../../utils/joinParts'
+import { listColumnLabels, listUnusedLabels } from './columnLabels'
 
 interface ColumnFieldsProps {
     readonly preview: ImportPreview
@@ -27,20 +28,16 @@ export function ColumnFields({
     onChange,
 }: ColumnFieldsProps): ReactNode {
     const { t } = useTranslation()
-    const columnOptions = preview.columnDetails.map(
-        ({ letter, sampleValues }, index) => ({
-            value: String(index),
-            label:
-                preview.columns[index] ||
-                t('itemImport.columns.unnamed', { letter }),
-            description:
-                joinParts(sampleValues) || t('itemImport.columns.noValues'),
-        }),
-    )
+    const labels = listColumnLabels(t, preview)
+    const columnOptions = labels.map((label, index) => ({
+        value: String(index),
+        label,
+        description:
+            joinParts(preview.columnDetails[index]?.sampleValues ?? []) ||
+            t('itemImport.columns.noValues'),
+    }))
     const noColumnOption = { value: null, label: t('itemImport.columns.none') }
-    const unusedLabels = columnOptions
-        .filter((_option, index) => !Object.values(mapping).includes(index))
-        .map(({ label }) => label)
+    const unusedLabels = listUnusedLabels(labels, mapping)
 
     function renderField(field: ImportField): ReactNode {
         const index = mapping[field]

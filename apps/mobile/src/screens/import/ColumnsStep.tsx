@@ -55,5 +55,5 @@ export function ColumnsStep({ flow, draft }: DraftStepProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    content: { paddingTop: 4, paddingBottom: 24 },
+    content: { paddingTop: 8, paddingBottom: 24 },
 })

@@ -30,7 +30,7 @@ export function NewSitesNotice({ siteNames }: NewSitesNoticeProps): ReactNode {
                 })}
                 text={joinParts([
                     ...siteNames.slice(0, MAX_INLINE_NAME_COUNT),
-                    hasMore && '…',
+                    hasMore && `+${siteNames.length - MAX_INLINE_NAME_COUNT}`,
                 ])}
                 onPress={hasMore ? sheet.onOpen : undefined}
             />

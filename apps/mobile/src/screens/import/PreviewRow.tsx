@@ -34,6 +34,10 @@ export function PreviewRow({ row, defaultSiteId }: PreviewRowProps): ReactNode {
             />
         )
     }
+    const identifiers = joinParts([
+        serial && t('items.serialShort', { serial }),
+        tagUid && `${t('items.fields.tag')} ${formatTagUid(tagUid)}`,
+    ])
     return (
         <ListRow
             leading={<IconCircle icon={getItemIcon(row)} tone="neutral" />}
@@ -41,9 +45,14 @@ export function PreviewRow({ row, defaultSiteId }: PreviewRowProps): ReactNode {
             subtitle={joinParts([
                 siteName ?? (defaultSiteId && getSiteName(defaultSiteId)),
                 category,
-                serial && t('items.serialShort', { serial }),
-                tagUid && `${t('items.fields.tag')} ${formatTagUid(tagUid)}`,
             ])}
+            detail={
+                identifiers !== '' && (
+                    <AppText variant="bodyMedium" tone="muted">
+                        {identifiers}
+                    </AppText>
+                )
+            }
             trailing={
                 <AppText variant="bodySmall" tone="muted">
                     {rowLabel}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { ProgressBar } from 'react-native-paper'
+import { ActivityIndicator } from 'react-native-paper'
 import { MessageState } from '../../components/feedback/MessageState'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
@@ -26,9 +25,7 @@ export function ProgressStep({ phase }: ProgressStepProps): ReactNode {
                 title={title}
                 hint={t('itemImport.progress.hint')}
             >
-                <View>
-                    <ProgressBar indeterminate aria-label={title} />
-                </View>
+                <ActivityIndicator size={32} aria-label={title} />
             </MessageState>
         </Screen>
     )

@@ -26,12 +26,12 @@ export function ResultStep({ result }: ResultStepProps): ReactNode {
             t('itemImport.result.invalid', { count: invalidCount }),
     ]
         .filter(Boolean)
-        .join(' ')
+        .join('\n')
 
     const taggingNotice = hasUntaggedItems && (
         <Notice
             tone="info"
-            icon="nfc-tap"
+            icon="cellphone-nfc"
             title={t('itemImport.result.untagged', { count: untaggedCount })}
             text={t('itemImport.result.taggingHint')}
         />

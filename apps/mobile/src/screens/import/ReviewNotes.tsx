@@ -7,6 +7,7 @@ import { SelectField } from '../../components/forms/SelectField'
 import { toSiteOptions } from '../../components/items/toSiteOptions'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { useMembership } from '../../context/MemberContext'
+import { listColumnLabels, listUnusedLabels } from './columnLabels'
 import { NewSitesNotice } from './NewSitesNotice'
 import type { DraftStepProps } from './useImportFlow'
 
@@ -24,11 +25,20 @@ export function ReviewNotes({
 }: ReviewNotesProps): ReactNode {
     const { t } = useTranslation()
     const { sites } = useMembership()
-    const { rows, newSiteNames } = draft.preview
+    const { rows, newSiteNames, columnMapping } = draft.preview
+    const unusedLabels = listUnusedLabels(
+        listColumnLabels(t, draft.preview),
+        columnMapping,
+    )
     // The site also decides whether such a row is new or existing.
     const isSiteNeeded =
         status !== 'invalid' &&
         rows.some((row) => row.siteName === null && row.status !== 'invalid')
+    const notes: string[] = [t(`itemImport.review.${status}.note`)]
+    if (status === 'new' && unusedLabels.length > 0) {
+        const columns = unusedLabels.join(', ')
+        notes.push(t('itemImport.review.unusedColumns', { columns }))
+    }
 
     return (
         <PageBlock style={styles.notes}>
@@ -48,7 +58,7 @@ export function ReviewNotes({
             )}
             {hasRows && (
                 <AppText variant="bodyMedium" tone="muted">
-                    {t(`itemImport.review.${status}.note`)}
+                    {notes.join(' ')}
                 </AppText>
             )}
         </PageBlock>

@@ -109,5 +109,5 @@ function groupByStatus(
 }
 
 const styles = StyleSheet.create({
-    summary: { paddingVertical: 4 },
+    summary: { paddingTop: 8, paddingBottom: 4 },
 })

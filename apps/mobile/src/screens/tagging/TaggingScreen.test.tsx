@@ -144,12 +144,10 @@ describe('tagging', () => {
 })
 
 describe('the iOS reader', () => {
-    async function startReader() {
-        const app = await openTagging(createUntaggedTeam(), {
+    function startReader() {
+        return openTagging(createUntaggedTeam(), {
             settings: { hasSystemSheet: true },
         })
-        await app.pressButton(/Tap its sticker/)
-        return app
     }
 
     it('names the next item after a tag is linked', async () => {

@@ -4,6 +4,8 @@ import type { Failure } from '../../api/ApiError'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useTagReader, type TagReader } from '../../hooks/useTagReader'
 import { describeFailure } from '../../i18n/describeFailure'
+import { useAppDispatch } from '../../store/hooks'
+import { snackbarDismissed } from '../../store/slices/snackbar'
 import { joinParts } from '../../utils/joinParts'
 import type { TaggingQueue } from './useTaggingQueue'
 
@@ -22,6 +24,7 @@ export interface Tagging {
  */
 export function useTagging(queue: TaggingQueue, isPaused: boolean): Tagging {
     const { t } = useTranslation()
+    const dispatch = useAppDispatch()
     const { isSubmitting, isBlocked, failure, submitRequests, clearResult } =
         useActionSubmit()
     const { currentItem, lastStep } = queue
@@ -40,6 +43,8 @@ export function useTagging(queue: TaggingQueue, isPaused: boolean): Tagging {
     }
 
     async function linkTag(tagUid: string): Promise<void> {
+        // The previous item's confirmation would contradict a refusal of this tag.
+        dispatch(snackbarDismissed())
         if (currentItem && (await saveTag(currentItem, tagUid))) {
             queue.addStep({ item: currentItem, outcome: 'tagged' })
             clearResult()
@@ -79,6 +84,7 @@ export function useTagging(queue: TaggingQueue, isPaused: boolean): Tagging {
 
     const reader = useTagReader({
         isContinuous: true,
+        isAutoStart: true,
         isEnabled: currentItem !== undefined && !isPaused && !isBlocked,
         prompt: currentItem && buildPrompt(currentItem),
         onTag: (tagUid) => void linkTag(tagUid),

@@ -67,6 +67,7 @@ export const itemImport: typeof english = {
             note: 'Diese Zeilen werden ausgelassen. Du kannst sie korrigieren und die Datei erneut importieren.',
             empty: 'Alle Zeilen sind lesbar.',
         },
+        unusedColumns: 'Nicht importiert: {{columns}}',
         newSites: 'Neue Standorte',
         newSiteCount_one: '{{count}} Standort wird angelegt',
         newSiteCount_other: '{{count, number}} Standorte werden angelegt',
@@ -110,8 +111,7 @@ export const itemImport: typeof english = {
         invalid_other: '{{count, number}} ungültige Zeilen wurden ausgelassen.',
         untagged_one: '{{count}} Gerät hat noch keinen Tag',
         untagged_other: '{{count, number}} Geräte haben noch keinen Tag',
-        taggingHint:
-            'Tapcrib nennt eins nach dem anderen. Du scannst den Sticker.',
-        startTagging: 'Tags zuordnen',
+        taggingHint: 'Geh sie durch und scanne jeweils einen Sticker.',
+        startTagging: 'Jetzt taggen',
     },
 }

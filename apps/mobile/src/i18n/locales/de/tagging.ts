@@ -1,8 +1,8 @@
 import type { tagging as english } from '../en/tagging'
 
 export const tagging: typeof english = {
-    title: 'Tags zuordnen',
-    progress: '{{taggedCount, number}} von {{totalCount, number}} mit Tag',
+    title: 'Taggen',
+    progress: '{{taggedCount, number}} von {{totalCount, number}} getaggt',
     skippedCount: '{{count, number}} ausgelassen',
     tapSticker: 'Sticker scannen',
     systemPrompt: 'Scanne den Sticker von: {{item}}',
@@ -12,14 +12,14 @@ export const tagging: typeof english = {
     skip: 'Auslassen',
     undo: 'Rückgängig',
     finished: {
-        tagged_zero: 'Keine Tags zugeordnet',
-        tagged_one: '{{count}} Tag zugeordnet',
-        tagged_other: '{{count, number}} Tags zugeordnet',
+        tagged_zero: 'Kein Gerät getaggt',
+        tagged_one: '{{count}} Gerät getaggt',
+        tagged_other: '{{count, number}} Geräte getaggt',
         skipped_one: 'Das ausgelassene Gerät hat noch keinen Tag.',
         skipped_other:
             'Die {{count, number}} ausgelassenen Geräte haben noch keinen Tag.',
         restoreSkipped: 'Ausgelassene nachholen',
-        nothingToTag: 'Nichts zuzuordnen',
+        nothingToTag: 'Nichts zu taggen',
         complete: 'Jedes Gerät hier hat einen Tag und öffnet sich per Scan.',
     },
 }

@@ -15,7 +15,7 @@ export const itemImport = {
         ],
         formats: {
             title: 'Excel (.xlsx), CSV or TSV',
-            text: 'Up to 20,000 rows and 10 MB. Also from Snipe-IT, Shelf and Homebox.',
+            text: 'Up to 20,000 rows and 10 MB. Also from Shelf, Snipe-IT and Homebox.',
         },
         columns: {
             title: 'Only the name is needed',
@@ -64,6 +64,7 @@ export const itemImport = {
             note: 'These rows are left out. You can correct them and import the file again.',
             empty: 'Every row can be read.',
         },
+        unusedColumns: 'Not imported: {{columns}}',
         newSites: 'New sites',
         newSiteCount_one: '{{count}} site will be created',
         newSiteCount_other: '{{count, number}} sites will be created',
@@ -105,7 +106,7 @@ export const itemImport = {
         invalid_other: '{{count, number}} invalid rows were left out.',
         untagged_one: '{{count}} item has no tag yet',
         untagged_other: '{{count, number}} items have no tag yet',
-        taggingHint: 'Tapcrib names one after another. You tap its sticker.',
+        taggingHint: 'Go through them and tap a sticker for each.',
         startTagging: 'Start tagging',
     },
 }

@@ -24,6 +24,7 @@ export function addLeadingZeros(xml: string, paddedLengths: number[]): string {
     return xml.replace(
         INTEGER_CELL,
         (_cell, start: string, styleIndex: string, digits: string) =>
-            start + digits.padStart(paddedLengths[Number(styleIndex)] ?? 0, '0'),
+            start +
+            digits.padStart(paddedLengths[Number(styleIndex)] ?? 0, '0'),
     )
 }

@@ -21,7 +21,9 @@ export function isWorkbook(bytes: Buffer): boolean {
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     try {
         const archive = packWithLeadingZeros(unpackWorkbook(bytes))
-        const sheets = await readXlsxFile(archive, { parseNumber: formatNumber })
+        const sheets = await readXlsxFile(archive, {
+            parseNumber: formatNumber,
+        })
         return sheets.map(({ sheet, data }) => toSheet(sheet, data))
     } catch (error) {
         throw error instanceof HttpError
