@@ -64,7 +64,7 @@ interface NextPageStatusProps {
 function NextPageStatus({ query }: NextPageStatusProps): ReactNode {
     const { t } = useTranslation()
 
-    if (!query.error || query.isFetching) {
+    if (query.isFetching) {
         return (
             <ActivityIndicator
                 aria-label={t('common.loading')}
@@ -74,12 +74,17 @@ function NextPageStatus({ query }: NextPageStatusProps): ReactNode {
     }
     return (
         <PageBlock style={styles.footer}>
-            <AppText variant="bodyMedium" tone="muted" style={styles.message}>
-                {describeFailure(t, toFailure(query.error))}
-            </AppText>
+            {query.error !== undefined && (
+                <AppText
+                    variant="bodyMedium"
+                    tone="muted"
+                    style={styles.message}
+                >
+                    {describeFailure(t, toFailure(query.error))}
+                </AppText>
+            )}
             <TextButton
-                icon="refresh"
-                label={t('common.retry')}
+                label={t(query.error ? 'common.retry' : 'reports.showMore')}
                 onPress={query.fetchNextPage}
             />
         </PageBlock>

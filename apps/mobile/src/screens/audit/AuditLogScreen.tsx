@@ -3,13 +3,12 @@ import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { toFailure } from '../../api/ApiError'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { IconAction } from '../../components/controls/IconAction'
 import { SearchField } from '../../components/controls/SearchField'
-import { FailureNotice } from '../../components/feedback/FailureNotice'
 import { FailureState } from '../../components/feedback/FailureState'
 import { MessageState } from '../../components/feedback/MessageState'
+import { Notice } from '../../components/feedback/Notice'
 import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { Screen } from '../../components/layout/Screen'
@@ -60,7 +59,12 @@ export function AuditLogScreen(): ReactNode {
             <StoredDataNotice query={query} />
         ) : (
             <PageBlock style={styles.notice}>
-                <FailureNotice failure={toFailure(error)} />
+                <Notice
+                    tone="neutral"
+                    icon="cloud-off-outline"
+                    title={t('audit.notLoaded.title')}
+                    text={t('audit.notLoaded.text')}
+                />
             </PageBlock>
         )
         if (events.length > 0) {
@@ -92,7 +96,7 @@ export function AuditLogScreen(): ReactNode {
             header={
                 <ScreenHeader title={t('navigation.auditLog')}>
                     <IconAction
-                        icon={searchText === null ? 'magnify' : 'magnify-close'}
+                        icon={searchText === null ? 'magnify' : 'close'}
                         label={t(
                             searchText === null
                                 ? 'common.search'

@@ -108,6 +108,7 @@ export function buildEventColumns(
             t('csvExport.columns.person'),
             (event) => getMemberName(event.holderId),
         ],
+        [t('csvExport.columns.dueAt'), (event) => event.dueAt],
         [t('csvExport.columns.actor'), (event) => getMemberName(event.actorId)],
         [
             t('csvExport.columns.details'),

@@ -14,9 +14,9 @@ const BAR_HEIGHT = 8
 const ROW_GAP = 18
 const LABEL_GAP = 6
 const CARD_PADDING = 16
-/** The vertical padding that the library puts around the bars, mostly for an axis. */
-const PLOT_INSET = 52
-/** The room that a name leaves for the count, in characters. */
+/** The padding that the library puts around the bars. */
+const PLOT_INSET = { horizontal: 24, vertical: 52 }
+/** The width that is reserved for the count, in characters. */
 const COUNT_LENGTH = 5
 
 interface HolderChartProps {
@@ -60,8 +60,8 @@ export function HolderChart({ buckets }: HolderChartProps): ReactNode {
                 data={bars}
                 xKey="key"
                 yKey="count"
-                width={width}
-                height={bars.length * rowHeight + PLOT_INSET}
+                width={contentWidth + PLOT_INSET.horizontal}
+                height={bars.length * rowHeight + PLOT_INSET.vertical}
                 theme={theme}
                 yDomain={{ includeZero: true, nice: false }}
                 showHorizontalGridLines={false}
@@ -112,6 +112,6 @@ function truncateText(text: string, maxLength: number): string {
 }
 
 const styles = StyleSheet.create({
-    // Removes the room of the hidden axis.
+    // Removes the padding for the hidden axis.
     chart: { marginTop: -8, marginBottom: -30 },
 })

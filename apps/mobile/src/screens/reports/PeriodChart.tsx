@@ -17,6 +17,8 @@ import { useChartStyle } from './useChartStyle'
 const CHART_HEIGHT = 184
 /** The horizontal padding that the library puts around the bars. */
 const PLOT_INSET = 32
+const HEADROOM_RATIO = 1.08
+const TICK_COUNT = 4
 const MAX_BAR_WIDTH = 44
 /** Keeps an empty period visible. */
 const MIN_BAR_HEIGHT = 2
@@ -31,7 +33,7 @@ interface PeriodChartProps {
     readonly unit: BucketUnit
 }
 
-/** Puts each count above its bar if there is room, and otherwise draws an axis. */
+/** Puts each count above its bar if it fits, and otherwise draws an axis. */
 export function PeriodChart({ buckets, unit }: PeriodChartProps): ReactNode {
     const { t } = useTranslation()
     const language = useLanguage()
@@ -43,6 +45,11 @@ export function PeriodChart({ buckets, unit }: PeriodChartProps): ReactNode {
     const countWidth = maxCount.toLocaleString(language).length * characterWidth
     const hasAxis =
         countWidth + LABEL_GAP > (width - PLOT_INSET) / buckets.length
+    // An axis that ends below TICK_COUNT would have fractional ticks.
+    const maxValue = Math.max(
+        maxCount * HEADROOM_RATIO,
+        hasAxis ? TICK_COUNT : 0,
+    )
     const datePattern = t(
         `reports.axisPatterns.${getPatternName(unit, buckets.length)}`,
     )
@@ -65,9 +72,8 @@ export function PeriodChart({ buckets, unit }: PeriodChartProps): ReactNode {
                 width={width}
                 height={CHART_HEIGHT}
                 theme={theme}
-                yDomain={hasAxis ? undefined : [0, maxCount * 1.08]}
-                // More ticks than counts would be fractions.
-                yTickCount={Math.min(maxCount + 1, 5)}
+                yDomain={[0, maxValue]}
+                yTickCount={TICK_COUNT}
                 showHorizontalGridLines={hasAxis}
                 // The library reserves the width of these labels even if they are hidden.
                 formatYLabel={(count) =>

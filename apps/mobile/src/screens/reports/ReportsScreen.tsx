@@ -1,15 +1,6 @@
-import {
-    getLastDays,
-    REPORT_TYPES,
-    type DateRange,
-    type ReportType,
-} from '@tapcrib/domain'
+import { getLastDays, type DateRange, type ReportType } from '@tapcrib/domain'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ChipRow } from '../../components/controls/ChipRow'
-import { DateRangeChip } from '../../components/controls/DateRangeChip'
-import { FilterChip } from '../../components/controls/FilterChip'
-import { SelectChip } from '../../components/controls/SelectChip'
 import { FailureState } from '../../components/feedback/FailureState'
 import { PagedList } from '../../components/layout/PagedList'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
@@ -23,6 +14,7 @@ import {
 } from '../../store/endpoints/reportApi'
 import { EmptyReport } from './EmptyReport'
 import { ExportReportButton } from './ExportReportButton'
+import { ReportChips } from './ReportChips'
 import { ReportSkeleton } from './ReportSkeleton'
 import { ReportTableHeader, ReportTableRow } from './ReportTable'
 import { SummaryCard } from './SummaryCard'
@@ -31,7 +23,7 @@ const DEFAULT_DAY_COUNT = 7
 
 export function ReportsScreen(): ReactNode {
     const { t } = useTranslation()
-    const { today, sites } = useMembership()
+    const { today } = useMembership()
     const [type, setType] = useState<ReportType>('assignments')
     const [siteId, setSiteId] = useState<string>()
     const [range, setRange] = useReportRange(type)
@@ -92,47 +84,14 @@ export function ReportsScreen(): ReactNode {
                 </ScreenHeader>
             }
         >
-            <ChipRow>
-                {REPORT_TYPES.map((reportType) => (
-                    <FilterChip
-                        key={reportType}
-                        label={t(`reports.types.${reportType}`)}
-                        isSelected={reportType === type}
-                        onPress={() => {
-                            setType(reportType)
-                        }}
-                    />
-                ))}
-            </ChipRow>
-            <ChipRow>
-                <DateRangeChip
-                    label={t(
-                        type === 'overdue'
-                            ? 'reports.dueDate'
-                            : 'common.dateRange.label',
-                    )}
-                    allLabel={t(
-                        type === 'overdue'
-                            ? 'reports.anyDueDate'
-                            : 'common.dateRange.any',
-                    )}
-                    icon="calendar-outline"
-                    range={range && (getStoredRange(summary) ?? range)}
-                    onChange={setRange}
-                />
-                {/* Unlike SiteChip, this lists archived sites, which keep their history. */}
-                <SelectChip
-                    icon="map-marker-outline"
-                    label={t('items.fields.site')}
-                    allLabel={t('common.allSites')}
-                    options={sites.map(({ id, name }) => ({
-                        value: id,
-                        label: name,
-                    }))}
-                    value={siteId}
-                    onChange={setSiteId}
-                />
-            </ChipRow>
+            <ReportChips
+                type={type}
+                range={range && (getStoredRange(summary) ?? range)}
+                siteId={siteId}
+                onTypeChange={setType}
+                onRangeChange={setRange}
+                onSiteChange={setSiteId}
+            />
             {renderContent()}
         </TabScreen>
     )

@@ -17,6 +17,10 @@ export const audit: typeof english = {
         title: 'Keine Einträge gefunden',
         hint: 'Versuche einen längeren Zeitraum oder weniger Filter.',
     },
+    notLoaded: {
+        title: 'Du siehst nur deine wartenden Änderungen',
+        text: 'Der Rest wird geladen, sobald der Server erreichbar ist.',
+    },
     types: {
         created: 'Angelegt',
         edited: 'Bearbeitet',

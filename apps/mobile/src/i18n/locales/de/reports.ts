@@ -45,6 +45,7 @@ export const reports: typeof english = {
         returned: 'Zurück',
         date: 'Datum',
     },
+    showMore: 'Mehr anzeigen',
     emptyTitles: {
         assignments: 'Keine Ausgaben',
         returns: 'Keine Rückgaben',

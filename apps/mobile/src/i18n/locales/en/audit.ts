@@ -15,6 +15,10 @@ export const audit = {
         title: 'No events found',
         hint: 'Try a longer date range or fewer filters.',
     },
+    notLoaded: {
+        title: 'Only your waiting changes are shown',
+        text: 'The rest of the log loads when the server can be reached.',
+    },
     types: {
         created: 'Created',
         edited: 'Edited',

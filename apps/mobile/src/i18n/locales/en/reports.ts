@@ -43,6 +43,7 @@ export const reports = {
         returned: 'Returned',
         date: 'Date',
     },
+    showMore: 'Show more',
     emptyTitles: {
         assignments: 'No assignments',
         returns: 'No returns',

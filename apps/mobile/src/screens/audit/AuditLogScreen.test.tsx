@@ -1,0 +1,188 @@
+import { screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
+import { advanceTime, createTeam, renderApp } from '../../test/renderApp'
+
+const SEARCH_DELAY_MS = 250
+
+function openLog(team, options = {}) {
+    return renderApp(team, {
+        member: team.officeWorker,
+        url: '/audit-log',
+        ...options,
+    })
+}
+
+async function chooseFilter(app, chipName, optionName) {
+    await app.pressButton(chipName)
+    await app.selectOption(optionName)
+}
+
+async function returnItemAndOpenLog(team, options = {}) {
+    const item = team.addAssignedItem(team.officeWorker)
+    const app = await openLog(team, {
+        url: `/items/${item.id}/return`,
+        ...options,
+    })
+    await app.pressButton('Return')
+    await app.runControl(() => router.navigate('/audit-log'))
+    return app
+}
+
+describe('filters', () => {
+    it('shows only the chosen type', async () => {
+        const team = createTeam()
+        team.addAssignedItem(team.siteWorker)
+        const app = await openLog(team)
+
+        await chooseFilter(app, 'Type: All types', 'Created')
+
+        expect(screen.getByText(/^Drill A/)).toHaveTextContent(
+            'Drill A created',
+        )
+    })
+
+    it('shows only the chosen dates', async () => {
+        const team = createTeam()
+        team.addAssignedItem(team.siteWorker, { dueInDays: -3 })
+        const app = await openLog(team)
+
+        await chooseFilter(app, 'Date: Any date', 'Today')
+
+        expect(screen.getByText(/^Drill A/)).toHaveTextContent(
+            'Drill A created',
+        )
+    })
+
+    it('starts with the item of the link', async () => {
+        const team = createTeam()
+        team.addItem({ name: 'Drill A' })
+        const saw = team.addItem({ name: 'Saw B' })
+
+        await openLog(team, { url: `/audit-log?itemId=${saw.id}` })
+
+        expect(screen.getByText(/ created$/)).toHaveTextContent('Saw B created')
+    })
+
+    it('clears a search without results', async () => {
+        const team = createTeam()
+        team.addItem()
+        const app = await openLog(team)
+        await app.pressButton('Search')
+        await app.user.paste(
+            screen.getByPlaceholderText('Item or person'),
+            'crane',
+        )
+        await advanceTime(SEARCH_DELAY_MS)
+
+        await app.pressButton('Clear filters')
+        await advanceTime(SEARCH_DELAY_MS)
+
+        expect(screen.getByText('Drill A created')).toBeVisible()
+    })
+})
+
+describe('a waiting event', () => {
+    const OFFLINE = { settings: { isOnline: false } }
+
+    it('is shown although the log was never loaded', async () => {
+        await returnItemAndOpenLog(createTeam(), OFFLINE)
+
+        expect(
+            screen.getByRole('button', {
+                name: /Drill A returned OK.*Waiting/,
+            }),
+        ).toBeVisible()
+    })
+
+    it.each([
+        ['Returned', 1],
+        ['Moved', 0],
+    ])('under the type filter %s has %i rows', async (type, rowCount) => {
+        const app = await returnItemAndOpenLog(createTeam(), OFFLINE)
+
+        await chooseFilter(app, 'Type: All types', type)
+
+        expect(screen.queryAllByText('Drill A returned OK')).toHaveLength(
+            rowCount,
+        )
+    })
+
+    it('is listed once if the server applied it and the response was lost', async () => {
+        const team = createTeam()
+        team.server.failRequests('POST /sync', 'lost_response')
+
+        // The server would replace a time that is ahead of its own.
+        await returnItemAndOpenLog(team, {
+            settings: { clockOffsetMs: -60_000 },
+        })
+
+        expect(screen.getByText('Drill A created')).toBeVisible()
+        expect(screen.getAllByText('Drill A returned OK')).toHaveLength(1)
+    })
+})
+
+it('has one heading for each day', async () => {
+    const team = createTeam()
+    team.addItem()
+    team.addAssignedItem(team.siteWorker, { dueInDays: -3 })
+
+    await openLog(team)
+
+    expect(
+        screen.getAllByRole('heading', { name: /Today|January/ }),
+    ).toHaveLength(2)
+})
+
+it('shows the stored events with their time while offline', async () => {
+    const team = createTeam()
+    team.addItem()
+    const app = await openLog(team)
+
+    await app.updateSettings({ isOnline: false })
+
+    expect(screen.getByText(/Last loaded/)).toBeVisible()
+    expect(screen.getByText('Drill A created')).toBeVisible()
+})
+
+it('offers Retry below the rows if the next page fails', async () => {
+    const team = createTeam()
+    const { events } = team.getItemDetail(team.addItem().id)
+    team.server.answerRequests('GET /events', ({ query }) => {
+        if (query.cursor) {
+            throw new TypeError('Network request failed')
+        }
+        return { rows: events, nextCursor: '1' }
+    })
+
+    await openLog(team)
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible()
+    expect(screen.getByText('Drill A created')).toBeVisible()
+})
+
+it('loads the log when Retry follows a failure', async () => {
+    const team = createTeam()
+    team.addItem()
+    const stopFailing = team.server.failRequests('GET /events', {
+        code: 'internal_error',
+    })
+    const app = await openLog(team)
+    stopFailing()
+
+    await app.pressButton('Retry')
+
+    expect(screen.getByText('Drill A created')).toBeVisible()
+})
+
+it.each([
+    ['officeWorker', 1],
+    ['siteWorker', 0],
+])('gives the %s %i export buttons', async (memberName, buttonCount) => {
+    const team = createTeam()
+
+    await openLog(team, { member: team[memberName] })
+
+    expect(
+        screen.queryAllByRole('button', { name: 'Export CSV' }),
+    ).toHaveLength(buttonCount)
+})

@@ -1,0 +1,49 @@
+import { expect, test } from '../harness'
+
+const DANGER_COLOR = 'rgb(169, 21, 22)'
+
+test('acceptance check 5: an item due yesterday is red and in the overdue report', async ({
+    organisation,
+    startPhone,
+}) => {
+    const worker = await organisation.addMember('site')
+    await organisation.assignItem(await organisation.addItem(), worker, {
+        dueInDays: -1,
+    })
+    await organisation.assignItem(
+        await organisation.addItem({ name: 'Saw B' }),
+        worker,
+        { dueInDays: 0 },
+    )
+    const phone = await startPhone(await organisation.addMember('office'))
+
+    await phone.pressTab('Reports')
+    await phone.pressButton('Overdue')
+    await expect(phone.getByRole('heading', '1 item is overdue')).toBeVisible()
+    await phone.pressButton(/^Drill A · Sam Porter/)
+
+    await expect(phone.getByRole('heading', 'Drill A')).toBeVisible()
+    await expect(phone.getByText(/1 day late/)).toHaveCSS('color', DANGER_COLOR)
+})
+
+test('a report is shown offline after a restart on the next day', async ({
+    organisation,
+    startPhone,
+}) => {
+    await organisation.assignItem(
+        await organisation.addItem(),
+        organisation.owner,
+    )
+    const phone = await startPhone(organisation.owner)
+    await phone.pressTab('Reports')
+    await expect(phone.getByText('Drill A')).toBeVisible()
+
+    await phone.controls.updateSettings({
+        isOnline: false,
+        clockOffsetMs: 24 * 60 * 60 * 1000,
+    })
+    await phone.startApp('/reports')
+
+    await expect(phone.getByText(/Last loaded/)).toBeVisible()
+    await expect(phone.getByText('Drill A')).toBeVisible()
+})
