@@ -26,6 +26,27 @@ test('acceptance check 5: an item due yesterday is red and in the overdue report
     await expect(phone.getByText(/1 day late/)).toHaveCSS('color', DANGER_COLOR)
 })
 
+test('picked dates limit a report', async ({ organisation, startPhone }) => {
+    for (const daysAgo of [10, 20, 40]) {
+        const item = await organisation.addItem({ name: `Drill ${daysAgo}` })
+        await organisation.assignItem(item, organisation.owner, { daysAgo })
+    }
+    const phone = await startPhone(organisation.owner)
+    await phone.pressTab('Reports')
+
+    await phone.pressButton(/^Date:/)
+    await phone.pressButton(/^From /)
+    await phone.pickDate(organisation.getDate(-25))
+    await phone.pressButton(/^To /)
+    await phone.pickDate(organisation.getDate(-16))
+    await phone.pressButton('Use these dates')
+
+    await expect(
+        phone.getByRole('heading', '1 assignment in 10 days'),
+    ).toBeVisible()
+    await expect(phone.getByText('Drill 20')).toBeVisible()
+})
+
 test('a report is shown offline after a restart on the next day', async ({
     organisation,
     startPhone,

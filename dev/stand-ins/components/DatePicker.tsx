@@ -4,8 +4,8 @@ import { addMonths } from 'date-fns/addMonths'
 import { endOfMonth } from 'date-fns/endOfMonth'
 import { startOfMonth } from 'date-fns/startOfMonth'
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { Button, Dialog, IconButton, Portal, Text } from 'react-native-paper'
+import { Modal, StyleSheet, View } from 'react-native'
+import { Button, Dialog, IconButton, Text } from 'react-native-paper'
 import { MonthGrid } from './MonthGrid'
 
 /** A calendar dialog. Each day is a button that is labelled with its `YYYY-MM-DD` date. */
@@ -23,7 +23,7 @@ export function DatePicker({
     const [month, setMonth] = useState(() => startOfMonth(parseIsoDate(value)))
 
     return (
-        <Portal>
+        <Modal transparent onRequestClose={onDismiss}>
             <Dialog visible onDismiss={onDismiss} testID="date-picker">
                 <Dialog.Title>
                     {parseIsoDate(selectedDate).toLocaleDateString(language, {
@@ -76,7 +76,7 @@ export function DatePicker({
                     </Button>
                 </Dialog.Actions>
             </Dialog>
-        </Portal>
+        </Modal>
     )
 }
 
