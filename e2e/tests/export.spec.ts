@@ -33,6 +33,43 @@ test('the item export has names, and keeps formulas and serial numbers as text',
     })
 })
 
+for (const [language, buttonName] of [
+    ['en', 'Export CSV'],
+    ['de', 'CSV teilen'],
+]) {
+    test(`the item export in ${language} imports as all existing`, async ({
+        organisation,
+        startPhone,
+    }) => {
+        const items = [
+            { name: 'Drill A' },
+            { name: '=Säge; 1,5 "groß"', serial: '000420', tagUid: null },
+            { name: '-20° heater', serial: '12E3', tagUid: null },
+        ]
+        for (const fields of items) {
+            await organisation.addItem(fields)
+        }
+        const phone = await startPhone(organisation.owner, {
+            settings: { languageCodes: [language] },
+        })
+        await phone.openRoute('/export')
+        const { fileName, text } = await exportFile(phone, buttonName)
+        const form = new FormData()
+        form.append('file', new Blob([text]), fileName)
+
+        const result = await organisation.owner.api.sendRequest(
+            'POST',
+            '/imports',
+            form,
+        )
+
+        expect(result).toMatchObject({
+            createdCount: 0,
+            existingCount: items.length,
+        })
+    })
+}
+
 test.describe("in another time zone than the phone's", () => {
     const timeZone = 'Asia/Kolkata'
     test.use({ organisationFields: { timeZone } })
