@@ -26,7 +26,7 @@ const TEXT_BY_EVENT_TYPE = {
     member_edited: 'Role: Office worker → Site worker',
     member_removed: 'Fiona Marsh removed',
     member_left: 'Adam Keller deleted their account',
-    site_created: 'Site Main yard added',
+    site_created: 'Site Depot added',
     site_renamed: 'Name: Depot → Mill Lane',
     site_archived: 'Site Mill Lane archived',
     site_restored: 'Site Mill Lane restored',

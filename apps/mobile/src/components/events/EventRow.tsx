@@ -32,11 +32,16 @@ export function EventRow({
     const isLog = variant === 'log'
     const time = isLog ? formatTime(event.at) : formatDateTime(event.at)
     const actorName = wording.getMemberName(event.actorId)
+    const actorText = isLog
+        ? actorName
+        : wording.t('events.by', { member: actorName })
+    const isActorInTitle =
+        event.type === 'member_joined' || event.type === 'member_left'
     const siteText =
         event.type === 'moved' ? shortTitle : wording.getSiteName(event.siteId)
 
     const subtitle = joinParts([
-        isLog ? actorName : wording.t('events.by', { member: actorName }),
+        !isActorInTitle && actorText,
         isLog && event.itemId !== null && siteText,
         event.type === 'assigned' &&
             event.dueAt &&

@@ -12,7 +12,18 @@ export function describeChanges(
     })
 }
 
-export function describeValue(
+/** Like `describeChanges`, for changes that have only one value: "Role: Admin". */
+export function describeValues(
+    changes: FieldChange[],
+    wording: EventWording,
+): string[] {
+    return changes.map(({ field, oldValue, newValue }) => {
+        const label = wording.t(`events.fields.${field}`)
+        return `${label}: ${describeValue(field, newValue ?? oldValue, wording)}`
+    })
+}
+
+function describeValue(
     field: FieldChange['field'],
     value: string | null,
     wording: EventWording,

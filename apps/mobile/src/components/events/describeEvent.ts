@@ -7,7 +7,7 @@ import {
 import type { Tone } from '../../theme/theme'
 import { joinParts } from '../../utils/joinParts'
 import type { IconName } from '../AppIcon'
-import { describeChanges, describeValue } from './describeChanges'
+import { describeChanges, describeValues } from './describeChanges'
 import type { EventDescription, EventWording } from './EventWording'
 
 /** An event type, split further where the wording depends on another field. */
@@ -62,7 +62,7 @@ export function describeEvent(
     const values = {
         item: event.itemName,
         member: getMemberName(event.holderId),
-        site: getSiteName(event.siteId),
+        site: getOriginalSiteName(event) ?? getSiteName(event.siteId),
         fromSite: getSiteName(event.fromSiteId),
     }
     const title = t(`events.titles.${kind}`, values)
@@ -77,6 +77,14 @@ export function describeEvent(
         title,
         details: [...listDetails(event, wording), note ?? ''].filter(Boolean),
     }
+}
+
+/** A site can be renamed after it is added. */
+function getOriginalSiteName({
+    type,
+    changes,
+}: AuditEvent): string | null | undefined {
+    return type === 'site_created' ? changes?.[0]?.newValue : undefined
 }
 
 function getEventKind({
@@ -120,15 +128,15 @@ function listDetails(event: AuditEvent, wording: EventWording): string[] {
         case 'maintenance_closed':
             return changes.length > 0 ? [t('events.backInService')] : []
         case 'organisation_created':
+            return describeValues(changes, wording)
         case 'invite_created':
         case 'invite_revoked':
         case 'member_joined':
             return [
-                joinParts(
-                    changes.map(({ field, oldValue, newValue }) =>
-                        describeValue(field, newValue ?? oldValue, wording),
-                    ),
-                ),
+                joinParts([
+                    ...describeValues(changes, wording),
+                    wording.getSiteName(event.siteId),
+                ]),
             ]
         case 'site_created':
             return []

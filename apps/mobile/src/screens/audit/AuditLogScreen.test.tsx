@@ -147,10 +147,8 @@ it('shows the stored events with their time while offline', async () => {
 it('offers Retry below the rows if the next page fails', async () => {
     const team = createTeam()
     const { events } = team.getItemDetail(team.addItem().id)
-    team.server.answerRequests('GET /events', ({ query }) => {
-        if (query.cursor) {
-            throw new TypeError('Network request failed')
-        }
+    team.server.answerRequests('GET /events', () => {
+        team.server.failRequests('GET /events', { code: 'internal_error' })
         return { rows: events, nextCursor: '1' }
     })
 
