@@ -11,7 +11,7 @@ export const audit: typeof english = {
     everyone: 'Alle Personen',
     empty: {
         title: 'Noch nichts passiert',
-        hint: 'Jede Ausgabe, Rückgabe und Verlegung wird hier festgehalten.',
+        hint: 'Jede Ausgabe, Rückgabe und Umlagerung wird hier festgehalten.',
     },
     noResults: {
         title: 'Keine Einträge gefunden',
@@ -28,7 +28,7 @@ export const audit: typeof english = {
         extended: 'Frist geändert',
         assignment_closed: 'Ohne Rückgabe beendet',
         returned: 'Zurückgegeben',
-        moved: 'Verlegt',
+        moved: 'Umgelagert',
         maintenance_closed: 'Meldung geschlossen',
         marked_missing: 'Als vermisst gemeldet',
         marked_found: 'Wiedergefunden',

@@ -37,7 +37,7 @@ export const events: typeof english = {
         returned_short: 'In Ordnung zurückgegeben',
         returned_damaged: '{{item}} beschädigt zurückgegeben',
         returned_damaged_short: 'Beschädigt zurückgegeben',
-        moved: '{{item}} verlegt',
+        moved: '{{item}} umgelagert',
         moved_short: '{{fromSite}} → {{site}}',
         fault: '{{item}}: Defekt gemeldet',
         fault_short: 'Defekt gemeldet',
