@@ -39,7 +39,10 @@ export function ExportItemsScreen(): ReactNode {
     )
 
     const form = (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+        >
             <AppText variant="bodyLarge" tone="muted">
                 {t('csvExport.items.intro')}
             </AppText>
