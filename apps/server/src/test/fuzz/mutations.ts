@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util'
+import { isRecord } from '@tapcrib/domain'
 import fc from 'fast-check'
 import { vi } from 'vitest'
 import { ObjectSchema } from 'yup'
@@ -16,7 +17,7 @@ export async function recordValidations(work) {
         await work()
         const { calls, contexts } = validateSpy.mock
         return calls.map(([input], index) => ({
-            input: { ...input },
+            input,
             fields: contexts[index].fields,
         }))
     } finally {
@@ -35,13 +36,16 @@ export function listMutationArbitraries(request, validations, recordIds) {
     function buildMutation(path, likelyValues = []) {
         const value =
             likelyValues.length > 0
-                ? fc.oneof(anyValue, fc.constantFrom(...likelyValues))
+                ? fc.oneof(anyValue, {
+                      arbitrary: fc.constantFrom(...likelyValues),
+                      weight: 2,
+                  })
                 : anyValue
         return value.map((value) => ({ path, value }))
     }
 
     const { params, query, body, file } = request
-    const fieldMutations = Object.entries({ params, query, body })
+    const fieldMutations = Object.entries(body ? { body } : { query })
         .flatMap(([name, node]) => listFields(node, [name], validations))
         .map(({ path, schema }) =>
             buildMutation(
@@ -49,10 +53,14 @@ export function listMutationArbitraries(request, validations, recordIds) {
                 schema && listAcceptedValues(schema, valueGroups.flat()),
             ),
         )
+    const parameterMutations = Object.keys(params).map((name) =>
+        buildMutation(['params', name], recordIds),
+    )
     const headerMutations = Object.entries(VALUES_BY_HEADER).map(
         ([name, values]) => buildMutation(['headers', name], values),
     )
     return [
+        ...parameterMutations,
         ...fieldMutations,
         fc.oneof(...headerMutations),
         body &&
@@ -69,24 +77,32 @@ function buildCorruption(name) {
 }
 
 /** Lists the fields below `node`, including those that only its schemas have. */
-function listFields(node, parentPath, validations, parentSchema) {
-    if (typeof node !== 'object' || node === null) {
-        return []
-    }
+function listFields(node, parentPath, validations, nodeSchema) {
+    const children = typeof node === 'object' ? { ...node } : {}
     const schemaByName = Object.assign(
-        { ...parentSchema?.fields },
+        { ...nodeSchema?.fields },
         ...validations
-            .filter(({ input }) => isDeepStrictEqual(input, node))
+            .filter(({ input }) => isSameInput(input, node))
             .map(({ fields }) => fields),
     )
-    return Object.keys({ ...node, ...schemaByName }).flatMap((name) => {
+    return Object.keys({ ...children, ...schemaByName }).flatMap((name) => {
         const path = [...parentPath, name]
         const schema = schemaByName[name]
         return [
             { path, schema },
-            ...listFields(node[name], path, validations, schema),
+            ...listFields(children[name], path, validations, schema),
         ]
     })
+}
+
+/** Ignores undefined values, and the cursor, which the server receives encoded. */
+function isSameInput(input, node) {
+    const normaliseInput = (value) =>
+        JSON.parse(JSON.stringify({ ...value, cursor: undefined }))
+    return (
+        isRecord(node) &&
+        isDeepStrictEqual(normaliseInput(input), normaliseInput(node))
+    )
 }
 
 /** These values pass the field's validation, so they reach the code and the SQL behind it. */

@@ -30,11 +30,11 @@ export function replaceValue(node, [key, ...path], value) {
     if (key === undefined) {
         return value
     }
-    if (typeof node !== 'object' || node === null) {
-        return node
-    }
-    const child = replaceValue(node[key], path, value)
-    return Object.assign(Array.isArray(node) ? [] : {}, node, { [key]: child })
+    const copy = Array.isArray(node)
+        ? [...node]
+        : { ...(isRecord(node) && node) }
+    copy[key] = replaceValue(copy[key], path, value)
+    return copy
 }
 
 /** Returns the arguments for a client's `sendRequest`. */

@@ -19,6 +19,8 @@ const SEED = Number(process.env.FUZZ_SEED ?? 1)
 const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS_PER_FIELD ?? 4)
 /** Limits the runs of `POST /sync`, whose actions repeat most of their fields. */
 const MAX_FIELD_COUNT = 25
+/** PostgreSQL cannot store these, so every field gets them before the random values. */
+const UNSTORABLE_TEXTS = ['a\0b', 'a\ud800']
 
 const server = await createTestServer()
 
@@ -98,12 +100,42 @@ async function prepareCase(accessCase) {
     }
 }
 
+function listPaths(arbitraries) {
+    const [mutations] = fc.sample(fc.tuple(...arbitraries), {
+        seed: SEED,
+        numRuns: 1,
+    })
+    return mutations.map(({ path }) => path)
+}
+
+it.each([
+    ['GET /events', 'query.fromDate'],
+    ['GET /events', 'query.cursor.ordinal'],
+    ['POST /items/:id/retire', 'body.note'],
+    ['POST /imports', 'body.columnMapping.name'],
+])(
+    'mutates %s at %s, which its access case omits',
+    async (route, expectedPath) => {
+        const { arbitraries } = await prepareCase(
+            accessCases.find((accessCase) => accessCase.route === route),
+        )
+
+        expect(listPaths(arbitraries).map((path) => path.join('.'))).toContain(
+            expectedPath,
+        )
+    },
+)
+
 it.each(accessCases)(
     '$route has no server error for malformed input',
     { timeout: RUNS_PER_FIELD * 60_000 },
     async (accessCase) => {
         const { arbitraries, sendMutatedRequest } =
             await prepareCase(accessCase)
+        const paths = listPaths(arbitraries).slice(0, MAX_FIELD_COUNT)
+        const examples = paths.flatMap((path) =>
+            UNSTORABLE_TEXTS.map((value) => [[{ path, value }], true]),
+        )
 
         await fc.assert(
             fc.asyncProperty(
@@ -123,9 +155,8 @@ it.each(accessCases)(
             ),
             {
                 seed: SEED,
-                numRuns:
-                    RUNS_PER_FIELD *
-                    Math.min(arbitraries.length, MAX_FIELD_COUNT),
+                examples,
+                numRuns: examples.length + RUNS_PER_FIELD * paths.length,
                 unbiased: true,
             },
         )

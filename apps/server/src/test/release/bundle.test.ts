@@ -4,6 +4,10 @@ import { join } from 'node:path'
 import { TEST_LOGINS } from '@tapcrib/dev/test-logins'
 import { expect, inject, it } from 'vitest'
 import repositoryLockfile from '../../../../../package-lock.json'
+import {
+    buildImportForm,
+    buildWorkbook,
+} from '../../modules/imports/test/files'
 import { uploadPhoto } from '../../modules/media/test/photos'
 import { createClient } from '../client'
 import { createOwner } from '../fixtures'
@@ -83,6 +87,18 @@ it('signs up a user and serves their photo', async () => {
     const response = await owner.get(`/media/${await uploadPhoto(owner)}`)
 
     expect(response.headers['content-type']).toBe('image/jpeg')
+})
+
+it('imports an .xlsx file', async () => {
+    const owner = await createOwner(await startSingleServer())
+    const workbook = buildWorkbook({ Tools: [['Name'], ['Drill']] })
+
+    const response = await owner.post(
+        '/imports',
+        buildImportForm(workbook, { siteId: owner.siteId }),
+    )
+
+    expect(response.body).toMatchObject({ createdCount: 1 })
 })
 
 it('serves the privacy policy with the operator', async () => {
