@@ -70,10 +70,12 @@ export function buildResultPage(title: string, text: string): WebPage {
 }
 
 function buildFormPage(context: PageContext, options: FormOptions): WebPage {
-    const { title, consequences, restart } = context.texts.deletion
+    const { title, consequencesHeading, consequences, restart } =
+        context.texts.deletion
     const details =
         options.step === 'email'
-            ? html`<p>${consequences}</p>
+            ? html`<h2>${consequencesHeading}</h2>
+                  <p>${consequences}</p>
                   ${renderOperator(context)}`
             : html`<a class="text-button" href="?lang=${context.language}">
                   ${restart}

@@ -15,6 +15,7 @@ export const de: typeof en = {
     },
     deletion: {
         title: 'Dein Tapcrib-Konto löschen',
+        consequencesHeading: 'Was gelöscht wird',
         consequences:
             'Deine E-Mail-Adresse und deine Sitzungen werden sofort gelöscht, und du verlässt deine Organisation. Ihr Protokoll behält deinen Anzeigenamen. Deine Notizen, Meldungen und Fotos bleiben, bis die Organisation gelöscht wird. In Sicherungen des Betreibers können gelöschte Daten länger enthalten sein.',
         email: {

@@ -13,6 +13,7 @@ export const en = {
     },
     deletion: {
         title: 'Delete your Tapcrib account',
+        consequencesHeading: 'What is deleted',
         consequences:
             'Your email address and sessions are erased at once, and you leave your organisation. Its audit log keeps your display name. The notes, reports and photos that you added stay until the organisation is deleted. The operator’s backups can hold deleted data for longer.',
         email: {
