@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { Dialog, Portal } from 'react-native-paper'
 import { AppText } from '../AppText'
 import { TextButton } from '../controls/TextButton'
+
+const MAX_HEIGHT_RATIO = 0.85
 
 interface ConfirmDialogProps {
     readonly title: string
@@ -31,10 +33,12 @@ export function ConfirmDialog({
     children,
 }: ConfirmDialogProps): ReactNode {
     const { t } = useTranslation()
+    // On iOS, Paper resolves a percentage against the dialog's own height.
+    const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO
 
     return (
         <Portal>
-            <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+            <Dialog visible onDismiss={onCancel} style={{ maxHeight }}>
                 <Dialog.Title>{title}</Dialog.Title>
                 <ScrollView contentContainerStyle={styles.content}>
                     <AppText variant="bodyMedium" tone="muted">
@@ -60,7 +64,6 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-    dialog: { maxHeight: '85%' },
     content: { paddingHorizontal: 24, paddingBottom: 16, gap: 12 },
     actions: {
         flexWrap: 'wrap',

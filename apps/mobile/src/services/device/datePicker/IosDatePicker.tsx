@@ -1,10 +1,18 @@
 import DateTimePicker from '@react-native-community/datetimepicker'
 import { formatIsoDate } from '@tapcrib/domain'
 import { useState, type ReactNode } from 'react'
-import { Modal, ScrollView, StyleSheet } from 'react-native'
+import {
+    Modal,
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+} from 'react-native'
 import { Button, Dialog, useTheme } from 'react-native-paper'
 import type { DatePickerProps } from '../../system'
 import { getPickerDates } from './getPickerDates'
+
+const MAX_WIDTH = 344
+const MAX_HEIGHT_RATIO = 0.85
 
 export function IosDatePicker({
     value,
@@ -19,11 +27,17 @@ export function IosDatePicker({
     const theme = useTheme()
     const [selectedDate, setSelectedDate] = useState(value)
     const dates = getPickerDates({ value: selectedDate, minDate, maxDate })
+    // On iOS, Paper applies `maxWidth` and `maxHeight` to an inner view, where a percentage is wrong.
+    const { width, height } = useWindowDimensions()
+    const size = {
+        width: Math.min(width, MAX_WIDTH),
+        maxHeight: height * MAX_HEIGHT_RATIO,
+    }
 
     // A native Modal shows above a transparentModal route; the root Portal does not.
     return (
         <Modal transparent animationType="fade" onRequestClose={onDismiss}>
-            <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+            <Dialog visible onDismiss={onDismiss} style={[styles.dialog, size]}>
                 <Dialog.Title numberOfLines={1} adjustsFontSizeToFit>
                     {dates.value.toLocaleDateString(language, {
                         weekday: 'short',
@@ -71,13 +85,7 @@ export function IosDatePicker({
 
 const styles = StyleSheet.create({
     // The calendar needs a width of 320, which the default margins do not leave on small phones.
-    dialog: {
-        alignSelf: 'center',
-        width: '100%',
-        maxWidth: 344,
-        maxHeight: '90%',
-        marginHorizontal: 0,
-    },
+    dialog: { alignSelf: 'center', marginHorizontal: 0 },
     scrollArea: { paddingHorizontal: 0, marginBottom: 8 },
     calendar: { alignItems: 'center' },
     actions: { flexWrap: 'wrap', paddingHorizontal: 12, paddingBottom: 12 },
