@@ -64,8 +64,9 @@ export function useTagReader({
         if (!isListening) {
             return undefined
         }
-        return nfc.startReadSession({
-            isSingleRead: nfc.hasSystemSheet && !isContinuous,
+        const isSingleRead = nfc.hasSystemSheet && !isContinuous
+        const stopSession = nfc.startReadSession({
+            isSingleRead,
             getPrompt,
             onRead: handleRead,
             onEnd: (reason: NfcSessionEnd) => {
@@ -76,6 +77,13 @@ export function useTagReader({
                 }
             },
         })
+        return () => {
+            stopSession()
+            // `onTag` can navigate away before `onEnd`, and the sheet must not reopen on focus.
+            if (isSingleRead) {
+                setIsRequested(false)
+            }
+        }
     }, [nfc, isListening, isContinuous])
 
     // A lookup or save can change the prompt long after the read.

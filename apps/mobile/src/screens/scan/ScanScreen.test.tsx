@@ -132,6 +132,18 @@ describe('with a system sheet', () => {
         expect(screen.getByRole('heading', { name: 'Drill A' })).toBeVisible()
     })
 
+    it('does not reopen if the item opened before the session ended', async () => {
+        const app = await renderScanScreen()
+        const startSession = jest.spyOn(app.services.nfc, 'startReadSession')
+        await app.pressButton('Tap tag')
+        const [{ onRead }] = startSession.mock.lastCall
+        await app.runControl(() => onRead({ status: 'read', tagUid: TAG_UID }))
+
+        await app.pressButton('Back')
+
+        expect(app.controls.getRecords().nfcSession).toBeNull()
+    })
+
     it('explains a timeout', async () => {
         const app = await renderScanScreen()
 
