@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo'
+import { SplashScreen } from 'expo-router'
 import type { ReactNode } from 'react'
 import { App } from './src/App'
 import { createDeviceServices } from './src/services/device/createDeviceServices'
@@ -17,4 +18,6 @@ function Root(): ReactNode {
     return <App services={services} />
 }
 
+// RootNavigator or CrashScreen hides it, after the store has been restored.
+void SplashScreen.preventAutoHideAsync()
 registerRootComponent(Root)

@@ -1,5 +1,5 @@
-import { Stack } from 'expo-router'
-import type { ReactNode } from 'react'
+import { SplashScreen, Stack } from 'expo-router'
+import { useEffect, type ReactNode } from 'react'
 import { useLanguagePreference } from '../../i18n/useLanguage'
 import { useReminderCleanup } from '../../screens/reminders/useReminderSchedule'
 import { useAppSelector } from '../../store/hooks'
@@ -11,6 +11,10 @@ export function RootNavigator(): ReactNode {
     const isMember = useAppSelector((state) => selectMembership(state) !== null)
     useLanguagePreference()
     useReminderCleanup(isMember)
+
+    useEffect(() => {
+        SplashScreen.hide()
+    }, [])
 
     return (
         <Stack screenOptions={{ headerShown: false }}>
