@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Menu } from 'react-native-paper'
+import { useAndroidBack } from '../../hooks/useAndroidBack'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { RADIUS, useAppTheme } from '../../theme/theme'
 import { AppIcon, type IconName } from '../AppIcon'
@@ -27,6 +28,8 @@ export function OverflowMenu({
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const menu = useDisclosure()
+    // Paper's own handler does not consume the event, so the screen would close too.
+    useAndroidBack(menu.isOpen, menu.onClose)
 
     if (entries.length === 0) {
         return null

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { DeviceEventEmitter } from 'react-native'
 import {
     advanceTime,
     createTeam,
@@ -52,6 +53,18 @@ describe('Item detail', () => {
         expect(
             screen.getByText('This item is not visible to you'),
         ).toBeVisible()
+    })
+
+    it('stays open when Android back closes its menu', async () => {
+        const team = createTeam()
+        const url = `/items/${team.addItem().id}`
+        const app = await renderApp(team, { member: team.admin, url })
+        await app.pressButton('More actions')
+
+        await app.runControl(() => DeviceEventEmitter.emit('hardwareBackPress'))
+
+        expect(screen.queryByText('Retire')).toBeNull()
+        expect(app.getPathname()).toBe(url)
     })
 
     it('opens the next tapped item', async () => {
