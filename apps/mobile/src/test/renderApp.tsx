@@ -82,6 +82,7 @@ export async function renderApp(
         settings = {},
         preferences = {},
         isSynced = true,
+        launchShortcutHref = undefined,
     } = {},
 ) {
     const { services, controls } = await createStandIns({
@@ -98,6 +99,9 @@ export async function renderApp(
         await store.dispatch(syncItems())
     }
     controls.updateSettings(settings)
+    if (launchShortcutHref) {
+        controls.openShortcut(launchShortcutHref)
+    }
 
     jest.useFakeTimers({ now: NOW })
     const view = renderRouter('./src/app', {

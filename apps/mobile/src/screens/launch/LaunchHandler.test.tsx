@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import {
     advanceTime,
     createTeam,
+    OTHER_TAG_UID,
     renderApp,
     TAG_UID,
 } from '../../test/renderApp'
@@ -30,6 +31,19 @@ describe('a tag link', () => {
         expect(team.getItemDetail(item.id).item.status).toBe('assigned')
     })
 
+    it('closes an open sheet', async () => {
+        const team = createTeam()
+        const item = team.addAssignedItem(team.siteWorker, { tagUid: TAG_UID })
+        team.addItem({ tagUid: OTHER_TAG_UID })
+        const app = await renderApp(team, { member: team.siteWorker })
+        await app.tapTag(TAG_UID)
+
+        await app.runControl(() => router.navigate(`/t/${OTHER_TAG_UID}`))
+        await app.pressButton('Back')
+
+        expect(app.getPathname()).toBe(`/items/${item.id}`)
+    })
+
     it('leads to Scan if its UID is malformed', async () => {
         const team = createTeam()
 
@@ -40,6 +54,17 @@ describe('a tag link', () => {
 
         expect(app.getPathname()).toBe('/')
     })
+})
+
+it('opens the tab of the shortcut that started the app', async () => {
+    const team = createTeam()
+
+    const app = await renderApp(team, {
+        member: team.siteWorker,
+        launchShortcutHref: '/my-tools',
+    })
+
+    expect(app.getPathname()).toBe('/my-tools')
 })
 
 describe('reminders', () => {

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router'
+import { router, useIsFocused, useSegments } from 'expo-router'
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Failure } from '../../api/ApiError'
@@ -36,18 +36,26 @@ export function LaunchHandler(): ReactNode {
 function TagLinkHandler(): ReactNode {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
-    const isFocused = useIsFocused()
+    const segments: string[] = useSegments()
+    const isFocused = useIsFocused() && segments.includes('(member)')
+    const isSheetOpen = segments.includes('(sheet)')
     const tagUid = useAppSelector((state) => state.tagLink.tagUid)
     const tagNavigation = useTagNavigation()
     const { failure } = tagNavigation
     const openTag = useEffectEvent(tagNavigation.openTag)
 
     useEffect(() => {
-        if (isFocused && tagUid !== null) {
+        if (!isFocused || tagUid === null) {
+            return
+        }
+        // Above a sheet, iOS presents a screen as a modal, which covers its menus and dialogs.
+        if (isSheetOpen) {
+            router.back()
+        } else {
             dispatch(tagLinkOpened())
             openTag(tagUid)
         }
-    }, [dispatch, isFocused, tagUid])
+    }, [dispatch, isFocused, isSheetOpen, tagUid])
 
     const showFailure = useEffectEvent((lookupFailure: Failure) =>
         dispatch(snackbarShown(describeFailure(t, lookupFailure))),
