@@ -64,6 +64,18 @@ describe('permission', () => {
         expect(await createNotificationService().getPermission()).toBe(expected)
     })
 
+    it('is denied after a refusal, although Android would ask again', async () => {
+        const service = createNotificationService()
+        jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue({
+            granted: false,
+            canAskAgain: true,
+        })
+
+        await service.requestPermission('Reminders')
+
+        expect(await service.getPermission()).toBe('denied')
+    })
+
     it('is requested after the channel exists', async () => {
         expect(
             await createNotificationService().requestPermission('Reminders'),

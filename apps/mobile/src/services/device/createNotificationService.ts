@@ -11,6 +11,8 @@ const MAX_SCHEDULED_COUNT = 60
 export function createNotificationService(): NotificationService {
     // Interleaved replacements would leave the notifications of both.
     const enqueueTask = createTaskQueue()
+    // Android allows a second request, which would follow the first refusal at once.
+    let wasRequested = false
 
     // Without a handler, nothing is shown while the app is in the foreground.
     Notifications.setNotificationHandler({
@@ -31,10 +33,11 @@ export function createNotificationService(): NotificationService {
             if (granted) {
                 return 'granted'
             }
-            return canAskAgain ? 'undetermined' : 'denied'
+            return canAskAgain && !wasRequested ? 'undetermined' : 'denied'
         },
 
         async requestPermission(channelName) {
+            wasRequested = true
             // Android 13 shows the prompt only if a channel exists.
             await saveChannel(channelName)
             const { granted } = await Notifications.requestPermissionsAsync({
