@@ -102,6 +102,17 @@ describe('code entry', () => {
         expect(screen.getByText('Tap tag')).toBeVisible()
     })
 
+    it('counts the time in the background towards a new code', async () => {
+        const app = await requestCode(createTeam())
+
+        await app.updateSettings({ clockOffsetMs: 30_000 })
+        await advanceTime(1000)
+
+        expect(
+            screen.getByRole('button', { name: 'Send a new code' }),
+        ).toBeEnabled()
+    })
+
     it('sends a new code after 30 seconds', async () => {
         const team = createTeam()
         const app = await requestCode(team)

@@ -1,4 +1,6 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds'
 import { useEffect, useState } from 'react'
+import { useServices } from '../../context/ServicesContext'
 
 interface Countdown {
     remainingSeconds: number
@@ -6,6 +8,7 @@ interface Countdown {
 }
 
 export function useCountdown(durationSeconds: number): Countdown {
+    const { clock } = useServices()
     const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds)
     const isRunning = remainingSeconds > 0
 
@@ -13,13 +16,20 @@ export function useCountdown(durationSeconds: number): Countdown {
         if (!isRunning) {
             return undefined
         }
+        // Timers pause in the background, so the ticks cannot be counted.
+        const startTime = clock.getNow()
         const timer = setInterval(() => {
-            setRemainingSeconds((seconds) => Math.max(seconds - 1, 0))
+            const elapsedSeconds = differenceInSeconds(
+                clock.getNow(),
+                startTime,
+                { roundingMethod: 'round' },
+            )
+            setRemainingSeconds(Math.max(durationSeconds - elapsedSeconds, 0))
         }, 1000)
         return () => {
             clearInterval(timer)
         }
-    }, [isRunning])
+    }, [clock, durationSeconds, isRunning])
 
     return {
         remainingSeconds,
