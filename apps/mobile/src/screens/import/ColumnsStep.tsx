@@ -39,7 +39,10 @@ export function ColumnsStep({ flow, draft }: DraftStepProps): ReactNode {
                 />
             }
         >
-            <ScrollView contentContainerStyle={styles.content}>
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+            >
                 <SourceFields flow={flow} draft={draft} />
                 <ColumnFields
                     preview={draft.preview}

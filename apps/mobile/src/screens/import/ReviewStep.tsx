@@ -79,6 +79,7 @@ export function ReviewStep({ flow, draft }: DraftStepProps): ReactNode {
                         defaultSiteId={draft.options.siteId}
                     />
                 )}
+                keyboardShouldPersistTaps="handled"
                 maintainVisibleContentPosition={{ disabled: true }}
                 ListHeaderComponent={
                     <ReviewNotes
