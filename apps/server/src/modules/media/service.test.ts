@@ -4,6 +4,7 @@ import { readBody } from '../../test/client'
 import {
     addMember,
     buildAction,
+    buildCreateAction,
     changeItem,
     createAssignedItem,
     createItem,
@@ -96,6 +97,22 @@ describe('the photo of a maintenance report', () => {
             expect(await getStatus(siteWorker, key)).toBe(expected)
         },
     )
+
+    it('is readable if the report has the id of its item', async () => {
+        const key = await uploadPhoto(owner)
+        const creation = buildCreateAction(owner)
+        const { itemId } = creation
+        const payload = { ...FAULT_REPORT, photoKeys: [key] }
+
+        await pushActions(owner, [
+            creation,
+            buildAction('open_maintenance_report', itemId, payload, {
+                id: itemId,
+            }),
+        ])
+
+        expect(await getStatus(officeWorker, key)).toBe(200)
+    })
 })
 
 describe('the photo of a conflict', () => {

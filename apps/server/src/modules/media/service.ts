@@ -12,7 +12,7 @@ const selectUploadedPhoto = defineStatement((db) =>
             uploaderId: media.memberId,
             isListed: sql<
                 boolean | null
-            >`${media.key} = any(coalesce(${items.photoKeys}, ${maintenanceReports.photoKeys}))`,
+            >`${media.key} = any(array_cat(${items.photoKeys}, ${maintenanceReports.photoKeys}))`,
         })
         .from(media)
         .leftJoin(items, eq(items.id, media.recordId))
