@@ -64,6 +64,20 @@ describeContract('accounts', () => {
         })
     })
 
+    it("logs the deletion of a removed member's account", async ({
+        owner,
+        inviteMember,
+    }) => {
+        const worker = await inviteMember('site')
+        await owner.sendRequest('DELETE', `/members/${worker.id}`)
+
+        await worker.sendRequest('DELETE', '/me')
+
+        expect(await listRows(owner, '/events?type=member_left')).toMatchObject(
+            [{ holderId: worker.id }],
+        )
+    })
+
     it('revokes the session on sign-out', async ({ owner }) => {
         await owner.sendRequest('POST', '/auth/sign-out')
 

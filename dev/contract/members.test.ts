@@ -41,6 +41,33 @@ describeContract('invites', () => {
         )
     })
 
+    it('gives a user without a display name the default one', async ({
+        server,
+        owner,
+    }) => {
+        const { member } = await redeemAsNewUser(
+            server,
+            await createInvite(owner),
+        )
+
+        expect(member.displayName).toBe('New member')
+    })
+
+    it('keeps the display name of a member who rejoins without one', async ({
+        owner,
+        inviteMember,
+    }) => {
+        const worker = await inviteMember('site')
+        await owner.sendRequest('DELETE', `/members/${worker.id}`)
+        const { code } = await createInvite(owner)
+
+        const { member } = await worker.sendRequest('POST', '/invites/redeem', {
+            code,
+        })
+
+        expect(member.displayName).toBe(worker.displayName)
+    })
+
     it('refuses a revoked code', async ({ server, owner }) => {
         const invite = await createInvite(owner)
         await owner.sendRequest('DELETE', `/invites/${invite.id}`)

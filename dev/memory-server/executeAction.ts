@@ -72,9 +72,11 @@ function buildActionContext({
             )?.item,
         canAttachPhoto: (photoKey, recordId) => {
             const photo = tenant.photosByKey.get(photoKey)
-            return photo?.record
-                ? photo.record.id === recordId
-                : !photo || photo.ownerId === actor.id
+            return (
+                !photo ||
+                (photo.ownerId === actor.id &&
+                    (!photo.record || photo.record.id === recordId))
+            )
         },
         createEventId: () => createId(store),
     }

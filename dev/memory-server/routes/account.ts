@@ -10,7 +10,11 @@ import {
     type RouteRequest,
     type UserScope,
 } from '../route'
-import { findMemberScope, type MemberScope } from '../store'
+import {
+    findMemberScope,
+    logOrganisationEvent,
+    type MemberScope,
+} from '../store'
 import { deactivateMember, editMember, getMembership } from './members'
 
 export const accountRoutes = [
@@ -32,14 +36,17 @@ function updateProfile(scope: MemberScope, { body }: RouteRequest): Membership {
 function deleteAccount({ store, user }: UserScope): void {
     const scope = findMemberScope(store, user.id)
     if (scope) {
-        deactivateMember(scope, scope.actor, 'member_left')
+        deactivateMember(scope, scope.actor)
     }
-    const members = [...store.tenantsById.values()]
-        .flatMap((tenant) => tenant.members)
-        .filter((member) => member.userId === user.id)
-    for (const member of members) {
-        member.userId = null
-        member.email = null
+    for (const tenant of store.tenantsById.values()) {
+        const actor = tenant.members.find(({ userId }) => userId === user.id)
+        if (actor) {
+            actor.userId = null
+            actor.email = null
+            logOrganisationEvent({ store, tenant, actor }, 'member_left', {
+                holderId: actor.id,
+            })
+        }
     }
     for (const [token, tokenUser] of store.usersByToken) {
         if (tokenUser === user) {

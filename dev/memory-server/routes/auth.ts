@@ -1,4 +1,5 @@
 import {
+    MAX_SIGN_IN_ATTEMPT_COUNT,
     requestCodeSchema,
     SIGN_IN_CODE_VALID_MINUTES,
     verifyCodeSchema,
@@ -14,7 +15,6 @@ import {
 } from '../route'
 import { createId, findMemberScope, type Store } from '../store'
 
-const MAX_ATTEMPT_COUNT = 5
 /** Codes count up from here, so a test can use 000000 or 123456 as a wrong code. */
 const FIRST_SIGN_IN_CODE = 480_000
 
@@ -40,7 +40,7 @@ function requestCode(store: Store, { body }: RouteRequest): void {
         email: parseOrThrow(requestCodeSchema, body).email,
         code: String(FIRST_SIGN_IN_CODE + store.getNextNumber()),
         expiresAt: addMinutes(store.getNow(), SIGN_IN_CODE_VALID_MINUTES),
-        remainingAttemptCount: MAX_ATTEMPT_COUNT,
+        remainingAttemptCount: MAX_SIGN_IN_ATTEMPT_COUNT,
     })
 }
 

@@ -76,9 +76,8 @@ function redeemInvite(
     userScope: UserScope,
     { body }: RouteRequest,
 ): Membership {
-    const { store, user } = userScope
-    const { code, displayName = user.email.slice(0, user.email.indexOf('@')) } =
-        parseOrThrow(redeemInviteSchema, body)
+    const { store } = userScope
+    const { code, displayName } = parseOrThrow(redeemInviteSchema, body)
     requireNoMembership(userScope)
     for (const tenant of store.tenantsById.values()) {
         const invite = tenant.invites.find((row) => row.code === code)

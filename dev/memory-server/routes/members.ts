@@ -1,5 +1,6 @@
 import {
     canManageRole,
+    DEFAULT_DISPLAY_NAME,
     hasPermission,
     isLastOwner,
     listFieldChanges,
@@ -33,6 +34,10 @@ import {
 import { requireUsableHomeSite } from './sites'
 
 type MemberFields = Pick<Member, 'displayName' | 'role' | 'homeSiteId'>
+
+type NewMemberFields = Omit<MemberFields, 'displayName'> & {
+    displayName?: string
+}
 
 const MEMBER_FIELDS = ['displayName', 'role', 'homeSiteId'] as const
 
@@ -72,7 +77,7 @@ export function requireNoMembership({ store, user }: UserScope): void {
 export function insertMember(
     { store, user }: UserScope,
     tenant: Tenant,
-    fields: MemberFields,
+    { displayName, role, homeSiteId }: NewMemberFields,
 ): MemberScope {
     const formerMember = tenant.members.find(({ userId }) => userId === user.id)
     const actor: Member = {
@@ -81,7 +86,10 @@ export function insertMember(
         userId: user.id,
         email: user.email,
         active: true,
-        ...fields,
+        displayName:
+            displayName ?? formerMember?.displayName ?? DEFAULT_DISPLAY_NAME,
+        role,
+        homeSiteId,
     }
     tenant.members = tenant.members.filter((member) => member !== formerMember)
     tenant.members.push(actor)
@@ -114,15 +122,10 @@ export function editMember(
     }
 }
 
-export function deactivateMember(
-    scope: MemberScope,
-    member: Member,
-    eventType: 'member_removed' | 'member_left',
-): void {
+export function deactivateMember(scope: MemberScope, member: Member): void {
     prepareDemotion(scope, member)
     member.active = false
     updateOwnerId(scope.tenant)
-    logOrganisationEvent(scope, eventType, { holderId: member.id })
 }
 
 function updateMember(scope: MemberScope, request: RouteRequest): Member {
@@ -148,7 +151,8 @@ function updateMember(scope: MemberScope, request: RouteRequest): Member {
 
 function removeMember(scope: MemberScope, request: RouteRequest): void {
     const member = getRequestedRow(listActiveMembers(scope.tenant), request)
-    deactivateMember(scope, member, 'member_removed')
+    deactivateMember(scope, member)
+    logOrganisationEvent(scope, 'member_removed', { holderId: member.id })
 }
 
 function listActiveMembers(tenant: Tenant): Member[] {

@@ -16,6 +16,8 @@ export const MAX_DUE_DAYS = 365
 
 export const SIGN_IN_CODE_LENGTH = 6
 export const SIGN_IN_CODE_VALID_MINUTES = 10
+export const MAX_SIGN_IN_ATTEMPT_COUNT = 5
+export const SESSION_IDLE_DAYS = 90
 export const INVITE_CODE_LENGTH = 8
 export const INVITE_VALID_DAYS = 7
 

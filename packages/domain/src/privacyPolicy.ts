@@ -1,5 +1,5 @@
 // The app and the server's web page both show this text. Update it when stored data changes.
-import { SIGN_IN_CODE_VALID_MINUTES } from './limits'
+import { SESSION_IDLE_DAYS, SIGN_IN_CODE_VALID_MINUTES } from './limits'
 import type { Language } from './schemas/account'
 
 /** All values are plain text, which a web page must escape. */
@@ -36,7 +36,7 @@ function buildEnglishPolicy(serverHost: string): PrivacyPolicy {
             {
                 heading: 'What the server stores',
                 paragraphs: [
-                    `Your account: your email address, when you first signed in, and your sign-in codes and sessions as hashes. A code is valid for ${SIGN_IN_CODE_VALID_MINUTES} minutes. A session ends when you sign out or after 90 days without use.`,
+                    `Your account: your email address, when you first signed in, and your sign-in codes and sessions as hashes. A code is valid for ${SIGN_IN_CODE_VALID_MINUTES} minutes. A session ends when you sign out or after ${SESSION_IDLE_DAYS} days without use.`,
                     'Your membership: your display name, role and home site, and the invites that you create or use.',
                     'Your work: items with their tag numbers, assignments, returns, moves, notes, maintenance reports and photos. Photos are stored without metadata such as the location. The audit log records who made each change and when. A change to an item also carries a random identifier of the app’s installation. A queued change that the server refuses is kept for review.',
                     'Technical data: the server’s log can contain the IP address, time and web address of each request, including search words. The operator decides how long to keep it. To limit sign-in attempts, hashes of email and IP addresses are kept for up to about a day.',
@@ -96,7 +96,7 @@ function buildGermanPolicy(serverHost: string): PrivacyPolicy {
             {
                 heading: 'Was der Server speichert',
                 paragraphs: [
-                    `Dein Konto: deine E-Mail-Adresse, den Zeitpunkt deiner ersten Anmeldung sowie Anmeldecodes und Sitzungen als Hashwerte. Ein Code gilt ${SIGN_IN_CODE_VALID_MINUTES} Minuten. Eine Sitzung endet mit dem Abmelden oder nach 90 Tagen ohne Nutzung.`,
+                    `Dein Konto: deine E-Mail-Adresse, den Zeitpunkt deiner ersten Anmeldung sowie Anmeldecodes und Sitzungen als Hashwerte. Ein Code gilt ${SIGN_IN_CODE_VALID_MINUTES} Minuten. Eine Sitzung endet mit dem Abmelden oder nach ${SESSION_IDLE_DAYS} Tagen ohne Nutzung.`,
                     'Deine Mitgliedschaft: deinen Anzeigenamen, deine Rolle, deinen Stammstandort und die Einladungen, die du erstellst oder einlöst.',
                     'Deine Arbeit: Geräte mit ihren Tag-Nummern, Ausgaben, Rückgaben, Verlegungen, Notizen, Wartungsmeldungen und Fotos. Fotos werden ohne Metadaten wie den Aufnahmeort gespeichert. Das Protokoll hält fest, wer wann was geändert hat. Eine Änderung an einem Gerät trägt außerdem eine zufällige Kennung der App-Installation. Lehnt der Server eine wartende Änderung ab, wird sie zur Prüfung aufbewahrt.',
                     'Technische Daten: Die Logdatei des Servers kann IP-Adresse, Zeit und Webadresse jeder Anfrage enthalten, auch Suchbegriffe. Wie lange sie aufbewahrt wird, entscheidet der Betreiber. Um Anmeldeversuche zu begrenzen, werden Hashwerte von E-Mail- und IP-Adressen bis zu etwa einem Tag gespeichert.',

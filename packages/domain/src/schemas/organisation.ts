@@ -46,6 +46,9 @@ export const createInviteSchema = createObjectSchema({
 })
 export type CreateInviteInput = InferType<typeof createInviteSchema>
 
+/** Not derived from the email address, because site workers see names and the audit log keeps them. */
+export const DEFAULT_DISPLAY_NAME = 'New member'
+
 export const redeemInviteSchema = createObjectSchema({
     code: createNormalisedField(normaliseInviteCode)
         .matches(/^[0-9A-Z]*$/, '${path} must contain only letters and digits')

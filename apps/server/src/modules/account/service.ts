@@ -7,7 +7,7 @@ import {
 import { eq } from 'drizzle-orm'
 import type { MemberContext, UserContext, WriteContext } from '../../context'
 import { bypassRowSecurity } from '../../db/rowSecurity'
-import { members, signInCodes, users } from '../../db/schema'
+import { members, organisations, signInCodes, users } from '../../db/schema'
 import { getUtcOffsetMinutes } from '../../timeZones'
 import { reloadMembership } from '../auth/sessions'
 import { recordOrganisationEvents } from '../events/recordEvents'
@@ -67,14 +67,37 @@ export async function deleteAccount(
     await db.delete(signInCodes).where(eq(signInCodes.email, user.email))
     const context = await lockMembership({ db, now, user }, deviceId)
     if (context) {
-        await deactivateMember(context, context.member, 'member_left')
+        await deactivateMember(context, context.member)
         await bypassRowSecurity(db)
     }
+    await recordAccountDeletion({ db, now, user }, deviceId)
     await db
         .update(members)
         .set({ userId: null, email: null })
         .where(eq(members.userId, user.id))
     await db.delete(users).where(eq(users.id, user.id))
+}
+
+/** Also covers organisations that removed the user. The event makes their phones pull the member without the address. */
+async function recordAccountDeletion(
+    { db, now, user }: AccountContext,
+    deviceId: string,
+): Promise<void> {
+    const memberships = await db
+        .select({ member: members, organisation: organisations })
+        .from(members)
+        .innerJoin(organisations, eq(organisations.id, members.orgId))
+        .where(eq(members.userId, user.id))
+        .orderBy(members.orgId)
+    for (const { member, organisation } of memberships) {
+        const lock = await lockOrganisation(db, organisation.id)
+        if (lock) {
+            await recordOrganisationEvents(
+                { db, now, deviceId, member, organisation, ...lock },
+                [{ type: 'member_left', holderId: member.id }],
+            )
+        }
+    }
 }
 
 /** Locks the user and their organisation, if any. Needs an unrestricted transaction, and restricts it to the member. */

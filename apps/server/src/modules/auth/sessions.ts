@@ -1,5 +1,9 @@
 import { randomBytes } from 'node:crypto'
-import type { IsoTimestamp, Member } from '@tapcrib/domain'
+import {
+    SESSION_IDLE_DAYS,
+    type IsoTimestamp,
+    type Member,
+} from '@tapcrib/domain'
 import { addHours } from 'date-fns/addHours'
 import { subMinutes } from 'date-fns/subMinutes'
 import { and, eq, gt, lt, sql } from 'drizzle-orm'
@@ -14,7 +18,6 @@ import { members, organisations, sessions, users } from '../../db/schema'
 import { hashText } from '../../hashText'
 
 const TOKEN_BYTE_COUNT = 32
-const SESSION_IDLE_DAYS = 90
 /** A session is renewed at most this often, so that most reads write nothing. */
 const RENEWAL_INTERVAL_MINUTES = 60
 

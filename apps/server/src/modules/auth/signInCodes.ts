@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto'
 import {
+    MAX_SIGN_IN_ATTEMPT_COUNT,
     SIGN_IN_CODE_LENGTH,
     SIGN_IN_CODE_VALID_MINUTES,
     type VerifyCodeInput,
@@ -9,8 +10,6 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm'
 import type { TransactionContext } from '../../context'
 import { signInCodes } from '../../db/schema'
 import { hashText } from '../../hashText'
-
-const MAX_ATTEMPT_COUNT = 5
 
 export function generateSignInCode(): string {
     return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
@@ -51,7 +50,7 @@ export async function consumeSignInCode(
             and(
                 eq(signInCodes.email, email),
                 gt(signInCodes.expiresAt, now),
-                lt(signInCodes.attemptCount, MAX_ATTEMPT_COUNT),
+                lt(signInCodes.attemptCount, MAX_SIGN_IN_ATTEMPT_COUNT),
             ),
         )
         .returning()

@@ -22,7 +22,7 @@ function redeemCode(user, code) {
     return user.post('/invites/redeem', { code })
 }
 
-it("gives the user the invite's role and home site, and logs it", async () => {
+it("gives the user the invite's role and home site", async () => {
     const homeSiteId = await createSite(owner)
 
     const { member } = await addMember(server, owner, 'site', { homeSiteId })
@@ -33,6 +33,13 @@ it("gives the user the invite's role and home site, and logs it", async () => {
         orgId: owner.organisation.id,
         displayName: 'Sam Weber',
     })
+})
+
+it("logs the new member's role and home site", async () => {
+    const homeSiteId = await createSite(owner)
+
+    const { member } = await addMember(server, owner, 'site', { homeSiteId })
+
     expect(
         await readRows(owner, '/events', { holderId: member.id }),
     ).toMatchObject([
@@ -55,7 +62,7 @@ it('accepts lower case, spaces and hyphens', async () => {
     expect(response.status).toBe(200)
 })
 
-it('uses the mailbox name if the request has no display name', async () => {
+it('does not derive a default display name from the email address', async () => {
     const { code } = await createInvite(owner)
 
     const response = await redeemCode(
@@ -63,7 +70,7 @@ it('uses the mailbox name if the request has no display name', async () => {
         code,
     )
 
-    expect(response.body.member.displayName).toBe('kim.vogel')
+    expect(response.body.member.displayName).toBe('New member')
 })
 
 it('refuses an expired invite', async () => {

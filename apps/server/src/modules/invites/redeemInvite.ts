@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import {
-    MAX_NAME_LENGTH,
+    DEFAULT_DISPLAY_NAME,
     type Invite,
     type Member,
     type Membership,
@@ -85,7 +85,6 @@ async function upsertMember(
     { orgId, role, homeSiteId }: Invite,
     displayName: string | undefined,
 ): Promise<Member> {
-    const mailboxName = user.email.slice(0, user.email.indexOf('@'))
     const rows = await db
         .insert(members)
         .values({
@@ -93,7 +92,7 @@ async function upsertMember(
             orgId,
             userId: user.id,
             email: user.email,
-            displayName: displayName ?? mailboxName.slice(0, MAX_NAME_LENGTH),
+            displayName: displayName ?? DEFAULT_DISPLAY_NAME,
             role,
             homeSiteId,
             active: true,

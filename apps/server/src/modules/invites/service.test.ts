@@ -5,11 +5,14 @@ import { createTestServer } from '../../test/testServer'
 
 const server = await createTestServer()
 
-it('creates a code without look-alike characters that expires in seven days', async () => {
-    const invite = await createInvite(await createOwner(server))
+it('creates a code without look-alike characters', async () => {
+    const { code } = await createInvite(await createOwner(server))
 
-    expect(invite).toMatchObject({
-        code: expect.stringMatching(/^[2-9A-HJKMNP-Z]{8}$/),
+    expect(code).toMatch(/^[2-9A-HJKMNP-Z]{8}$/)
+})
+
+it('creates an unused invite that expires in seven days', async () => {
+    expect(await createInvite(await createOwner(server))).toMatchObject({
         expiresAt: '2027-03-17T09:00:00.000Z',
         usedBy: null,
     })
@@ -43,7 +46,7 @@ it('lists only unused and unexpired invites', async () => {
     expect(await readRows(owner, '/invites')).toEqual([invite])
 })
 
-it('logs creation and revocation with the role and without the code', async () => {
+it('logs creation and revocation with the role', async () => {
     const owner = await createOwner(server)
     const invite = await createInvite(owner)
     await owner.delete(`/invites/${invite.id}`)
@@ -58,6 +61,15 @@ it('logs creation and revocation with the role and without the code', async () =
         { type: 'invite_revoked', ...details },
         { type: 'invite_created', ...details },
     ])
+})
+
+it('keeps the code out of the audit log', async () => {
+    const owner = await createOwner(server)
+    const invite = await createInvite(owner)
+    await owner.delete(`/invites/${invite.id}`)
+
+    const events = await readRows(owner, '/events')
+
     expect(JSON.stringify(events)).not.toContain(invite.code)
 })
 

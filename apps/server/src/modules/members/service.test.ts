@@ -169,7 +169,7 @@ describe('DELETE /members/:id', () => {
         })
     })
 
-    it('keeps the member in the list and logs the removal', async () => {
+    it('keeps the member in the list', async () => {
         const { owner, target } = await createTeam('office')
 
         await deleteMember(owner, target)
@@ -178,6 +178,13 @@ describe('DELETE /members/:id', () => {
             ...target.member,
             active: false,
         })
+    })
+
+    it('logs the removal', async () => {
+        const { owner, target } = await createTeam('office')
+
+        await deleteMember(owner, target)
+
         expect(
             await readRows(owner, '/events', { type: 'member_removed' }),
         ).toMatchObject([{ holderId: target.member.id }])

@@ -66,27 +66,22 @@ export async function removeMember(
     context: WriteContext,
     memberId: string,
 ): Promise<void> {
-    await deactivateMember(
-        context,
-        await getActiveMember(context, memberId),
-        'member_removed',
-    )
+    await deactivateMember(context, await getActiveMember(context, memberId))
+    await recordOrganisationEvents(context, [
+        { type: 'member_removed', holderId: memberId },
+    ])
 }
 
 /** The items that `target` holds stay assigned. */
 export async function deactivateMember(
     context: WriteContext,
     target: Member,
-    eventType: 'member_removed' | 'member_left',
 ): Promise<void> {
     await prepareDemotion(context, target)
     await context.db
         .update(members)
         .set({ active: false })
         .where(eq(members.id, target.id))
-    await recordOrganisationEvents(context, [
-        { type: eventType, holderId: target.id },
-    ])
 }
 
 async function getActiveMember(

@@ -23,22 +23,30 @@ function archiveSite(client, siteId) {
 }
 
 describe('GET /sites', () => {
-    it('lists archived sites and counts unretired items', async () => {
+    it('includes archived sites', async () => {
+        const { owner, siteId } = await createSecondSite()
+        await archiveSite(owner, siteId)
+
+        const sharedFields = { orgId: owner.organisation.id, itemCount: 0 }
+        expect(await readRows(owner, '/sites')).toEqual([
+            { ...sharedFields, id: siteId, name: 'Süd', archived: true },
+            {
+                ...sharedFields,
+                id: owner.siteId,
+                name: 'Yard',
+                archived: false,
+            },
+        ])
+    })
+
+    it('counts only unretired items', async () => {
         const { owner, siteId } = await createSecondSite()
         await createItem(owner)
         await changeItem(owner, await createItem(owner, { siteId }), 'retire')
-        await archiveSite(owner, siteId)
 
-        const orgId = owner.organisation.id
-        expect(await readRows(owner, '/sites')).toEqual([
-            { id: siteId, orgId, name: 'Süd', archived: true, itemCount: 0 },
-            {
-                id: owner.siteId,
-                orgId,
-                name: 'Yard',
-                archived: false,
-                itemCount: 1,
-            },
+        expect(await readRows(owner, '/sites')).toMatchObject([
+            { id: siteId, itemCount: 0 },
+            { id: owner.siteId, itemCount: 1 },
         ])
     })
 
