@@ -1,12 +1,40 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, type DimensionValue } from 'react-native'
+import {
+    StyleSheet,
+    View,
+    type DimensionValue,
+    type ViewStyle,
+} from 'react-native'
 import { PAGE_MARGIN, RADIUS, useAppTheme } from '../../theme/theme'
 
 const TITLE_WIDTHS: DimensionValue[] = ['68%', '52%', '76%', '60%']
 const LEADING_SHAPES = {
     tile: { width: 52, height: 52, radius: RADIUS.tile },
     circle: { width: 40, height: 40, radius: 20 },
+}
+
+interface SkeletonFrameProps {
+    readonly style: ViewStyle
+    readonly children: ReactNode
+}
+
+/** Presents its blocks to a screen reader as one progress indicator. */
+export function SkeletonFrame({
+    style,
+    children,
+}: SkeletonFrameProps): ReactNode {
+    const { t } = useTranslation()
+    return (
+        <View
+            accessible
+            role="progressbar"
+            aria-label={t('common.loading')}
+            style={style}
+        >
+            {children}
+        </View>
+    )
 }
 
 interface SkeletonBlockProps {
@@ -42,15 +70,8 @@ export function SkeletonRows({
     rowCount = 6,
     leading = 'tile',
 }: SkeletonRowsProps): ReactNode {
-    const { t } = useTranslation()
-
     return (
-        <View
-            accessible
-            role="progressbar"
-            aria-label={t('common.loading')}
-            style={styles.rows}
-        >
+        <SkeletonFrame style={styles.rows}>
             {Array.from({ length: rowCount }, (_, index) => (
                 <View key={index} style={styles.row}>
                     <SkeletonBlock {...LEADING_SHAPES[leading]} />
@@ -63,7 +84,7 @@ export function SkeletonRows({
                     </View>
                 </View>
             ))}
-        </View>
+        </SkeletonFrame>
     )
 }
 

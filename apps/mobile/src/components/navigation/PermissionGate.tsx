@@ -2,9 +2,7 @@ import { hasPermission, type Permission } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useMembership } from '../../context/MemberContext'
-import { useCloseScreen } from '../../hooks/useCloseScreen'
-import { ActionButton } from '../controls/ActionButton'
-import { MessageState } from '../feedback/MessageState'
+import { UnavailableState } from '../feedback/UnavailableState'
 import { Screen } from '../layout/Screen'
 import { ScreenHeader } from '../layout/ScreenHeader'
 
@@ -20,23 +18,17 @@ export function PermissionGate({
 }: PermissionGateProps): ReactNode {
     const { t } = useTranslation()
     const { member } = useMembership()
-    const closeScreen = useCloseScreen()
 
     if (hasPermission(member, permission)) {
         return children
     }
     return (
         <Screen header={<ScreenHeader />}>
-            <MessageState
+            <UnavailableState
                 icon="lock-outline"
                 title={t('errors.notPermitted.title')}
                 hint={t('errors.notPermitted.hint')}
-            >
-                <ActionButton
-                    label={t('common.goBack')}
-                    onPress={closeScreen}
-                />
-            </MessageState>
+            />
         </Screen>
     )
 }

@@ -1,17 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { FilterChip } from '../../components/controls/FilterChip'
 import { RadioRow } from '../../components/controls/RadioRow'
-import { SearchField } from '../../components/controls/SearchField'
-import { InlineHint } from '../../components/feedback/InlineHint'
-import { ItemList } from '../../components/items/ItemList'
-import { ModalSheet } from '../../components/layout/ModalSheet'
-import { PageBlock } from '../../components/layout/PageBlock'
+import { ItemSearchSheet } from '../../components/items/ItemSearchSheet'
 import { useMembership } from '../../context/MemberContext'
 import { useDisclosure } from '../../hooks/useDisclosure'
-import { useItemSearchQuery } from '../../hooks/useSearchQuery'
 import { useFindItemQuery } from '../../store/endpoints/itemApi'
 import { joinParts } from '../../utils/joinParts'
 
@@ -26,10 +20,7 @@ export function ItemFilterChip({
 }: ItemFilterChipProps): ReactNode {
     const { t } = useTranslation()
     const { getSiteName } = useMembership()
-    const { height } = useWindowDimensions()
     const sheet = useDisclosure()
-    const [searchText, setSearchText] = useState('')
-    const search = useItemSearchQuery(searchText)
     const itemName = useFindItemQuery(itemId ?? skipToken).currentData?.item
         .name
 
@@ -48,51 +39,32 @@ export function ItemFilterChip({
                 onPress={sheet.onOpen}
             />
             {sheet.isOpen && (
-                <ModalSheet title={t('audit.item')} onDismiss={sheet.onClose}>
-                    <PageBlock style={styles.search}>
-                        <SearchField
-                            placeholder={t('inventory.search')}
-                            value={searchText}
-                            onChange={setSearchText}
+                <ItemSearchSheet
+                    title={t('audit.item')}
+                    placeholder={t('inventory.search')}
+                    header={
+                        <RadioRow
+                            title={t('audit.allItems')}
+                            isChecked={itemId === undefined}
+                            onPress={() => {
+                                selectItem()
+                            }}
                         />
-                    </PageBlock>
-                    <View style={[styles.list, { height }]}>
-                        <ItemList
-                            filter={{ search }}
-                            header={
-                                <RadioRow
-                                    title={t('audit.allItems')}
-                                    isChecked={itemId === undefined}
-                                    onPress={() => {
-                                        selectItem()
-                                    }}
-                                />
-                            }
-                            emptyState={
-                                <InlineHint text={t('common.noMatches')} />
-                            }
-                            renderRow={({ id, name, serial, siteId }) => (
-                                <RadioRow
-                                    title={name}
-                                    subtitle={joinParts([
-                                        getSiteName(siteId),
-                                        serial,
-                                    ])}
-                                    isChecked={id === itemId}
-                                    onPress={() => {
-                                        selectItem(id)
-                                    }}
-                                />
-                            )}
+                    }
+
+                    renderRow={({ id, name, serial, siteId }) => (
+                        <RadioRow
+                            title={name}
+                            subtitle={joinParts([getSiteName(siteId), serial])}
+                            isChecked={id === itemId}
+                            onPress={() => {
+                                selectItem(id)
+                            }}
                         />
-                    </View>
-                </ModalSheet>
+                    )}
+                    onDismiss={sheet.onClose}
+                />
             )}
         </>
     )
 }
-
-const styles = StyleSheet.create({
-    search: { paddingVertical: 8 },
-    list: { flexShrink: 1 },
-})

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import {
     hasPermission,
     MAINTENANCE_STATES,
@@ -15,12 +14,12 @@ import { MessageState } from '../../components/feedback/MessageState'
 import { QueryContent } from '../../components/feedback/QueryContent'
 import { SiteChip } from '../../components/items/SiteChip'
 import { PageBlock } from '../../components/layout/PageBlock'
+import { PagedList } from '../../components/layout/PagedList'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { AfterFirstSync } from '../../components/sync/AfterFirstSync'
 import { ConnectionBadge } from '../../components/sync/ConnectionBadge'
 import { useMembership } from '../../context/MemberContext'
-import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useListMaintenanceReportsInfiniteQuery } from '../../store/endpoints/itemApi'
 import { ReportCard } from './ReportCard'
 
@@ -94,7 +93,6 @@ interface ReportListProps {
 }
 
 function ReportList({ filter, emptyState }: ReportListProps): ReactNode {
-    const pullToRefresh = usePullToRefresh()
     const query = useListMaintenanceReportsInfiniteQuery(filter)
     const reports = query.data?.pages.flatMap((page) => page.rows) ?? []
 
@@ -106,24 +104,14 @@ function ReportList({ filter, emptyState }: ReportListProps): ReactNode {
         )
     }
     return (
-        <FlashList
-            {...pullToRefresh}
-            data={reports}
-            keyExtractor={(report) => report.id}
-            renderItem={({ item: report }) => <ReportCard report={report} />}
-            onEndReached={() => {
-                if (query.hasNextPage) {
-                    void query.fetchNextPage()
-                }
-            }}
-            onEndReachedThreshold={2}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
+        <PagedList
+            query={query}
+            rows={reports}
+            renderRow={(report) => <ReportCard report={report} />}
         />
     )
 }
 
 const styles = StyleSheet.create({
     filters: { paddingTop: 4, paddingBottom: 8, gap: 6 },
-    list: { paddingBottom: 16 },
 })

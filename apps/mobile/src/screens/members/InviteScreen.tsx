@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { FailureState } from '../../components/feedback/FailureState'
-import { NotFoundState } from '../../components/feedback/NotFoundState'
+import { UnavailableState } from '../../components/feedback/UnavailableState'
 import { RequestDialog } from '../../components/feedback/RequestDialog'
 import { RequestNotice } from '../../components/feedback/RequestNotice'
 import { SkeletonRows } from '../../components/feedback/Skeleton'
@@ -42,7 +42,7 @@ export function InviteScreen(): ReactNode {
         return query.error ? (
             <FailureState error={query.error} onRetry={query.refetch} />
         ) : (
-            <NotFoundState
+            <UnavailableState
                 icon="email-open-outline"
                 title={t('members.invites.closed.title')}
                 hint={t('members.invites.closed.hint')}

@@ -2,7 +2,7 @@ import type { Member } from '@tapcrib/domain'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { NotFoundState } from '../../components/feedback/NotFoundState'
+import { UnavailableState } from '../../components/feedback/UnavailableState'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { DirectoryPlaceholder } from '../../components/sync/DirectoryPlaceholder'
@@ -28,7 +28,7 @@ export function MemberGate({ children }: MemberGateProps): ReactNode {
             {members.length === 0 ? (
                 <DirectoryPlaceholder />
             ) : (
-                <NotFoundState
+                <UnavailableState
                     icon="account-question-outline"
                     title={t('members.notFound.title')}
                     hint={t('members.notFound.hint')}

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { SkeletonBlock } from '../../components/feedback/Skeleton'
+import {
+    SkeletonBlock,
+    SkeletonFrame,
+} from '../../components/feedback/Skeleton'
 import { TonalCard } from '../../components/layout/TonalCard'
 import { PAGE_MARGIN } from '../../theme/theme'
 
@@ -9,15 +11,8 @@ const BAR_HEIGHTS = [48, 28, 132, 96, 76, 108, 60]
 const ROW_COUNT = 6
 
 export function ReportSkeleton(): ReactNode {
-    const { t } = useTranslation()
-
     return (
-        <View
-            accessible
-            role="progressbar"
-            aria-label={t('common.loading')}
-            style={styles.content}
-        >
+        <SkeletonFrame style={styles.content}>
             <TonalCard style={styles.card}>
                 <SkeletonBlock width="55%" height={24} />
                 <View style={styles.row}>
@@ -37,7 +32,7 @@ export function ReportSkeleton(): ReactNode {
                     <SkeletonBlock width="14%" height={14} />
                 </View>
             ))}
-        </View>
+        </SkeletonFrame>
     )
 }
 

@@ -5,14 +5,14 @@ import type { IconName } from '../AppIcon'
 import { ActionButton } from '../controls/ActionButton'
 import { MessageState } from './MessageState'
 
-interface NotFoundStateProps {
+interface UnavailableStateProps {
     readonly icon: IconName
     readonly title: string
     readonly hint: string
 }
 
-/** The content of a route whose record does not exist. */
-export function NotFoundState(props: NotFoundStateProps): ReactNode {
+/** The content of a route whose record does not exist, or that the member may not use. */
+export function UnavailableState(props: UnavailableStateProps): ReactNode {
     const { t } = useTranslation()
     const closeScreen = useCloseScreen()
 
