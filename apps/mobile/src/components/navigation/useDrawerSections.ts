@@ -20,7 +20,7 @@ export function useDrawerSections(): DrawerEntry[][] {
     const { t } = useTranslation()
     const openReportCount = useOpenReportCount()
     const conflictCount = useConflictCount()
-    const syncStatus = useSyncStatus()
+    const syncLabel = useSyncLabel()
 
     return [
         [
@@ -46,7 +46,7 @@ export function useDrawerSections(): DrawerEntry[][] {
                 href: '/sync',
                 label: t('navigation.sync'),
                 icon: 'cloud-sync-outline',
-                status: syncStatus,
+                status: syncLabel,
             },
         ],
         [
@@ -92,7 +92,7 @@ function useConflictCount(): string | undefined {
     return data ? String(data) : undefined
 }
 
-function useSyncStatus(): string | undefined {
+function useSyncLabel(): string | undefined {
     const { t } = useTranslation()
     const waitingCount = useAppSelector(selectWaitingCount)
     const refusedCount = useAppSelector((state) => state.sync.refusedCount)

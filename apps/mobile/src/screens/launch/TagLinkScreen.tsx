@@ -5,7 +5,7 @@ import { useHomeHref } from '../../hooks/useHomeHref'
 import { useAppDispatch } from '../../store/hooks'
 import { tagLinkReceived } from '../../store/slices/tagLink'
 
-/** The target of a written tag's link. It stores the UID for `LaunchHandler` and closes. */
+/** The target of a written tag's link. It stores the UID for `TagLinkHandler` and closes. */
 export function TagLinkScreen(): ReactNode {
     const { uid } = useLocalSearchParams<{ uid: string }>()
     const dispatch = useAppDispatch()

@@ -43,7 +43,7 @@ export function useTagNavigation(shownItemId?: string): TagNavigation {
         }
     }
 
-    async function resolveTag(tagUid: string): Promise<void> {
+    async function navigateToTag(tagUid: string): Promise<void> {
         setUnknownTag(null)
         const lookup = await dispatch(lookUpTag(tagUid))
         if (lookup.status === 'found') {
@@ -62,7 +62,7 @@ export function useTagNavigation(shownItemId?: string): TagNavigation {
         isLookingUp: isRunning,
         failure,
         unknownTag,
-        openTag: (tagUid) => void runTask(() => resolveTag(tagUid)),
+        openTag: (tagUid) => void runTask(() => navigateToTag(tagUid)),
         dismissUnknownTag: () => {
             setUnknownTag(null)
         },
