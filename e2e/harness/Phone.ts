@@ -38,6 +38,12 @@ export class Phone {
         return this.startApp()
     }
 
+    /** Returning to the foreground starts a sync. */
+    async reopenApp(): Promise<void> {
+        await this.controls.setForeground(false)
+        await this.controls.setForeground(true)
+    }
+
     /** Navigates within the running app. */
     async openRoute(href: string): Promise<void> {
         await this.page.evaluate(

@@ -81,6 +81,8 @@ test('a retry after a lost response adds the items once', async ({
     await phone.pressButton('Import 2 items')
     await failedRequest
     restoreResponses()
+    // The button is disabled until a sync succeeds, and the next poll is up to 15 seconds away.
+    await phone.reopenApp()
 
     await phone.pressButton('Import 2 items')
 

@@ -2,7 +2,6 @@ import type { Role } from '@tapcrib/domain'
 import {
     expect,
     test,
-    type Phone,
     type TestMember,
     type TestOrganisation,
 } from '../harness'
@@ -11,12 +10,6 @@ const NOT_PERMITTED = 'Not available for your role'
 
 function setRole({ owner }: TestOrganisation, member: TestMember, role: Role) {
     return owner.api.sendRequest('PATCH', `/members/${member.id}`, { role })
-}
-
-/** Returning to the foreground starts a sync. */
-async function reopenApp(phone: Phone) {
-    await phone.controls.setForeground(false)
-    await phone.controls.setForeground(true)
 }
 
 test('a demotion hides tabs and actions', async ({
@@ -36,7 +29,7 @@ test('a demotion hides tabs and actions', async ({
     await ownerPhone.getByRole('radio', /^Site worker/).click()
     await ownerPhone.pressButton('Save')
     await expect(ownerPhone.getByRole('button', /^Site worker/)).toBeVisible()
-    await reopenApp(adminPhone)
+    await adminPhone.reopenApp()
 
     await expect(adminPhone.getByRole('tab', 'Reports')).toBeHidden()
     await expect(adminPhone.getByRole('button', 'New item')).toBeHidden()
@@ -55,7 +48,7 @@ test('a promotion shows the items of other sites', async ({
     await expect(phone.getByText('No items yet')).toBeVisible()
 
     await setRole(organisation, worker, 'office')
-    await reopenApp(phone)
+    await phone.reopenApp()
 
     await expect(phone.getByText('Ladder')).toBeVisible()
 })

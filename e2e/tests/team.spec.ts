@@ -95,8 +95,7 @@ test("a removed member's app says so", async ({ organisation, startPhone }) => {
     await ownerPhone.pressButton('Remove member')
     await ownerPhone.pressButton('Remove')
     await expect(ownerPhone.getByText('Team · 1')).toBeVisible()
-    await workerPhone.controls.setForeground(false)
-    await workerPhone.controls.setForeground(true)
+    await workerPhone.reopenApp()
 
     await expect(
         workerPhone.getByText('You are no longer a member'),
