@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { useAppSelector } from '../../store/hooks'
 import { selectWaitingCount } from '../../store/slices/sync'
 import { RADIUS, TOUCH_TARGET } from '../../theme/theme'
@@ -16,16 +17,20 @@ export function ConnectionBadge(): ReactNode {
     const hasSyncFailed = useAppSelector((state) => state.sync.failure !== null)
     const refusedCount = useAppSelector((state) => state.sync.refusedCount)
     const waitingCount = useAppSelector(selectWaitingCount)
+    const isNarrow = useIsNarrow()
     const waitingLabel =
         waitingCount > 0 && t('common.waitingCount', { count: waitingCount })
 
     function renderBadge(): ReactNode {
         if (!isOnline) {
+            // The full label would cut off the title of a narrow header.
+            const countLabel =
+                waitingLabel && isNarrow ? String(waitingCount) : waitingLabel
             return (
                 <Badge
                     tone="neutral"
                     icon="cloud-off-outline"
-                    label={joinParts([t('common.offline'), waitingLabel])}
+                    label={joinParts([t('common.offline'), countLabel])}
                 />
             )
         }

@@ -10,12 +10,16 @@ import { AppText } from '../AppText'
 export function FirstSyncNotice(): ReactNode {
     const { t } = useTranslation()
     const progress = useAppSelector((state) => state.sync.progress)
+    const hasFailed = useAppSelector((state) => state.sync.failure !== null)
 
     return (
         progress && (
             <View style={styles.notice}>
                 <AppText variant="labelMedium" tone="muted">
-                    {t('common.firstSync', progress)}
+                    {t(
+                        hasFailed ? 'sync.firstSyncPaused' : 'common.firstSync',
+                        progress,
+                    )}
                 </AppText>
                 <View>
                     <ProgressBar

@@ -1,20 +1,21 @@
 import type { ConflictState } from '@tapcrib/domain'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { FlatList, StyleSheet } from 'react-native'
+import { Divider } from 'react-native-paper'
 import { SegmentedControl } from '../../components/controls/SegmentedControl'
 import { MessageState } from '../../components/feedback/MessageState'
-import { Notice } from '../../components/feedback/Notice'
 import { QueryContent } from '../../components/feedback/QueryContent'
-import { SkeletonBlock } from '../../components/feedback/Skeleton'
+import { RequestNotice } from '../../components/feedback/RequestNotice'
+import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { TonalCard } from '../../components/layout/TonalCard'
 import { PermissionGate } from '../../components/navigation/PermissionGate'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useListConflictsInfiniteQuery } from '../../store/endpoints/conflictApi'
-import { useAppSelector } from '../../store/hooks'
-import { PAGE_MARGIN, RADIUS } from '../../theme/theme'
+import { PAGE_MARGIN } from '../../theme/theme'
 import { joinParts } from '../../utils/joinParts'
 import { ConflictCard } from './ConflictCard'
 
@@ -33,7 +34,6 @@ export function ConflictsScreen(): ReactNode {
 function ConflictList(): ReactNode {
     const { t } = useTranslation()
     const pullToRefresh = usePullToRefresh()
-    const isOnline = useAppSelector(({ sync }) => sync.isOnline)
     const [state, setState] = useState<ConflictState>('open')
     const query = useListConflictsInfiniteQuery(state)
     const conflicts = query.currentData?.pages.flatMap(({ rows }) => rows)
@@ -57,13 +57,7 @@ function ConflictList(): ReactNode {
                     value={state}
                     onChange={setState}
                 />
-                {!isOnline && conflicts && (
-                    <Notice
-                        tone="neutral"
-                        icon="cloud-off-outline"
-                        title={t('errors.needsConnection')}
-                    />
-                )}
+                {conflicts && <RequestNotice />}
             </PageBlock>
             <FlatList
                 {...pullToRefresh}
@@ -99,23 +93,22 @@ function ConflictList(): ReactNode {
 }
 
 function ConflictSkeleton(): ReactNode {
-    const { t } = useTranslation()
-
     return (
-        <View
-            accessible
-            role="progressbar"
-            aria-label={t('common.loading')}
-            style={styles.skeleton}
-        >
-            <SkeletonBlock height={300} radius={RADIUS.card} />
-            <SkeletonBlock height={300} radius={RADIUS.card} />
-        </View>
+        <TonalCard style={styles.skeleton}>
+            <SkeletonRows rowCount={1} />
+            <Divider horizontalInset />
+            <SkeletonRows rowCount={3} leading="circle" />
+        </TonalCard>
     )
 }
 
 const styles = StyleSheet.create({
     controls: { paddingTop: 4, paddingBottom: 10 },
     content: { flexGrow: 1, paddingBottom: 16 },
-    skeleton: { paddingHorizontal: PAGE_MARGIN, paddingTop: 6, gap: 12 },
+    skeleton: {
+        marginHorizontal: PAGE_MARGIN,
+        marginTop: 6,
+        paddingVertical: 8,
+        gap: 8,
+    },
 })

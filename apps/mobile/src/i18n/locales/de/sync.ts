@@ -4,6 +4,8 @@ export const sync: typeof english = {
     syncNow: 'Jetzt abgleichen',
     lastSync: 'Letzter Abgleich: {{time}}',
     lastSyncToday: 'Letzter Abgleich: heute, {{time}}',
+    firstSyncPaused:
+        'Pausiert: {{loadedCount, number}} von {{totalCount, number}} Geräten gespeichert',
     notRefreshed: 'Nicht aktualisiert. Zuletzt geladen: {{time}}',
     storedItems_one:
         '{{count}} Gerät ist auf diesem Handy gespeichert und ohne Empfang nutzbar.',
@@ -56,7 +58,7 @@ export const sync: typeof english = {
     discard: {
         title: 'Endgültig verwerfen?',
         message:
-            'Das wurde nie auf dem Server gespeichert. Text und Fotos werden von diesem Handy gelöscht.',
+            'Diese Arbeit wurde nicht übernommen. Text und Fotos werden von diesem Handy gelöscht.',
         confirm: 'Verwerfen',
     },
     unsent: {

@@ -2,6 +2,8 @@ export const sync = {
     syncNow: 'Sync now',
     lastSync: 'Last synced {{time}}',
     lastSyncToday: 'Last synced today at {{time}}',
+    firstSyncPaused:
+        'Paused: {{loadedCount, number}} of {{totalCount, number}} items saved',
     notRefreshed: 'Could not refresh. Last loaded {{time}}',
     storedItems_one:
         '{{count}} item is on this phone and works without signal.',
@@ -14,7 +16,7 @@ export const sync = {
         },
         refused: {
             title: 'Not everything was applied',
-            hint: 'Check the list below, and do again what is still needed.',
+            hint: 'Check the list and redo what is still needed.',
         },
         sending: {
             title: 'Sending your changes',
@@ -54,7 +56,7 @@ export const sync = {
     discard: {
         title: 'Discard for good?',
         message:
-            'This was never saved on the server. Its text and photos will be deleted from this phone.',
+            'This work has not been applied. Its text and photos will be deleted from this phone.',
         confirm: 'Discard',
     },
     unsent: {
