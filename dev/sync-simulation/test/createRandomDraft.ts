@@ -20,8 +20,7 @@ const WEIGHT_BY_TYPE = {
     assign_item: 6,
     create_item: 1,
     retire_item: 0.3,
-    write_off_item: 1,
-    mark_item_missing: 1,
+    write_off_item: 3,
 }
 
 /** Returns an action that the app would offer on `phone`, or null if there is none. */

@@ -1,11 +1,13 @@
 import { lookUpTag } from '@tapcrib/mobile/store/thunks/items'
 import { createRandomDraft, TAG_UIDS } from './createRandomDraft'
 
+const OFFLINE_ACTION_COUNT = 8
 const MAX_CLOCK_ERROR_MS = 3 * 24 * 60 * 60 * 1000
 
 /** Each `value` takes the simulation and one of its phones. */
 export const WEIGHTED_STEPS = [
-    { value: submitAction, weight: 35 },
+    { value: submitAction, weight: 22 },
+    { value: workOffline, weight: 3 },
     { value: advanceSync, weight: 45 },
     { value: finishSync, weight: 6 },
     { value: dropConnection, weight: 6 },
@@ -22,6 +24,16 @@ async function submitAction(simulation, phone) {
     const draft = await createRandomDraft(simulation, phone)
     if (draft) {
         await phone.submitAction(draft)
+    }
+}
+
+/** Builds a longer queue, with a change of the clock in its middle. */
+async function workOffline(simulation, phone) {
+    for (let index = 0; index < OFFLINE_ACTION_COUNT; index += 1) {
+        if (index === OFFLINE_ACTION_COUNT / 2) {
+            setWrongClock(simulation, phone)
+        }
+        await submitAction(simulation, phone)
     }
 }
 
