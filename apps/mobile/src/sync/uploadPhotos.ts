@@ -52,7 +52,7 @@ export async function deleteUnusedPhotoFiles(
 }
 
 async function sendPhoto(
-    { apiClient, photoFiles, signal }: UploadContext,
+    { apiClient, photoFiles, getOwner, signal }: UploadContext,
     photoKey: string,
 ): Promise<Upload['status']> {
     if (photoFiles.getFileUri(photoKey) === null) {
@@ -68,7 +68,10 @@ async function sendPhoto(
         await apiClient.sendRequest('POST', '/media', {
             source: 'upload',
             body,
-            headers: { 'Idempotency-Key': photoKey },
+            headers: {
+                'Idempotency-Key': photoKey,
+                'X-Member-Id': getOwner().member.id,
+            },
             timeoutMs: UPLOAD_TIMEOUT_MS,
             signal,
         })

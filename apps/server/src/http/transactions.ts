@@ -35,6 +35,7 @@ export function runAsMember<Result>(
         if (!member || !organisation) {
             throw new NoMembershipError()
         }
+        assertExpectedMember(request, member)
         assertRouteAccess(request, member)
         return work({ db, now, member, organisation })
     })
@@ -65,6 +66,14 @@ export async function beginWrite(
     // Read after the lock, so that timestamps follow the applied order.
     const now = request.server.dependencies.clock.getNow().toISOString()
     return { db, now, deviceId, ...membership, ...lock }
+}
+
+/** A phone's queue and cache belong to one membership, while its token outlives a change of organisation. */
+function assertExpectedMember(request: FastifyRequest, member: Member): void {
+    const expectedMemberId = request.headers['x-member-id'] ?? member.id
+    if (expectedMemberId !== member.id) {
+        throw new NoMembershipError()
+    }
 }
 
 function assertRouteAccess(request: FastifyRequest, member: Member): void {

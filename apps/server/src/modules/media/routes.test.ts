@@ -247,3 +247,11 @@ describe('with an unwritable media directory', () => {
         expect((await otherOwner.get(`/media/${key}`)).status).toBe(200)
     })
 })
+
+it('refuses an upload that was queued under another membership', async () => {
+    const response = await owner.post('/media', buildFileForm(jpeg), {
+        'x-member-id': randomUUID(),
+    })
+
+    expect(response.body).toMatchObject({ code: 'no_membership' })
+})
