@@ -7,7 +7,11 @@ import {
     type ImageRef,
 } from 'expo-image-manipulator'
 import { launchImageLibraryAsync } from 'expo-image-picker'
+import { Platform } from 'react-native'
+import { waitMilliseconds } from '../../utils/waitMilliseconds'
 import type { PhotoService } from '../photos'
+
+const IOS_PICKER_DISMISSAL_MS = 600
 
 export const photos: PhotoService = {
     // The system picker needs no permission, so the result is never `denied`.
@@ -21,6 +25,11 @@ export const photos: PhotoService = {
             allowsMultipleSelection: maxCount > 1,
             selectionLimit: maxCount,
         })
+        // The library resolves while the picker is closing. A `Modal` that
+        // unmounts meanwhile stays presented, and blocks every touch.
+        if (Platform.OS === 'ios') {
+            await waitMilliseconds(IOS_PICKER_DISMISSAL_MS)
+        }
         // Android's fallback for the photo picker ignores selectionLimit.
         const uris = (assets ?? []).slice(0, maxCount).map(({ uri }) => uri)
         return { status: 'picked', uris }

@@ -4,6 +4,7 @@ import NfcManager, {
     NfcEvents,
     NfcTech,
 } from 'react-native-nfc-manager'
+import { waitMilliseconds } from '../../../utils/waitMilliseconds'
 import type { ReadSessionOptions, TagRead } from '../../nfc'
 import { parseTagRead } from './parseTagRead'
 import type { TagReader } from './TagReader'
@@ -118,8 +119,4 @@ function closeSession(errorMessage?: string): Promise<void> {
             : NfcManager.invalidateSessionWithErrorIOS(errorMessage),
         { timeoutMs: CLOSE_TIMEOUT_MS },
     )
-}
-
-function waitMilliseconds(delayMs: number): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve, delayMs))
 }
