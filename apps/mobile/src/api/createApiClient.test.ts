@@ -1,3 +1,4 @@
+import { getEventListeners } from 'node:events'
 import { createApiClient } from './createApiClient'
 
 function createFixture(fetch) {
@@ -83,6 +84,15 @@ it('does not report a cancelled request', async () => {
     await failure
 
     expect(onResult).not.toHaveBeenCalled()
+})
+
+it('leaves no listener on the signal of a completed request', async () => {
+    const { sendRequest } = createFixture(async () => Response.json({}))
+    const { signal } = new AbortController()
+
+    await sendRequest('GET', '/items', { signal })
+
+    expect(getEventListeners(signal, 'abort')).toHaveLength(0)
 })
 
 it('does not report the 401 of a previous session', async () => {

@@ -102,17 +102,18 @@ async function fetchResult(
     init: RequestInit,
     { timeoutMs = DEFAULT_TIMEOUT_MS, signal }: RequestOptions,
 ): Promise<RequestResult> {
-    const timeout = new AbortController()
-    const timer = setTimeout(() => {
-        timeout.abort()
-    }, timeoutMs)
+    const request = new AbortController()
+    const abortRequest = (): void => {
+        request.abort()
+    }
+    const timer = setTimeout(abortRequest, timeoutMs)
+    // Expo's `AbortSignal.any` would leave a listener on the sync loop's signal for each request.
+    signal?.addEventListener('abort', abortRequest)
+    if (signal?.aborted) {
+        abortRequest()
+    }
     try {
-        const response = await fetch(url, {
-            ...init,
-            signal: signal
-                ? AbortSignal.any([signal, timeout.signal])
-                : timeout.signal,
-        })
+        const response = await fetch(url, { ...init, signal: request.signal })
         if (!response.ok) {
             return { failure: await readFailure(response) }
         }
@@ -121,10 +122,11 @@ async function fetchResult(
             response.status === 204 ? null : await response.json()
         return { body, failure: null }
     } catch (error) {
-        const code = timeout.signal.aborted ? 'timeout' : 'offline'
+        const code = request.signal.aborted ? 'timeout' : 'offline'
         return { failure: { code, message: String(error) } }
     } finally {
         clearTimeout(timer)
+        signal?.removeEventListener('abort', abortRequest)
     }
 }
 
