@@ -10,11 +10,11 @@ import { ActionBar } from '../../components/layout/ActionBar'
 import { IconRow } from '../../components/layout/IconRow'
 import { ModalSheet } from '../../components/layout/ModalSheet'
 import { useDisclosure } from '../../hooks/useDisclosure'
+import { useUnsentCount } from '../../hooks/useUnsentCount'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { selectAccount } from '../../store/slices/session'
 import { snackbarShown } from '../../store/slices/snackbar'
 import { deleteAccount } from '../../store/thunks/session'
-import { useUnsentCount } from './useUnsentCount'
 
 interface DeleteAccountRowProps {
     readonly isLastOwner?: boolean

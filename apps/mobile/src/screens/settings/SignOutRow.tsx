@@ -4,10 +4,10 @@ import { RequestDialog } from '../../components/feedback/RequestDialog'
 import { IconRow } from '../../components/layout/IconRow'
 import { useAsyncTask } from '../../hooks/useAsyncTask'
 import { useDisclosure } from '../../hooks/useDisclosure'
+import { useUnsentCount } from '../../hooks/useUnsentCount'
 import { describeFailure } from '../../i18n/describeFailure'
 import { useAppDispatch } from '../../store/hooks'
 import { signOut } from '../../store/thunks/session'
-import { useUnsentCount } from './useUnsentCount'
 
 /** Asks first if signing out would delete work that the server does not have. */
 export function SignOutRow(): ReactNode {

@@ -10,8 +10,8 @@ import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { FirstSyncNotice } from '../../components/sync/FirstSyncNotice'
 import { useAsyncTask } from '../../hooks/useAsyncTask'
+import { useUnsentCount } from '../../hooks/useUnsentCount'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
-import { selectWaitingCount } from '../../store/slices/sync'
 import { enableOfflineStorage } from '../../store/thunks/offlineStorage'
 import { requestSyncAndWait } from '../../store/thunks/sync'
 import { QueueList } from './QueueList'
@@ -20,9 +20,7 @@ import { useSyncStatus } from './useSyncStatus'
 export function SyncScreen(): ReactNode {
     const { t } = useTranslation()
     const status = useSyncStatus()
-    const hasUnsentWork = useAppSelector(
-        (state) => selectWaitingCount(state) + state.sync.refusedCount > 0,
-    )
+    const hasUnsentWork = useUnsentCount() > 0
 
     return (
         <Screen

@@ -1,4 +1,3 @@
-import { ITEM_STATUSES } from '@tapcrib/domain'
 import { isSameDay } from 'date-fns/isSameDay'
 import { useTranslation } from 'react-i18next'
 import type { IconName } from '../../components/AppIcon'
@@ -9,6 +8,7 @@ import { useAppSelector } from '../../store/hooks'
 import { selectWaitingCount } from '../../store/slices/sync'
 import type { RootState } from '../../store/types'
 import type { Tone } from '../../theme/theme'
+import { sumItemCounts } from '../../utils/sumItemCounts'
 
 const STYLE_BY_STATUS = {
     storageOff: { icon: 'cloud-outline', tone: 'neutral' },
@@ -37,10 +37,7 @@ export function useSyncStatus(): SyncStatus {
         {},
         { skip: status !== 'upToDate' },
     )
-    const count = ITEM_STATUSES.reduce(
-        (sum, itemStatus) => sum + (counts?.[itemStatus] ?? 0),
-        0,
-    )
+    const count = counts ? sumItemCounts(counts) : 0
 
     return {
         ...STYLE_BY_STATUS[status],

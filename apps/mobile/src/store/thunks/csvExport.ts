@@ -1,14 +1,13 @@
 import {
-    ITEM_STATUSES,
     MAX_PAGE_SIZE,
     type EventFilter,
     type Item,
-    type ItemCounts,
     type Page,
     type ReportType,
 } from '@tapcrib/domain'
 import { ApiError } from '../../api/ApiError'
 import type { Directory } from '../../repositories/ItemRepository'
+import { sumItemCounts } from '../../utils/sumItemCounts'
 import type { AppThunk } from '../types'
 import { requestSyncAndWait } from './sync'
 
@@ -72,8 +71,4 @@ export function createItemLoader(siteId: string | undefined): PageLoader<Item> {
 
 export function createArrayLoader<Row>(rows: Row[]): PageLoader<Row> {
     return () => () => Promise.resolve({ rows, nextCursor: null })
-}
-
-export function sumItemCounts(counts: ItemCounts): number {
-    return ITEM_STATUSES.reduce((sum, status) => sum + counts[status], 0)
 }

@@ -1,5 +1,5 @@
-import { useAppSelector } from '../../store/hooks'
-import { selectWaitingCount } from '../../store/slices/sync'
+import { useAppSelector } from '../store/hooks'
+import { selectWaitingCount } from '../store/slices/sync'
 
 /** Counts the waiting and refused actions and photos, which ending the session deletes. */
 export function useUnsentCount(): number {
