@@ -5,7 +5,7 @@ import type { TestOrganisation } from './TestOrganisation'
 /** Picks a file with `content` on the first screen of the import. */
 export async function chooseImportFile(
     phone: Phone,
-    content: string,
+    content: string | Uint8Array<ArrayBuffer>,
     fileName = 'Tool list 2027.csv',
 ): Promise<void> {
     await phone.controls.setNextDocument(fileName, content)

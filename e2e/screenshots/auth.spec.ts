@@ -32,3 +32,37 @@ test('server failure', async ({ startPhone }) => {
     await expect(phone.getByRole('alert')).toBeVisible()
     await captureScreen(phone, 'send-failed')
 })
+
+test('a timeout', async ({ startPhone }) => {
+    const phone = await startPhone()
+    await phone.network.holdRequests('POST /auth/request')
+
+    await phone.fillField('Work email', createEmail('sam'))
+    await phone.pressButton('Send code')
+
+    await expect(phone.getByText(/^The server took too long/)).toBeVisible()
+    await captureScreen(phone, 'timeout')
+})
+
+test('a wrong code', async ({ startPhone }) => {
+    const phone = await startPhone()
+    await phone.network.failRequests('POST /auth/verify', {
+        code: 'unauthorized',
+    })
+
+    await phone.signIn(createEmail('sam'))
+
+    await expect(phone.getByText('Code not valid')).toBeVisible()
+    await captureScreen(phone, 'code-not-valid')
+})
+
+test('an expired session', async ({ organisation, startPhone }) => {
+    const phone = await startPhone(organisation.owner)
+    await expect(phone.getByText('Tap tag')).toBeVisible()
+    await organisation.owner.api.sendRequest('POST', '/auth/sign-out')
+
+    await phone.restartApp()
+
+    await expect(phone.getByText('Your session has ended')).toBeVisible()
+    await captureScreen(phone, 'session-expired')
+})

@@ -1,3 +1,4 @@
+import { buildWorkbook } from '../../apps/server/src/modules/imports/test/files'
 import { captureScreen, expect, test } from '../harness'
 import { chooseImportFile } from '../harness/imports'
 
@@ -76,4 +77,19 @@ test('files that cannot be imported', async ({ organisation, startPhone }) => {
     await phone.pressButton('Back')
     await phone.setOnline(false)
     await captureScreen(phone, 'offline')
+})
+
+test('a workbook with two sheets', async ({ organisation, startPhone }) => {
+    const workbook = buildWorkbook({
+        Tools: [['Name'], ['Jigsaw'], ['Step ladder']],
+        Machines: [['Name'], ['Generator 3 kW']],
+    })
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute('/import')
+    await chooseImportFile(phone, workbook, 'Inventory.xlsx')
+    await expect(phone.getByText('2 rows')).toBeVisible()
+    await captureScreen(phone, 'sheets')
+
+    await phone.pressButton('Sheet: Tools')
+    await captureScreen(phone, 'sheet-options')
 })

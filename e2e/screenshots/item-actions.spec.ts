@@ -61,6 +61,9 @@ test('a damaged return', async ({ organisation, startPhone }) => {
     const phone = await startPhone(organisation.owner)
     await phone.tapTag(drill.tagUid)
     await selectOption(phone, 'Damaged')
+    await phone.fillField('Note (optional)', 'The chuck slips under load.')
+    await captureScreen(phone, 'return-damaged')
+
     await phone.pressButton('Return')
     await expect(phone.getByText('Create report')).toBeVisible()
     await captureScreen(phone, 'damage-offer')

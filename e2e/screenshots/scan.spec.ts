@@ -59,3 +59,22 @@ test('reader problems', async ({ demo, startPhone }) => {
     await phone.controls.updateSettings({ nfcAvailability: 'unsupported' })
     await captureScreen(phone, 'nfc-unsupported')
 })
+
+test('a tag link', async ({ demo, createPhone }) => {
+    const [saw] = await fetchTaggedItems(demo.office, 'search=Circular saw')
+    const phone = await createPhone(demo.office)
+    await phone.startApp(`/t/${saw.tagUid}`)
+    await expect(phone.getByRole('heading', saw.name)).toBeVisible()
+    await captureScreen(phone, 'tag-link')
+
+    await phone.startApp(`/t/${createTagUid()}`)
+    await expect(phone.getByText('Tag not registered')).toBeVisible()
+    await captureScreen(phone, 'tag-link-not-registered')
+})
+
+test('nothing overdue', async ({ organisation, startPhone }) => {
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute('/overdue')
+    await expect(phone.getByText('Nothing is overdue')).toBeVisible()
+    await captureScreen(phone, 'overdue-empty')
+})

@@ -74,3 +74,12 @@ test('a site worker with unsent work', async ({ organisation, startPhone }) => {
     await expect(phone.getByText('You are no longer a member')).toBeVisible()
     await captureScreen(phone, 'removed')
 })
+
+test('blocked reminders', async ({ demo, startPhone }) => {
+    const phone = await startPhone(demo.site, {
+        settings: { notificationPermission: 'denied' },
+    })
+    await phone.openRoute('/settings')
+    await expect(phone.getByText('Notifications are blocked')).toBeVisible()
+    await captureScreen(phone, 'reminders-blocked')
+})

@@ -61,3 +61,15 @@ test('the states of the reader', async ({ organisation, startPhone }) => {
     await phone.controls.updateSettings({ nfcAvailability: 'unsupported' })
     await captureScreen(phone, 'nfc-unsupported')
 })
+
+test('before the items have loaded', async ({ organisation, createPhone }) => {
+    const phone = await createPhone(organisation.owner)
+    await phone.network.failRequests('GET /sync')
+    const releaseRequests = await phone.network.holdRequests('GET /sync')
+    await phone.startApp('/tagging')
+    await captureScreen(phone, 'loading')
+
+    releaseRequests()
+    await expect(phone.getByRole('button', 'Retry')).toBeVisible()
+    await captureScreen(phone, 'failed')
+})
