@@ -18,8 +18,6 @@ import { PAGE_MARGIN } from '../../theme/theme'
 import { joinParts } from '../../utils/joinParts'
 import { ReportBadges } from './ReportBadges'
 
-const NO_BREAK_SPACE = '\u00A0'
-
 const ICON_BY_TYPE: Record<MaintenanceType, IconName> = {
     fault: 'wrench-outline',
     inspection: 'clipboard-search-outline',
@@ -48,7 +46,7 @@ export function ReportCard({ report }: ReportCardProps): ReactNode {
                 subtitle={joinParts([
                     report.itemName !== undefined && typeName,
                     getMemberName(report.createdBy),
-                    dateText.replaceAll(' ', NO_BREAK_SPACE),
+                    dateText,
                 ])}
                 detail={
                     <>

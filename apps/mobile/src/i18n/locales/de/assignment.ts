@@ -5,7 +5,7 @@ export const assignment: typeof english = {
     members: 'Mitglieder',
     otherMembers: 'Weitere Mitglieder',
     noMembers: 'Kein Mitglied gefunden.',
-    holdsNothing: 'Hat nichts',
+    holdsNothing: 'Hat keine Geräte',
     holds_one: 'Hat {{count}} Gerät',
     holds_other: 'Hat {{count}} Geräte',
     overdueCount: '{{count}} überfällig',
@@ -24,7 +24,7 @@ export const assignment: typeof english = {
     returned: '{{item}} zurückgegeben.',
     damageOffer: {
         title: 'Wartungsmeldung anlegen?',
-        text: 'Beschreibe den Schaden und nimm das Werkzeug außer Betrieb, damit es niemand mitnimmt.',
+        text: 'Beschreibe den Schaden und nimm das Gerät außer Betrieb, damit es niemand mitnimmt.',
         accept: 'Meldung anlegen',
     },
 }

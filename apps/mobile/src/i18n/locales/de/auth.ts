@@ -1,7 +1,7 @@
 import type { auth as english } from '../en/auth'
 
 export const auth: typeof english = {
-    tagline: 'Werkzeug antippen und sehen, wo es ist und wer es hat.',
+    tagline: 'Werkzeug scannen und sehen, wo es ist und wer es hat.',
     email: 'E-Mail (Arbeit)',
     emailHint: 'Wir schicken dir einen 6-stelligen Code. Kein Passwort nötig.',
     emailInvalid: 'Gib eine Adresse wie name@firma.de ein',
@@ -9,7 +9,7 @@ export const auth: typeof english = {
     signIn: 'Anmelden',
     signOut: 'Abmelden',
     code: 'Anmeldecode',
-    codeTitle: 'Sieh in dein Postfach',
+    codeTitle: 'Schau in dein Postfach',
     codeText:
         'Gib den Code ein, den wir an {{email}} geschickt haben. Er gilt {{minutes}} Minuten.',
     codeInvalid: 'Code ungültig',

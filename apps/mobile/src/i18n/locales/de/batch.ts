@@ -5,7 +5,7 @@ export const batch: typeof english = {
     scanned: '{{count}} gescannt',
     systemPrompt:
         '{{count}} gescannt. Halte dein iPhone an den nächsten Sticker.',
-    emptyTitle: 'Scanne ein Werkzeug nach dem anderen',
+    emptyTitle: 'Scanne ein Gerät nach dem anderen',
     emptyHint: 'Danach gibst du alle auf einmal aus oder nimmst sie zurück.',
     emptyReturnHint: 'Danach gibst du alle auf einmal zurück.',
     sections: {
@@ -14,7 +14,7 @@ export const batch: typeof english = {
         excluded: 'Wird ausgelassen · {{count}}',
     },
     buttons: {
-        move: '{{count}} verlegen',
+        move: '{{count}} umlagern',
         return: '{{count}} zurückgeben',
         assign: '{{count}} ausgeben',
     },
@@ -22,7 +22,7 @@ export const batch: typeof english = {
     otherHolder: 'Jemand anderes hat es.',
     nothingEligible: 'Es gibt kein Gerät, für das das möglich ist.',
     returnHint: 'Ohne Markierung gelten alle als in Ordnung.',
-    damaged: 'Defekt',
+    damaged: 'Beschädigt',
     damagedItem: '{{item}} ist beschädigt',
     select: 'Auswählen',
     selected: '{{count}} ausgewählt',

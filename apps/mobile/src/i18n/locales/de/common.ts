@@ -25,13 +25,13 @@ export const common: typeof english = {
     tomorrow: 'Morgen',
     yesterday: 'Gestern',
     datePatterns: {
-        short: 'd. MMM',
-        weekday: 'EEE, d. MMM',
+        short: 'd.\u00A0MMM',
+        weekday: 'EEE, d.\u00A0MMM',
         long: 'EEEE, d. MMMM',
     },
     dateRange: {
         label: 'Datum',
-        any: 'Jedes Datum',
+        any: 'Gesamter Zeitraum',
         lastDays_one: 'Heute',
         lastDays_other: 'Letzte {{count}} Tage',
         custom: 'Zeitraum wählen',
@@ -44,7 +44,7 @@ export const common: typeof english = {
     waitingCount_one: '{{count}} wartet',
     waitingCount_other: '{{count}} warten',
     refusedCount: '{{count}} abgelehnt',
-    willSync: 'Wird synchronisiert, sobald du online bist.',
+    willSync: 'Wird abgeglichen, sobald du online bist.',
     firstSync:
         'Geräte werden gespeichert: {{loadedCount, number}} von {{totalCount, number}}',
     lastLoaded: 'Offline. Zuletzt geladen: {{time}}',

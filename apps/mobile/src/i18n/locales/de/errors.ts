@@ -51,12 +51,12 @@ export const errors: typeof english = {
         retired: 'Es wurde ausgemustert.',
         missing: 'Es ist als vermisst gemeldet.',
         not_missing: 'Es ist nicht als vermisst gemeldet.',
-        assignment_changed: 'Es hat inzwischen den Besitzer gewechselt.',
+        assignment_changed: 'Es wurde inzwischen neu ausgegeben.',
         same_holder: 'Diese Person hat es schon.',
         holder_inactive: 'Diese Person ist nicht mehr Mitglied.',
         due_date_out_of_range:
-            'Die Rückgabe muss zwischen heute und in einem Jahr liegen.',
-        site_changed: 'Es wurde inzwischen verlegt.',
+            'Die Frist muss zwischen heute und in einem Jahr liegen.',
+        site_changed: 'Es wurde inzwischen umgelagert.',
         same_site: 'Es ist schon an diesem Standort.',
         site_unavailable: 'Der Standort wurde archiviert.',
         tag_used: 'Tag gehört schon zu {{itemName}}',
@@ -71,7 +71,7 @@ export const errors: typeof english = {
             'Die Organisation braucht einen Inhaber. Ernenne zuerst jemand anderen.',
         site_name_used: 'Ein anderer Standort hat schon diesen Namen.',
         site_has_items:
-            'Am Standort sind noch Geräte. Verlege sie zuerst oder mustere sie aus.',
+            'Am Standort sind noch Geräte. Lagere sie zuerst um oder mustere sie aus.',
         site_is_home_site:
             'Der Standort ist der Stammstandort eines Mitglieds. Ändere das zuerst.',
         last_active_site:

@@ -7,11 +7,11 @@ export const inventory: typeof english = {
     allCategories: 'Alle Kategorien',
     empty: {
         title: 'Noch keine Geräte – scanne einen Tag',
-        hint: 'Klebe einen Tag auf ein Werkzeug und halte dein Handy daran.',
+        hint: 'Klebe einen Tag auf ein Gerät und halte dein Handy daran.',
         importList: 'Liste importieren',
         readerTitle: 'Noch keine Geräte',
         readerHint:
-            'Geräte erscheinen hier, sobald ein Admin sie anlegt oder hierher verlegt.',
+            'Geräte erscheinen hier, sobald ein Admin sie anlegt oder hierher umlagert.',
     },
     noResults: {
         title: 'Keine Geräte gefunden',
@@ -26,9 +26,9 @@ export const inventory: typeof english = {
         dueToday: 'Heute fällig',
         later: 'Später',
         returnItem: '{{item}} zurückgeben',
-        emptyTitle: 'Du hast keine Werkzeuge',
+        emptyTitle: 'Du hast keine Geräte',
         emptyHint:
-            'Werkzeuge, die an dich ausgegeben sind, stehen hier mit ihrer Frist.',
+            'Geräte, die an dich ausgegeben sind, stehen hier mit ihrer Frist.',
         openInventory: 'Bestand öffnen',
     },
 }

@@ -3,16 +3,16 @@ import type { itemActions as english } from '../en/itemActions'
 export const itemActions: typeof english = {
     edit: {
         title: 'Gerät bearbeiten',
-        moveForbidden: 'Nur Admins können ein Gerät verlegen.',
-        moveUnavailable: 'Nur ein verfügbares Gerät kann verlegt werden.',
+        moveForbidden: 'Nur Admins können ein Gerät umlagern.',
+        moveUnavailable: 'Nur ein verfügbares Gerät kann umgelagert werden.',
     },
     move: {
         from: 'Von {{site}} nach',
-        submit: 'Nach {{site}} verlegen',
-        confirmation: '{{item}} nach {{site}} verlegt.',
+        submit: 'Nach {{site}} umlagern',
+        confirmation: '{{item}} nach {{site}} umgelagert.',
         alreadyThere: 'Schon dort: {{items}}',
         noSite: 'Es gibt noch keinen anderen Standort',
-        noSiteHint: 'Lege einen zweiten Standort an, um Geräte zu verlegen.',
+        noSiteHint: 'Lege einen zweiten Standort an, um Geräte umzulagern.',
         openSites: 'Standorte öffnen',
     },
     transfer: {
@@ -24,14 +24,14 @@ export const itemActions: typeof english = {
     retire_item: {
         title: 'Ausmustern?',
         consequence:
-            'Es kann nie wieder ausgegeben oder verlegt werden. Der Verlauf bleibt. Das lässt sich nicht rückgängig machen.',
+            'Es kann nie wieder ausgegeben oder umgelagert werden. Der Verlauf bleibt. Das lässt sich nicht rückgängig machen.',
         submit: 'Ausmustern',
         confirmation: '{{item}} ausgemustert.',
     },
     mark_item_missing: {
         title: 'Als vermisst melden?',
         consequence:
-            'Es kann nicht ausgegeben oder verlegt werden, bis jemand es scannt und als gefunden meldet.',
+            'Es kann nicht ausgegeben oder umgelagert werden, bis jemand es scannt und als gefunden meldet.',
         submit: 'Melden',
         confirmation: '{{item}} als vermisst gemeldet.',
     },

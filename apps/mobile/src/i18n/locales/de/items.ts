@@ -67,7 +67,7 @@ export const items: typeof english = {
     menu: {
         transfer: 'Übergeben',
         extend: 'Frist ändern',
-        move: 'Verlegen',
+        move: 'Umlagern',
         tag: 'NFC-Tag verwalten',
         missing: 'Als vermisst melden',
         'write-off': 'Abschreiben',
@@ -83,7 +83,7 @@ export const items: typeof english = {
     },
     tagField: {
         read: 'Tag gelesen',
-        waiting: 'Bereit für einen Tag',
+        waiting: 'Bereit zum Scannen',
         later: 'Du kannst später einen verknüpfen.',
     },
 }

@@ -5,6 +5,7 @@ export const navigation: typeof english = {
     inventory: 'Bestand',
     myTools: 'Bei mir',
     reports: 'Berichte',
+    closeMenu: 'Menü schließen',
     auditLog: 'Protokoll',
     maintenance: 'Wartung',
     conflicts: 'Konflikte',

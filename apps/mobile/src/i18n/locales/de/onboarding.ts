@@ -15,7 +15,7 @@ export const onboarding: typeof english = {
         intro: 'Du wirst Inhaber. Weitere Standorte und dein Team kannst du danach hinzufügen.',
         name: 'Name der Organisation',
         siteName: 'Erster Standort',
-        siteHint: 'Wo deine Werkzeuge liegen: Lager, Fahrzeug oder Baustelle.',
+        siteHint: 'Wo deine Geräte liegen: Lager, Fahrzeug oder Baustelle.',
     },
     join: {
         title: 'Mit Code beitreten',

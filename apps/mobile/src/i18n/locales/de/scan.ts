@@ -2,7 +2,7 @@ import type { scan as english } from '../en/scan'
 
 export const scan: typeof english = {
     tapTag: 'Tag scannen',
-    holdHint: 'Halte die Rückseite deines Handys an den Sticker',
+    holdHint: 'Halte die Handy-Rückseite an den Sticker',
     pressHint: 'Tippe und halte dann dein Handy an den Sticker',
     alreadyListening:
         'Bereit. Halte dein Handy an den Sticker, Tippen ist nicht nötig.',
@@ -25,7 +25,7 @@ export const scan: typeof english = {
     },
     not_registered: {
         title: 'Tag nicht registriert',
-        text: 'Bitte einen Admin, ihn zu registrieren, oder suche das Werkzeug über den Namen.',
+        text: 'Bitte einen Admin, ihn zu registrieren, oder suche das Gerät über den Namen.',
     },
     not_cached: {
         title: 'Tag noch nicht auf diesem Handy',
@@ -33,19 +33,19 @@ export const scan: typeof english = {
     },
     lookup_failed: { title: 'Tag konnte nicht geprüft werden' },
     readerStates: {
-        listening: 'Bereit für den nächsten Tag',
+        listening: 'Bereit zum Scannen',
         paused: 'Pausiert. Zum Fortsetzen tippen.',
         disabled: 'NFC ist aus. Zum Einschalten tippen.',
         unsupported: 'Dieses Handy kann keine NFC-Tags lesen.',
     },
-    otherSite: 'Das Werkzeug gehört vielleicht zu einem anderen Standort.',
+    otherSite: 'Das Gerät gehört vielleicht zu einem anderen Standort.',
     problems: {
         unreadable: {
             title: 'Tag nicht lesbar',
             text: 'Halte das Handy ruhig und versuche es erneut. Auf Metall brauchst du einen On-Metal-Sticker.',
         },
         random_uid: {
-            title: 'Dieser Tag kann kein Werkzeug kennzeichnen',
+            title: 'Dieser Tag kann kein Gerät kennzeichnen',
             text: 'Seine Nummer ändert sich bei jedem Lesen, wie bei Bankkarten oder Handys. Nimm einen NFC-Sticker.',
         },
         timeout: {
@@ -53,13 +53,13 @@ export const scan: typeof english = {
             text: 'Versuche es erneut und führe das Handy langsam über den Sticker.',
         },
         failed: {
-            title: 'Der Leser wurde beendet',
+            title: 'Der Scan wurde unterbrochen',
             text: 'Warte kurz und versuche es erneut.',
         },
     },
     searchIntro: {
-        title: 'Werkzeug ohne Tag finden',
-        hint: 'Gib einen Teil von Name, Kategorie oder Seriennummer ein oder wer es gerade hat.',
+        title: 'Gerät ohne Scan finden',
+        hint: 'Suche nach Name, Kategorie, Seriennummer oder Person.',
     },
     noResultsHint: 'Prüfe die Schreibweise oder nimm weniger Wörter.',
 }

@@ -12,13 +12,13 @@ export const stocktake: typeof english = {
     introTitle: 'Scanne alles, was am Standort ist',
     introText:
         'Du siehst laufend, was noch fehlt. Das geht ohne Empfang, und du kannst jederzeit unterbrechen.',
-    progress: '{{foundCount, number}} von {{expectedCount, number}} da',
+    progress: '{{foundCount, number}} von {{expectedCount, number}} erfasst',
     notFound: 'Fehlt',
     fromElsewhere: 'Fremd',
     groups: {
         notFound: 'Noch offen',
         found: 'Gefunden',
-        elsewhere: 'Gehört woandershin',
+        elsewhere: 'Fremd',
         unregistered: 'Unbekannt',
         assigned: 'Vergeben',
     },
@@ -37,7 +37,7 @@ export const stocktake: typeof english = {
         'Die bisherige Zählung wird gelöscht. Kein Gerät ändert sich.',
     andMore: '{{names}} und {{count, number}} weitere',
     missingConsequence:
-        'Ein vermisstes Gerät kann erst wieder ausgegeben oder verlegt werden, wenn es als gefunden gemeldet ist.',
+        'Ein vermisstes Gerät kann erst wieder ausgegeben oder umgelagert werden, wenn es als gefunden gemeldet ist.',
     assignedApart_one: '{{count}} ausgegebenes Gerät zählt nicht mit.',
     assignedApart_other:
         '{{count, number}} ausgegebene Geräte zählen nicht mit.',
@@ -57,8 +57,8 @@ export const stocktake: typeof english = {
         move: {
             title_one: '{{count}} Gerät ist von einem anderen Standort',
             title_other: '{{count, number}} Geräte sind von anderen Standorten',
-            action: '{{count, number}} hierher verlegen',
-            confirmation: '{{item}} hierher verlegt.',
+            action: '{{count, number}} hierher umlagern',
+            confirmation: '{{item}} hierher umgelagert.',
         },
     },
 }

@@ -23,8 +23,8 @@ export const common = {
     tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',
     datePatterns: {
-        short: 'd MMM',
-        weekday: 'EEE, d MMM',
+        short: 'd\u00A0MMM',
+        weekday: 'EEE, d\u00A0MMM',
         long: 'EEEE, d MMMM',
     },
     dateRange: {

@@ -3,6 +3,7 @@ export const navigation = {
     inventory: 'Inventory',
     myTools: 'My tools',
     reports: 'Reports',
+    closeMenu: 'Close menu',
     auditLog: 'Audit log',
     maintenance: 'Maintenance',
     conflicts: 'Conflicts',
