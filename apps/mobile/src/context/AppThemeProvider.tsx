@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react'
 import { useColorScheme } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 import { renderPaperIcon } from '../components/AppIcon'
+import { DialogHost } from '../components/feedback/DialogHost'
 import { buildTheme } from '../theme/theme'
 import { useServices } from './ServicesContext'
 
@@ -42,7 +43,7 @@ export function AppThemeProvider({
         <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <StatusBar style="auto" />
             <RouterThemeProvider value={routerTheme}>
-                {children}
+                <DialogHost>{children}</DialogHost>
             </RouterThemeProvider>
         </PaperProvider>
     )

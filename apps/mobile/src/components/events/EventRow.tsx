@@ -1,5 +1,6 @@
 import type { AuditEvent } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { useDateFormat } from '../../i18n/useDateFormat'
 import { joinParts } from '../../utils/joinParts'
@@ -50,7 +51,9 @@ export function EventRow({
             }),
         isNarrow && time,
     ])
-    const timeText = !isNarrow && (
+    const timeOrBadge = event.pendingSync ? (
+        <WaitingBadge />
+    ) : (
         <AppText variant="bodySmall" tone="muted">
             {time}
         </AppText>
@@ -60,14 +63,27 @@ export function EventRow({
         <ListRow
             title={isLog ? title : shortTitle}
             subtitle={subtitle}
-            detail={details.map((detail) => (
-                <AppText key={detail} variant="bodyMedium" tone="muted">
-                    {detail}
-                </AppText>
-            ))}
+            detail={
+                <>
+                    {details.map((detail) => (
+                        <AppText key={detail} variant="bodyMedium" tone="muted">
+                            {detail}
+                        </AppText>
+                    ))}
+                    {event.pendingSync && isNarrow && (
+                        <View style={styles.badge}>
+                            <WaitingBadge />
+                        </View>
+                    )}
+                </>
+            }
             leading={<IconCircle icon={icon} tone={tone} />}
-            trailing={event.pendingSync ? <WaitingBadge /> : timeText}
+            trailing={!isNarrow && timeOrBadge}
             onPress={onPress}
         />
     )
 }
+
+const styles = StyleSheet.create({
+    badge: { alignSelf: 'flex-start', marginTop: 4 },
+})

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
-import { Dialog, Portal } from 'react-native-paper'
+import { Dialog } from 'react-native-paper'
 import { AppText } from '../AppText'
 import { TextButton } from '../controls/TextButton'
+import { DialogPortal } from './DialogHost'
 
 const MAX_HEIGHT_RATIO = 0.85
 
@@ -37,9 +38,9 @@ export function ConfirmDialog({
     const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO
 
     return (
-        <Portal>
+        <DialogPortal>
             <Dialog visible onDismiss={onCancel} style={{ maxHeight }}>
-                <Dialog.Title>{title}</Dialog.Title>
+                <Dialog.Title maxFontSizeMultiplier={1.3}>{title}</Dialog.Title>
                 <ScrollView contentContainerStyle={styles.content}>
                     <AppText variant="bodyMedium" tone="muted">
                         {message}
@@ -59,7 +60,7 @@ export function ConfirmDialog({
                     />
                 </Dialog.Actions>
             </Dialog>
-        </Portal>
+        </DialogPortal>
     )
 }
 

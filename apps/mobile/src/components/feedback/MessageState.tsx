@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { useIsShort } from '../../hooks/useIsShort'
 import type { Tone } from '../../theme/theme'
 import type { IconName } from '../AppIcon'
 import { AppText } from '../AppText'
@@ -22,13 +23,15 @@ export function MessageState({
     hint,
     children,
 }: MessageStateProps): ReactNode {
+    const iconSize = useIsShort() ? 64 : 96
+
     return (
         <ScrollView
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
         >
-            <IconCircle icon={icon} tone={tone} size={96} />
+            <IconCircle icon={icon} tone={tone} size={iconSize} />
             <AppText variant="titleMedium" role="heading" style={styles.title}>
                 {title}
             </AppText>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { RADIUS, useAppTheme, type Tone } from '../../theme/theme'
 import { AppIcon, type IconName } from '../AppIcon'
 import { AppText } from '../AppText'
@@ -27,6 +28,9 @@ export function Notice({
 }: NoticeProps): ReactNode {
     const { foreground, container } = useAppTheme().tones[tone]
     const style = [styles.notice, { backgroundColor: container }]
+    const isProblem = tone === 'danger' || tone === 'warning'
+
+    useAnnouncement(isProblem && !onPress ? title : null)
 
     const content = (
         <>

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react'
+import { use, type ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { PAGE_MARGIN } from '../../theme/theme'
+import { FooterHeightContext } from '../layout/Screen'
 
-/** The height of an `ActionBar`, and room for a field's error message. */
-const KEYBOARD_CLEARANCE = 136
+/** Room below the focused field for its error message. */
+const FIELD_CLEARANCE = 56
 
 interface FormScrollViewProps {
     /** A sheet moves above the keyboard as a whole, so its content needs no scrolling for it. */
@@ -17,6 +18,7 @@ export function FormScrollView({
     isOnSheet,
     children,
 }: FormScrollViewProps): ReactNode {
+    const footerHeight = use(FooterHeightContext)
     const scrollProps = {
         keyboardShouldPersistTaps: 'handled',
         contentContainerStyle: styles.content,
@@ -28,7 +30,7 @@ export function FormScrollView({
     ) : (
         <KeyboardAwareScrollView
             {...scrollProps}
-            bottomOffset={KEYBOARD_CLEARANCE}
+            bottomOffset={footerHeight + FIELD_CLEARANCE}
         />
     )
 }

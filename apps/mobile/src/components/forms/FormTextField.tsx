@@ -6,9 +6,10 @@ import {
     type FieldValues,
 } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { HelperText, TextInput, type TextInputProps } from 'react-native-paper'
+import { StyleSheet } from 'react-native'
+import { TextInput, type TextInputProps } from 'react-native-paper'
 import { RADIUS, useAppTheme } from '../../theme/theme'
+import { FieldFrame, useHasFloatingLabel } from './FieldFrame'
 
 interface FormTextFieldProps<
     Values extends FieldValues,
@@ -40,6 +41,7 @@ export function FormTextField<Values extends FieldValues, Output>({
 }: FormTextFieldProps<Values, Output>): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
+    const hasFloatingLabel = useHasFloatingLabel()
     const {
         field: { ref, value, onChange, onBlur },
         fieldState: { error },
@@ -54,15 +56,17 @@ export function FormTextField<Values extends FieldValues, Output>({
             : (invalidMessage ?? t('errors.required'))
     }
 
-    const helperText = error ? getErrorMessage(error.type) : hint
-
     return (
-        <View>
+        <FieldFrame
+            label={label}
+            hint={hint}
+            errorMessage={error && getErrorMessage(error.type)}
+        >
             <TextInput
                 {...inputProps}
                 ref={ref}
                 mode="outlined"
-                label={label}
+                label={hasFloatingLabel ? label : undefined}
                 aria-label={label}
                 value={typeof value === 'string' ? value : ''}
                 onChangeText={onChange}
@@ -74,12 +78,7 @@ export function FormTextField<Values extends FieldValues, Output>({
                     style,
                 ]}
             />
-            {helperText !== undefined && (
-                <HelperText type={error ? 'error' : 'info'} aria-live="polite">
-                    {helperText}
-                </HelperText>
-            )}
-        </View>
+        </FieldFrame>
     )
 }
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
-import { HelperText, TouchableRipple } from 'react-native-paper'
+import { Keyboard, StyleSheet } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { RADIUS, useAppTheme } from '../../theme/theme'
 import { AppIcon } from '../AppIcon'
 import { AppText } from '../AppText'
 import { OptionSheet, type SelectProps } from '../controls/OptionSheet'
+import { FieldFrame, useHasFloatingLabel } from './FieldFrame'
 
 interface SelectFieldProps<Value> extends SelectProps<Value> {
     readonly hint?: string
@@ -26,13 +27,13 @@ export function SelectField<Value extends string | null | undefined>({
     const sheet = useDisclosure()
     const { label, options, value } = selectProps
     const valueLabel = options.find((option) => option.value === value)?.label
-    const helperText = errorMessage ?? hint
+    const hasFloatingLabel = useHasFloatingLabel()
     const backgroundColor = isOnSheet
         ? colors.elevation.level1
         : colors.background
 
     return (
-        <View style={styles.container}>
+        <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
             <TouchableRipple
                 borderless
                 role="button"
@@ -44,6 +45,7 @@ export function SelectField<Value extends string | null | undefined>({
                 }}
                 style={[
                     styles.field,
+                    hasFloatingLabel && styles.belowLabel,
                     {
                         borderColor: errorMessage
                             ? colors.error
@@ -57,38 +59,33 @@ export function SelectField<Value extends string | null | undefined>({
                         tone={valueLabel && !isReadOnly ? undefined : 'muted'}
                         style={styles.value}
                     >
-                        {valueLabel ?? label}
+                        {valueLabel ?? (hasFloatingLabel && label)}
                     </AppText>
                     {!isReadOnly && (
                         <AppIcon name="menu-down" color={colors.onSurface} />
                     )}
                 </>
             </TouchableRipple>
-            {valueLabel !== undefined && (
+            {hasFloatingLabel && valueLabel !== undefined && (
                 <AppText
                     variant="bodySmall"
                     tone="muted"
                     aria-hidden
-                    maxFontSizeMultiplier={1.3}
+
                     style={[styles.label, { backgroundColor }]}
                 >
                     {label}
                 </AppText>
             )}
-            {helperText !== undefined && (
-                <HelperText type={errorMessage ? 'error' : 'info'}>
-                    {helperText}
-                </HelperText>
-            )}
             {sheet.isOpen && (
                 <OptionSheet {...selectProps} onDismiss={sheet.onClose} />
             )}
-        </View>
+        </FieldFrame>
     )
 }
 
 const styles = StyleSheet.create({
-    container: { paddingTop: 6 },
+    belowLabel: { marginTop: 6 },
     field: {
         minHeight: 56,
         paddingHorizontal: 15,

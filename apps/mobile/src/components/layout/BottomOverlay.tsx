@@ -2,9 +2,13 @@ import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { snackbarDismissed } from '../../store/slices/snackbar'
 import { PAGE_MARGIN, RADIUS } from '../../theme/theme'
+
+/** A longer message cannot be read within `Snackbar.DURATION_SHORT`. */
+const MAX_SHORT_MESSAGE_LENGTH = 80
 
 interface BottomOverlayProps {
     readonly floatingButton?: ReactNode
@@ -18,6 +22,8 @@ export function BottomOverlay({
     const isFocused = useIsFocused()
     const { text, messageCount } = useAppSelector((state) => state.snackbar)
 
+    useAnnouncement(isFocused ? text : null)
+
     return (
         <View style={styles.overlay}>
             {floatingButton && (
@@ -27,7 +33,11 @@ export function BottomOverlay({
                 <Snackbar
                     key={messageCount}
                     visible
-                    duration={Snackbar.DURATION_SHORT}
+                    duration={
+                        text.length > MAX_SHORT_MESSAGE_LENGTH
+                            ? Snackbar.DURATION_MEDIUM
+                            : Snackbar.DURATION_SHORT
+                    }
                     onDismiss={() => dispatch(snackbarDismissed())}
                     wrapperStyle={styles.snackbarWrapper}
                     style={styles.snackbar}

@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react'
+import { createContext, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAppTheme } from '../../theme/theme'
 import { BottomOverlay } from './BottomOverlay'
+
+/** The height of the footer, which grows with stacked buttons, a notice or large text. */
+export const FooterHeightContext = createContext(0)
 
 interface ScreenProps {
     /** A `ScreenHeader`. */
@@ -23,6 +26,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
     const { colors } = useAppTheme()
     const insets = useSafeAreaInsets()
+    const [footerHeight, setFooterHeight] = useState(0)
     const footerColor =
         footer && isFooterTinted ? colors.elevation.level2 : colors.background
 
@@ -38,7 +42,9 @@ export function Screen({
         >
             {header}
             <View style={styles.fill}>
-                {children}
+                <FooterHeightContext value={footerHeight}>
+                    {children}
+                </FooterHeightContext>
                 <BottomOverlay />
             </View>
             <View
@@ -47,7 +53,13 @@ export function Screen({
                     paddingBottom: insets.bottom,
                 }}
             >
-                {footer}
+                <View
+                    onLayout={({ nativeEvent }) => {
+                        setFooterHeight(nativeEvent.layout.height)
+                    }}
+                >
+                    {footer}
+                </View>
             </View>
         </KeyboardAvoidingView>
     )

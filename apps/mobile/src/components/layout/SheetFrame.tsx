@@ -13,6 +13,8 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible'
+import { useIsShort } from '../../hooks/useIsShort'
 import { PAGE_MARGIN, RADIUS, useAppTheme } from '../../theme/theme'
 import { AppText } from '../AppText'
 
@@ -44,6 +46,9 @@ export function SheetFrame({
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const insets = useSafeAreaInsets()
+    const isShort = useIsShort()
+    // Above the keyboard, a short screen only has room for a field and the footer.
+    const isTitleHidden = useIsKeyboardVisible() && isShort
     const offset = useSharedValue(ENTER_DISTANCE)
     const slideStyle = useAnimatedStyle(() => ({
         transform: [{ translateY: offset.get() }],
@@ -97,18 +102,25 @@ export function SheetFrame({
                                     { backgroundColor: colors.outline },
                                 ]}
                             />
-                            <AppText variant="headlineSmall" role="heading">
-                                {title}
-                            </AppText>
-                            {subtitle !== undefined && (
+                            <View style={isTitleHidden && styles.hidden}>
                                 <AppText
-                                    variant="bodyMedium"
-                                    tone="muted"
-                                    numberOfLines={2}
+                                    variant="headlineSmall"
+                                    role="heading"
+                                    maxFontSizeMultiplier={1.3}
                                 >
-                                    {subtitle}
+                                    {title}
                                 </AppText>
-                            )}
+                                {subtitle !== undefined && (
+                                    <AppText
+                                        variant="bodyMedium"
+                                        tone="muted"
+                                        numberOfLines={2}
+                                        maxFontSizeMultiplier={1.3}
+                                    >
+                                        {subtitle}
+                                    </AppText>
+                                )}
+                            </View>
                         </View>
                     </GestureDetector>
                     <View style={styles.body}>{children}</View>
@@ -135,5 +147,6 @@ const styles = StyleSheet.create({
         marginTop: 12,
         marginBottom: 16,
     },
+    hidden: { display: 'none' },
     body: { flexShrink: 1, paddingBottom: 4 },
 })

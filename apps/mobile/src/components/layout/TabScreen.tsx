@@ -36,7 +36,9 @@ export function TabScreen({
                 {children}
                 <BottomOverlay floatingButton={floatingButton} />
             </View>
-            {footer}
+            <View style={{ backgroundColor: colors.elevation.level2 }}>
+                {footer}
+            </View>
         </View>
     )
 }

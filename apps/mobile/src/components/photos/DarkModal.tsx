@@ -2,10 +2,11 @@ import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
 import { Modal, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { Portal, ThemeProvider } from 'react-native-paper'
+import { ThemeProvider } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useServices } from '../../context/ServicesContext'
 import { buildTheme } from '../../theme/theme'
+import { DialogHost } from '../feedback/DialogHost'
 import { ScreenHeader } from '../layout/ScreenHeader'
 
 interface DarkModalProps {
@@ -41,7 +42,7 @@ export function DarkModal({
         >
             <StatusBar style="light" />
             <ThemeProvider theme={theme}>
-                <Portal.Host>
+                <DialogHost>
                     <GestureHandlerRootView style={[styles.frame, frameStyle]}>
                         <ScreenHeader
                             title={title}
@@ -52,7 +53,7 @@ export function DarkModal({
                         </ScreenHeader>
                         {children}
                     </GestureHandlerRootView>
-                </Portal.Host>
+                </DialogHost>
             </ThemeProvider>
         </Modal>
     )

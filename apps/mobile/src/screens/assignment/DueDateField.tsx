@@ -13,6 +13,7 @@ import { FilterChip } from '../../components/controls/FilterChip'
 import { SectionHeader } from '../../components/layout/SectionHeader'
 import { useMembership } from '../../context/MemberContext'
 import { useDisclosure } from '../../hooks/useDisclosure'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { useDateFormat } from '../../i18n/useDateFormat'
 
 const PRESETS = [
@@ -34,6 +35,7 @@ export function DueDateField({
     const { today } = useMembership()
     const { formatDate } = useDateFormat()
     const picker = useDisclosure()
+    const hasIcons = !useIsNarrow()
     const selectedPreset = PRESETS.find(
         ({ dayCount }) => dayCount === countDaysBetween(today, dueAt),
     )
@@ -50,7 +52,11 @@ export function DueDateField({
                     <FilterChip
                         key={preset.dayCount}
                         label={t(preset.labelKey)}
-                        icon={preset === selectedPreset ? 'check' : undefined}
+                        icon={
+                            hasIcons && preset === selectedPreset
+                                ? 'check'
+                                : undefined
+                        }
                         isSelected={preset === selectedPreset}
                         onPress={() => {
                             onChange(addCalendarDays(today, preset.dayCount))
@@ -59,7 +65,7 @@ export function DueDateField({
                 ))}
                 <FilterChip
                     label={t('assignment.pickDate')}
-                    icon="calendar-outline"
+                    icon={hasIcons ? 'calendar-outline' : undefined}
                     iconTone="muted"
                     isSelected={!selectedPreset}
                     onPress={picker.onOpen}

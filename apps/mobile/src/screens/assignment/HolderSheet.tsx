@@ -14,6 +14,7 @@ import {
     useActionSubmit,
     type ActionRequest,
 } from '../../hooks/useActionSubmit'
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { defaultsChanged } from '../../store/slices/recents'
 import { DueDateField } from './DueDateField'
@@ -48,6 +49,8 @@ export function HolderSheet({
     const dispatch = useAppDispatch()
     const submit = useActionSubmit()
     const { today } = useMembership()
+    // The search results need the space above the keyboard. Choosing a member closes it.
+    const isSearching = useIsKeyboardVisible()
     const lastDayCount = useAppSelector((state) => state.recents.dueDayCount)
     const [holder, setHolder] = useState<Member>()
     const [dueAt, setDueAt] = useState(addCalendarDays(today, lastDayCount))
@@ -75,12 +78,16 @@ export function HolderSheet({
             title={title}
             subtitle={subtitle}
             footer={
-                <SubmitBar
-                    submit={submit}
-                    label={holder ? getSubmitLabel(holder.displayName) : title}
-                    isDisabled={!holder}
-                    onPress={() => holder && submitChoice(holder)}
-                />
+                !isSearching && (
+                    <SubmitBar
+                        submit={submit}
+                        label={
+                            holder ? getSubmitLabel(holder.displayName) : title
+                        }
+                        isDisabled={!holder}
+                        onPress={() => holder && submitChoice(holder)}
+                    />
+                )
             }
         >
             <MemberPicker
@@ -90,8 +97,12 @@ export function HolderSheet({
                 header={<>{notice}</>}
                 onSelect={setHolder}
             />
-            <Divider />
-            <DueDateField dueAt={dueAt} onChange={setDueAt} />
+            {!isSearching && (
+                <>
+                    <Divider />
+                    <DueDateField dueAt={dueAt} onChange={setDueAt} />
+                </>
+            )}
         </RouteSheet>
     )
 }

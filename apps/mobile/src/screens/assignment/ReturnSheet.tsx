@@ -133,7 +133,7 @@ function ReturnForm({ item, onReturned }: ReturnFormProps): ReactNode {
                     }
                 />
                 <SectionHeader title={t('assignment.condition')} />
-                <PageBlock style={styles.fields}>
+                <PageBlock style={styles.condition}>
                     <SegmentedControl
                         label={t('assignment.condition')}
                         segments={[
@@ -151,9 +151,9 @@ function ReturnForm({ item, onReturned }: ReturnFormProps): ReactNode {
                         value={condition.field.value}
                         onChange={condition.field.onChange}
                     />
-                    <NoteField control={control} name="note" />
                 </PageBlock>
             </ScrollView>
+            <NoteField control={control} name="note" />
             <DiscardGuard
                 hasUnsavedChanges={Boolean(note) && !submit.isSubmitting}
             />
@@ -162,5 +162,5 @@ function ReturnForm({ item, onReturned }: ReturnFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    fields: { paddingTop: 4, paddingBottom: 8 },
+    condition: { paddingTop: 4, paddingBottom: 12 },
 })

@@ -9,11 +9,13 @@ import { AppText } from '../../components/AppText'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { TextButton } from '../../components/controls/TextButton'
 import { FailureNotice } from '../../components/feedback/FailureNotice'
+import { InlineHint } from '../../components/feedback/InlineHint'
 import { FormScrollView } from '../../components/forms/FormScrollView'
 import { ActionBar } from '../../components/layout/ActionBar'
 import { PageIntro } from '../../components/layout/PageIntro'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useAsyncTask } from '../../hooks/useAsyncTask'
 import { useLanguage } from '../../i18n/useLanguage'
 import { useAppDispatch } from '../../store/hooks'
@@ -42,6 +44,8 @@ export function EnterCodeScreen(): ReactNode {
     const tokenRef = useRef<string>(null)
     const isCodeInvalid = verifyTask.failure?.code === 'unauthorized'
     const verifyFailure = isCodeInvalid ? null : verifyTask.failure
+
+    useAnnouncement(isCodeInvalid ? t('auth.codeInvalid') : null)
 
     function submitCode(enteredCode: string): Promise<boolean> {
         return verifyTask.runTask(async () => {
@@ -119,16 +123,17 @@ export function EnterCodeScreen(): ReactNode {
                         {t('auth.codeInvalid')}
                     </AppText>
                 )}
-                <TextButton
-                    label={
-                        remainingSeconds > 0
-                            ? t('auth.resendIn', { seconds: remainingSeconds })
-                            : t('auth.resend')
-                    }
-                    isDisabled={remainingSeconds > 0}
-                    isBusy={resendTask.isRunning}
-                    onPress={resendCode}
-                />
+                {remainingSeconds > 0 ? (
+                    <InlineHint
+                        text={t('auth.resendIn', { seconds: remainingSeconds })}
+                    />
+                ) : (
+                    <TextButton
+                        label={t('auth.resend')}
+                        isBusy={resendTask.isRunning}
+                        onPress={resendCode}
+                    />
+                )}
             </FormScrollView>
         </Screen>
     )

@@ -7,6 +7,7 @@ import { CHIP_HIT_SLOP, FilterChip } from '../../components/controls/FilterChip'
 import { SubmitBar } from '../../components/controls/SubmitBar'
 import { describeItems } from '../../components/items/describeItems'
 import { ItemRow } from '../../components/items/ItemRow'
+import { ItemTile } from '../../components/items/ItemTile'
 import { RouteSheet } from '../../components/layout/RouteSheet'
 import { useMembership } from '../../context/MemberContext'
 import {
@@ -14,6 +15,7 @@ import {
     type ActionRequest,
 } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { DamageReportOffer } from '../assignment/DamageReportOffer'
 
 interface BatchReturnSheetProps {
@@ -28,6 +30,7 @@ export function BatchReturnSheet({
     onDone,
 }: BatchReturnSheetProps): ReactNode {
     const { t } = useTranslation()
+    const isNarrow = useIsNarrow()
     const { getMemberName } = useMembership()
     const closeScreen = useCloseScreen()
     const submit = useActionSubmit()
@@ -96,6 +99,7 @@ export function BatchReturnSheet({
                     <ItemRow
                         item={item}
                         subtitle={getMemberName(item.holderId)}
+                        leading={!isNarrow && <ItemTile item={item} />}
                         badge={null}
                         action={
                             <View style={styles.chip}>

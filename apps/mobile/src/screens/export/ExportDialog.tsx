@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Dialog, Portal, ProgressBar } from 'react-native-paper'
+import { Dialog, ProgressBar } from 'react-native-paper'
 import { AppText } from '../../components/AppText'
 import { TextButton } from '../../components/controls/TextButton'
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog'
+import { DialogPortal } from '../../components/feedback/DialogHost'
 import { describeFailure } from '../../i18n/describeFailure'
 import type { CsvExport } from './useCsvExport'
 
@@ -33,7 +34,7 @@ export function ExportDialog({ csvExport }: ExportDialogProps): ReactNode {
     }
     const { rowCount = 0, totalCount = 0 } = state.progress ?? {}
     return (
-        <Portal>
+        <DialogPortal>
             <Dialog
                 visible
                 dismissable={false}
@@ -65,7 +66,7 @@ export function ExportDialog({ csvExport }: ExportDialogProps): ReactNode {
                     />
                 </Dialog.Actions>
             </Dialog>
-        </Portal>
+        </DialogPortal>
     )
 }
 

@@ -2,10 +2,12 @@ import { hasPermission } from '@tapcrib/domain'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { TextButton } from '../../components/controls/TextButton'
 import { MessageState } from '../../components/feedback/MessageState'
 import { useMembership } from '../../context/MemberContext'
+import { NewItemButton } from './NewItemButton'
 
 export function EmptyInventory(): ReactNode {
     const { t } = useTranslation()
@@ -35,14 +37,25 @@ export function EmptyInventory(): ReactNode {
                             router.navigate('/')
                         }}
                     />
-                    <TextButton
-                        label={t('inventory.empty.importList')}
-                        onPress={() => {
-                            router.navigate('/import')
-                        }}
-                    />
+                    <View style={styles.alternatives}>
+                        <TextButton
+                            label={t('inventory.empty.importList')}
+                            onPress={() => {
+                                router.navigate('/import')
+                            }}
+                        />
+                        <NewItemButton />
+                    </View>
                 </>
             )}
         </MessageState>
     )
 }
+
+const styles = StyleSheet.create({
+    alternatives: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+    },
+})

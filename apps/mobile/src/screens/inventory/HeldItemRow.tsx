@@ -7,6 +7,7 @@ import { TextButton } from '../../components/controls/TextButton'
 import { ItemRow } from '../../components/items/ItemRow'
 import { useDueText } from '../../components/items/useDueText'
 import { useMembership } from '../../context/MemberContext'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { useIsWriteBlocked } from '../../hooks/useIsWriteBlocked'
 import { useDateFormat } from '../../i18n/useDateFormat'
 import { openItem } from '../../utils/itemNavigation'
@@ -22,6 +23,7 @@ export function HeldItemRow({ item }: HeldItemRowProps): ReactNode {
     const { formatDate } = useDateFormat()
     const getDueText = useDueText()
     const isBlocked = useIsWriteBlocked()
+    const isNarrow = useIsNarrow()
     const dueAt = item.dueAt ?? today
 
     function renderSubtitle(): ReactNode {
@@ -29,7 +31,11 @@ export function HeldItemRow({ item }: HeldItemRowProps): ReactNode {
             return (
                 <AppText variant="labelLarge" tone="danger">
                     {joinParts([
-                        t('items.due.heading', { date: formatDate(dueAt) }),
+                        isNarrow
+                            ? null
+                            : t('items.due.heading', {
+                                  date: formatDate(dueAt),
+                              }),
                         getDueText(dueAt),
                     ])}
                 </AppText>

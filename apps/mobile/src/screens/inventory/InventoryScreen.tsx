@@ -1,9 +1,7 @@
 import { hasPermission, ITEM_STATUSES, type ItemFilter } from '@tapcrib/domain'
-import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { FAB } from 'react-native-paper'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { SearchField } from '../../components/controls/SearchField'
 import { MessageState } from '../../components/feedback/MessageState'
@@ -27,6 +25,7 @@ import {
     InventorySiteSelector,
     useInventorySiteId,
 } from './InventorySiteSelector'
+import { NewItemButton } from './NewItemButton'
 import { SelectableItemRow } from './SelectableItemRow'
 import { StatusSummary } from './StatusSummary'
 import { TaggingLink } from './TaggingLink'
@@ -121,16 +120,8 @@ export function InventoryScreen(): ReactNode {
             floatingButton={
                 hasPermission(member, 'createItems') &&
                 !isBlocked &&
-                !isSelecting && (
-                    <FAB
-                        icon="plus"
-                        label={t('items.new.title')}
-                        labelMaxFontSizeMultiplier={1.3}
-                        onPress={() => {
-                            router.navigate('/items/new')
-                        }}
-                    />
-                )
+                !isSelecting &&
+                !isEmpty && <NewItemButton isFloating />
             }
         >
             {isEmpty ? (

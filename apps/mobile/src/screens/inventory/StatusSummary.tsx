@@ -9,6 +9,8 @@ import { StyleSheet, View } from 'react-native'
 import { STATUS_STYLES } from '../../components/items/StatusBadge'
 import { FigureRow } from '../../components/layout/FigureRow'
 import { TonalCard } from '../../components/layout/TonalCard'
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible'
+import { useIsShort } from '../../hooks/useIsShort'
 import { useAppTheme } from '../../theme/theme'
 
 interface StatusSummaryProps {
@@ -26,7 +28,13 @@ export function StatusSummary({
 }: StatusSummaryProps): ReactNode {
     const { t } = useTranslation()
     const { colors, tones } = useAppTheme()
+    const isShort = useIsShort()
+    const isKeyboardVisible = useIsKeyboardVisible()
 
+    // The card would push every search result behind the keyboard.
+    if (isShort && isKeyboardVisible) {
+        return null
+    }
     return (
         <TonalCard>
             <FigureRow

@@ -13,7 +13,6 @@ import { DiscardGuard } from '../../components/forms/DiscardGuard'
 import { NoteField } from '../../components/forms/NoteField'
 import { describeItems } from '../../components/items/describeItems'
 import { IconCircle } from '../../components/layout/IconCircle'
-import { PageBlock } from '../../components/layout/PageBlock'
 import { RouteSheet } from '../../components/layout/RouteSheet'
 import { SectionHeader } from '../../components/layout/SectionHeader'
 import { DirectoryPlaceholder } from '../../components/sync/DirectoryPlaceholder'
@@ -123,7 +122,10 @@ export function MoveSheet({
                 />
             }
         >
-            <ScrollView keyboardShouldPersistTaps="handled">
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.destinations}
+            >
                 {notice}
                 <SectionHeader
                     title={t('itemActions.move.from', {
@@ -143,9 +145,7 @@ export function MoveSheet({
                     />
                 ))}
             </ScrollView>
-            <PageBlock style={styles.note}>
-                <NoteField control={control} name="note" />
-            </PageBlock>
+            <NoteField control={control} name="note" />
             <DiscardGuard
                 hasUnsavedChanges={Boolean(note) && !submit.isSubmitting}
             />
@@ -175,5 +175,5 @@ function NoOtherSiteState(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    note: { paddingVertical: 8 },
+    destinations: { paddingBottom: 8 },
 })

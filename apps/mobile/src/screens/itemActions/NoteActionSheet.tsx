@@ -87,8 +87,8 @@ function NoteActionForm({ type, item }: NoteActionFormProps): ReactNode {
                 <AppText variant="bodyLarge">
                     {t(`itemActions.${type}.consequence`)}
                 </AppText>
-                <NoteField control={control} name="note" />
             </FormScrollView>
+            <NoteField control={control} name="note" />
             <DiscardGuard hasUnsavedChanges={isDirty && !submit.isSubmitting} />
         </RouteSheet>
     )

@@ -3,10 +3,14 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppIcon } from '../../components/AppIcon'
 import { getItemIcon } from '../../components/items/getItemIcon'
+import { useIsShort } from '../../hooks/useIsShort'
 import { RADIUS, useAppTheme } from '../../theme/theme'
 import { PhotoCarousel } from '../photos/PhotoCarousel'
 
-export const HERO_HEIGHT = 168
+/** On a short screen, the holder and the site must be visible without scrolling. */
+export function useHeroHeight(): number {
+    return useIsShort() ? 112 : 168
+}
 
 interface ItemHeroProps {
     readonly item: Item
@@ -14,6 +18,7 @@ interface ItemHeroProps {
 
 export function ItemHero({ item }: ItemHeroProps): ReactNode {
     const { colors } = useAppTheme()
+    const height = useHeroHeight()
 
     if (item.photoKeys.length > 0) {
         // The key returns the carousel to its first page when the photos change.
@@ -26,11 +31,14 @@ export function ItemHero({ item }: ItemHeroProps): ReactNode {
     }
     return (
         <View
-            style={[styles.hero, { backgroundColor: colors.elevation.level3 }]}
+            style={[
+                styles.hero,
+                { height, backgroundColor: colors.elevation.level3 },
+            ]}
         >
             <AppIcon
                 name={getItemIcon(item)}
-                size={80}
+                size={height / 2}
                 color={colors.outline}
             />
         </View>
@@ -39,7 +47,6 @@ export function ItemHero({ item }: ItemHeroProps): ReactNode {
 
 const styles = StyleSheet.create({
     hero: {
-        height: HERO_HEIGHT,
         borderRadius: RADIUS.card,
         alignItems: 'center',
         justifyContent: 'center',

@@ -15,7 +15,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { RADIUS } from '../../theme/theme'
 import { joinParts } from '../../utils/joinParts'
 import { ItemFacts } from './ItemFacts'
-import { HERO_HEIGHT, ItemHero } from './ItemHero'
+import { ItemHero, useHeroHeight } from './ItemHero'
 import { ItemNotices } from './ItemNotices'
 
 interface ItemOverviewProps {
@@ -103,10 +103,12 @@ export function ItemOverview({ detail }: ItemOverviewProps): ReactNode {
 }
 
 export function ItemOverviewSkeleton(): ReactNode {
+    const heroHeight = useHeroHeight()
+
     return (
         <>
             <PageBlock style={[styles.content, styles.summary]}>
-                <SkeletonBlock height={HERO_HEIGHT} radius={RADIUS.card} />
+                <SkeletonBlock height={heroHeight} radius={RADIUS.card} />
                 <SkeletonBlock width="64%" height={28} />
                 <SkeletonBlock height={124} radius={RADIUS.card} />
             </PageBlock>

@@ -82,8 +82,8 @@ function CloseReportForm({ detail, reportId }: CloseReportProps): ReactNode {
         >
             <FormScrollView isOnSheet>
                 <ServiceNotice detail={detail} reportId={reportId} />
-                <NoteField control={control} name="note" />
             </FormScrollView>
+            <NoteField control={control} name="note" />
             <DiscardGuard hasUnsavedChanges={isDirty && !submit.isSubmitting} />
         </RouteSheet>
     )

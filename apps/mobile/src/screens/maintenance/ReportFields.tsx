@@ -69,10 +69,6 @@ export function ReportFields({
                 multiline
                 style={styles.description}
             />
-            <PhotoField
-                photoKeys={photos.field.value ?? []}
-                onChange={photos.field.onChange}
-            />
             <TonalCard style={styles.option}>
                 <SwitchRow
                     title={t('maintenance.form.outOfService')}
@@ -85,6 +81,10 @@ export function ReportFields({
                     onChange={outOfService.field.onChange}
                 />
             </TonalCard>
+            <PhotoField
+                photoKeys={photos.field.value ?? []}
+                onChange={photos.field.onChange}
+            />
         </FormScrollView>
     )
 }

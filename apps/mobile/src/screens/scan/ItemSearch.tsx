@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { SearchField } from '../../components/controls/SearchField'
-import { MessageState } from '../../components/feedback/MessageState'
+import { NoMatchesState } from '../../components/feedback/NoMatchesState'
 import { ItemList } from '../../components/items/ItemList'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { useItemSearchQuery } from '../../hooks/useSearchQuery'
@@ -37,10 +37,10 @@ export function ItemSearch({
                 <ItemList
                     filter={{ search }}
                     emptyState={
-                        <MessageState
-                            icon="magnify-close"
+                        <NoMatchesState
                             title={t('inventory.noResults.title')}
                             hint={t('scan.noResultsHint')}
+                            onSearchChange={setText}
                         />
                     }
                 />

@@ -5,6 +5,7 @@ import { TouchableRipple } from 'react-native-paper'
 import { AppIcon } from '../../components/AppIcon'
 import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import type { TagReader } from '../../hooks/useTagReader'
 import { RADIUS, useAppTheme } from '../../theme/theme'
 import { ReadProblemNotice } from './ReadProblemNotice'
@@ -31,6 +32,8 @@ export function ReaderCard({ headline, reader }: ReaderCardProps): ReactNode {
         unsupported: undefined,
     }
     const onPress = pressHandlers[state]
+
+    useAnnouncement(headline)
 
     return (
         <>

@@ -11,10 +11,22 @@ import Animated, {
 } from 'react-native-reanimated'
 import { AppIcon } from '../../components/AppIcon'
 import { AppText } from '../../components/AppText'
+import { useIsShort } from '../../hooks/useIsShort'
 import { useAppTheme } from '../../theme/theme'
 
 const PULSE_SCALE = 0.92
 const PULSE_TIMING = { duration: 1100 }
+
+const SIZES = {
+    regular: {
+        outerRing: 272,
+        innerRing: 228,
+        button: 184,
+        icon: 72,
+        label: 22,
+    },
+    short: { outerRing: 212, innerRing: 182, button: 152, icon: 56, label: 18 },
+}
 
 interface ScanButtonProps {
     readonly isListening: boolean
@@ -29,6 +41,7 @@ export function ScanButton({
 }: ScanButtonProps): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
+    const sizes = useIsShort() ? SIZES.short : SIZES.regular
     const isPulsing = !useReducedMotion() && isListening
     const scale = useSharedValue(1)
     const pulseStyle = useAnimatedStyle(() => ({
@@ -49,16 +62,20 @@ export function ScanButton({
             <Animated.View
                 style={[
                     styles.circle,
-                    styles.outerRing,
-                    { backgroundColor: colors.elevation.level1 },
+                    {
+                        width: sizes.outerRing,
+                        backgroundColor: colors.elevation.level1,
+                    },
                     pulseStyle,
                 ]}
             >
                 <View
                     style={[
                         styles.circle,
-                        styles.innerRing,
-                        { backgroundColor: colors.secondaryContainer },
+                        {
+                            width: sizes.innerRing,
+                            backgroundColor: colors.secondaryContainer,
+                        },
                     ]}
                 />
             </Animated.View>
@@ -70,7 +87,7 @@ export function ScanButton({
                 style={[
                     styles.circle,
                     styles.button,
-                    { backgroundColor: colors.primary },
+                    { width: sizes.button, backgroundColor: colors.primary },
                 ]}
             >
                 <>
@@ -78,19 +95,22 @@ export function ScanButton({
                         <ActivityIndicator
                             size={48}
                             color={colors.onPrimary}
-                            style={styles.progress}
+                            style={{ height: sizes.icon }}
                         />
                     ) : (
                         <AppIcon
                             name="cellphone-nfc"
-                            size={72}
+                            size={sizes.icon}
                             color={colors.onPrimary}
                         />
                     )}
                     <AppText
                         variant="titleLarge"
                         maxFontSizeMultiplier={1.1}
-                        style={[styles.label, { color: colors.onPrimary }]}
+                        style={[
+                            styles.label,
+                            { fontSize: sizes.label, color: colors.onPrimary },
+                        ]}
                     >
                         {t('scan.tapTag')}
                     </AppText>
@@ -108,9 +128,6 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    outerRing: { width: 272 },
-    innerRing: { width: 228 },
-    button: { width: 184, position: 'absolute' },
-    progress: { height: 72 },
+    button: { position: 'absolute' },
     label: { marginTop: 4, fontWeight: '500' },
 })

@@ -14,7 +14,7 @@ import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { joinParts } from '../../utils/joinParts'
 import { ItemActionGate } from '../items/ItemActionGate'
 import { LinkTagStep } from './LinkTagStep'
-import { WriteTagStep } from './WriteTagStep'
+import { WriteTagStep, type WriteFailure } from './WriteTagStep'
 
 export function TagSheet(): ReactNode {
     const { t } = useTranslation()
@@ -37,6 +37,7 @@ function TagSteps({ item }: TagStepsProps): ReactNode {
     const [step, setStep] = useState<'menu' | 'link' | 'write' | 'unlink'>(
         item.tagUid ? 'menu' : 'link',
     )
+    const [writeFailure, setWriteFailure] = useState<WriteFailure | null>(null)
 
     async function saveTag(tagUid: string | null): Promise<void> {
         const confirmation = t(tagUid ? 'tags.linked' : 'tags.unlinked', {
@@ -77,6 +78,15 @@ function TagSteps({ item }: TagStepsProps): ReactNode {
                         isBusy={submit.isSubmitting}
                         onPress={closeScreen}
                     />
+                    {writeFailure && (
+                        <ActionButton
+                            label={t('common.retry')}
+                            icon="refresh"
+                            onPress={() => {
+                                setWriteFailure(null)
+                            }}
+                        />
+                    )}
                 </ActionBar>
             }
         >
@@ -91,6 +101,8 @@ function TagSteps({ item }: TagStepsProps): ReactNode {
                 <WriteTagStep
                     tagUid={item.tagUid}
                     itemName={item.name}
+                    failure={writeFailure}
+                    onFailure={setWriteFailure}
                     onWritten={closeScreen}
                 />
             )}

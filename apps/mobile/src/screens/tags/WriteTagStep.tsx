@@ -1,7 +1,6 @@
 import { buildTagUrl } from '@tapcrib/domain'
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../components/controls/ActionButton'
 import { MessageState } from '../../components/feedback/MessageState'
 import { useServices } from '../../context/ServicesContext'
 import { useNfcAvailability } from '../../hooks/useNfcAvailability'
@@ -10,9 +9,14 @@ import { useAppDispatch } from '../../store/hooks'
 import { snackbarShown } from '../../store/slices/snackbar'
 import { NfcUnavailableState } from '../scan/NfcUnavailableState'
 
+export type WriteFailure = Exclude<WriteTagResult, 'written'>
+
 interface WriteTagStepProps {
     readonly tagUid: string
     readonly itemName: string
+    /** Clearing it starts a new attempt. */
+    readonly failure: WriteFailure | null
+    readonly onFailure: (failure: WriteFailure) => void
     readonly onWritten: () => void
 }
 
@@ -20,16 +24,14 @@ interface WriteTagStepProps {
 export function WriteTagStep({
     tagUid,
     itemName,
+    failure,
+    onFailure,
     onWritten,
 }: WriteTagStepProps): ReactNode {
     const { t } = useTranslation()
     const { nfc, haptics, apiUrl } = useServices()
     const dispatch = useAppDispatch()
     const availability = useNfcAvailability()
-    const [failure, setFailure] = useState<Exclude<
-        WriteTagResult,
-        'written'
-    > | null>(null)
     const isWriting = availability === 'ready' && failure === null
 
     const writeTag = useEffectEvent((signal: AbortSignal) =>
@@ -47,7 +49,7 @@ export function WriteTagStep({
             dispatch(snackbarShown(t('tags.written', { item: itemName })))
             onWritten()
         } else {
-            setFailure(result)
+            onFailure(result)
         }
     })
 
@@ -75,15 +77,7 @@ export function WriteTagStep({
                 tone="warning"
                 title={t('tags.write.failed')}
                 hint={t(`tags.writeFailures.${failure}`)}
-            >
-                <ActionButton
-                    label={t('common.retry')}
-                    icon="refresh"
-                    onPress={() => {
-                        setFailure(null)
-                    }}
-                />
-            </MessageState>
+            />
         )
     }
     return (
