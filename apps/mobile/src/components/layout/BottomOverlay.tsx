@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
@@ -24,6 +24,22 @@ export function BottomOverlay({
 
     useAnnouncement(isFocused ? text : null)
 
+    // Unlike Paper's timer, this one keeps running when the screen loses focus, so navigation does not prolong a message.
+    useEffect(() => {
+        if (text === null) {
+            return undefined
+        }
+        const timer = setTimeout(
+            () => dispatch(snackbarDismissed()),
+            text.length > MAX_SHORT_MESSAGE_LENGTH
+                ? Snackbar.DURATION_MEDIUM
+                : Snackbar.DURATION_SHORT,
+        )
+        return () => {
+            clearTimeout(timer)
+        }
+    }, [dispatch, text, messageCount])
+
     return (
         <View style={styles.overlay}>
             {floatingButton && (
@@ -33,11 +49,7 @@ export function BottomOverlay({
                 <Snackbar
                     key={messageCount}
                     visible
-                    duration={
-                        text.length > MAX_SHORT_MESSAGE_LENGTH
-                            ? Snackbar.DURATION_MEDIUM
-                            : Snackbar.DURATION_SHORT
-                    }
+                    duration={Infinity}
                     onDismiss={() => dispatch(snackbarDismissed())}
                     wrapperStyle={styles.snackbarWrapper}
                     style={styles.snackbar}

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import { PAGE_MARGIN, useAppTheme } from '../../theme/theme'
 import { AppText, type TextTone } from '../AppText'
+
+/** The line limit of a title or subtitle at the default text size. */
+const MAX_LINE_COUNT = 3
 
 export interface ListRowProps {
     readonly title: string
@@ -39,6 +42,9 @@ export function ListRow({
     onLongPress,
 }: ListRowProps): ReactNode {
     const { colors } = useAppTheme()
+    const maxLineCount = Math.ceil(
+        MAX_LINE_COUNT * useWindowDimensions().fontScale,
+    )
     const isHighlighted = isChecked && role !== 'switch'
 
     const content = (
@@ -54,7 +60,7 @@ export function ListRow({
                 <AppText
                     variant={titleVariant}
                     tone={titleTone}
-                    numberOfLines={3}
+                    numberOfLines={maxLineCount}
                     style={styles.title}
                 >
                     {title}
@@ -63,7 +69,7 @@ export function ListRow({
                     <AppText
                         variant="bodyMedium"
                         tone="muted"
-                        numberOfLines={3}
+                        numberOfLines={maxLineCount}
                     >
                         {subtitle}
                     </AppText>

@@ -1,5 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible'
+import { useIsShort } from '../../hooks/useIsShort'
 import { AppText } from '../AppText'
 import { SearchField } from '../controls/SearchField'
 import { NoMatchesState } from '../feedback/NoMatchesState'
@@ -23,6 +25,8 @@ export function SearchableList<Row extends { name: string }>({
     renderRow,
 }: SearchableListProps<Row>): ReactNode {
     const [search, setSearch] = useState('')
+    const isShort = useIsShort()
+    const isIntroHidden = useIsKeyboardVisible() && isShort
 
     return (
         <FlatList
@@ -34,9 +38,11 @@ export function SearchableList<Row extends { name: string }>({
             contentContainerStyle={styles.content}
             ListHeaderComponent={
                 <PageBlock style={styles.header}>
-                    <AppText variant="bodyMedium" tone="muted">
-                        {intro}
-                    </AppText>
+                    {!isIntroHidden && (
+                        <AppText variant="bodyMedium" tone="muted">
+                            {intro}
+                        </AppText>
+                    )}
                     <SearchField
                         placeholder={placeholder}
                         value={search}

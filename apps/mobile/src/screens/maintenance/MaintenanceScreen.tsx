@@ -7,9 +7,9 @@ import {
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { ActionButton } from '../../components/controls/ActionButton'
 import { ChipRow } from '../../components/controls/ChipRow'
 import { SegmentedControl } from '../../components/controls/SegmentedControl'
-import { TextButton } from '../../components/controls/TextButton'
 import { MessageState } from '../../components/feedback/MessageState'
 import { QueryContent } from '../../components/feedback/QueryContent'
 import { SiteChip } from '../../components/items/SiteChip'
@@ -37,7 +37,8 @@ export function MaintenanceScreen(): ReactNode {
             title={t(`maintenance.empty.${state}.title`)}
             hint={t(`maintenance.empty.${state}.hint`)}
         >
-            <TextButton
+            <ActionButton
+                variant="tonal"
                 label={t(
                     siteId
                         ? 'common.clearFilters'
