@@ -5,10 +5,11 @@ import { seedDemo } from '../demo'
 import { readEnvironment } from '../environment'
 import { SetupError } from '../environment/SetupError'
 import { startSmtpSink } from '../smtp-sink'
+import { buildPreview } from './buildPreview'
 import { assertPortsFree } from './ports'
 import { runServices } from './runServices'
 import { listServices } from './services'
-import { parseSettings } from './settings'
+import { buildOrigin, parseSettings } from './settings'
 import { formatSummary } from './summary'
 
 const PARENT_POLL_INTERVAL_MS = 500
@@ -34,9 +35,16 @@ async function launchEnvironment(): Promise<void> {
 
     const sink = await startSmtpSink({ httpPort: ports.SINK_PORT })
     try {
-        await runServices(listServices(settings, databaseUrl, sink), () => {
-            console.log(formatSummary(settings))
-        })
+        await runServices(
+            listServices(settings, databaseUrl, sink),
+            async () => {
+                console.log(
+                    'Building the preview. The first build can take a minute.',
+                )
+                await buildPreview(buildOrigin('localhost', ports.PREVIEW_PORT))
+                console.log(formatSummary(settings))
+            },
+        )
     } finally {
         await sink.close()
     }

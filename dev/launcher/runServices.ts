@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 250
 /** Runs `services` until a signal arrives or one of them exits, and calls `onReady` once all answer. */
 export async function runServices(
     services: Service[],
-    onReady: () => void,
+    onReady: () => Promise<void>,
 ): Promise<void> {
     const { result } = concurrently(services, {
         prefixColors: 'auto',
@@ -19,9 +19,11 @@ export async function runServices(
         services.map(({ statusUrl }) =>
             waitUntilReady(statusUrl, polling.signal),
         ),
-    ).then(onReady, () => {
-        // Polling ends without success only after the services have exited.
-    })
+    )
+        .then(onReady)
+        .catch(() => {
+            // Polling and `onReady` reject only after the services have exited.
+        })
     try {
         await result
     } catch (cause) {

@@ -15,7 +15,10 @@ export function DesktopPreview(): ReactNode {
             <aside aria-label="Preview controls">
                 <header>
                     <h1>Tapcrib preview</h1>
-                    <p>The real app and server, on a simulated phone.</p>
+                    <p>
+                        The real app on a simulated phone. Pick a role to see
+                        the demo company, or sign up with any email.
+                    </p>
                 </header>
                 {phone && <ControlPanel phone={phone} />}
             </aside>
