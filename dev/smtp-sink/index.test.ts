@@ -48,10 +48,10 @@ it('filters by recipient, ignoring letter case', async () => {
     expect(await response.json()).toMatchObject({ code: '111111' })
 })
 
-it('returns 404 when no message matches', async () => {
+it('returns 204 when no message matches', async () => {
     await sendMail('ann@example.com', 'Your code is 111111')
 
-    expect((await fetchLatest('?to=bob@example.com')).status).toBe(404)
+    expect((await fetchLatest('?to=bob@example.com')).status).toBe(204)
 })
 
 it.each(['http://localhost:8082', 'http://127.0.0.1:8082'])(

@@ -125,9 +125,8 @@ function buildHttpServer(
                     .send({ message: 'Host must be a loopback address' })
             }
             const message = findLatestMessage(request.query.to)
-            return message
-                ? reply.send(message)
-                : reply.code(404).send({ message: 'No message matches' })
+            // The preview polls this route, and a browser logs every 404 as an error.
+            return message ? reply.send(message) : reply.code(204).send()
         },
     )
     return server

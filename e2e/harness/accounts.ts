@@ -18,7 +18,7 @@ export async function fetchSignInCode(email: string): Promise<string> {
     const response = await fetch(
         `${getRunState().sinkUrl}/messages/latest?to=${encodeURIComponent(email)}`,
     )
-    if (!response.ok) {
+    if (response.status !== 200) {
         throw new Error(`The SMTP sink has no message to ${email}`)
     }
     const { code } = await response.json()
