@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { PAGE_MARGIN } from '../../theme/theme'
+import { DoublePressGuard } from '../controls/DoublePressGuard'
 
 interface ActionBarProps {
     /** Shown above the buttons, so that a failure is visible where the user pressed. */
@@ -13,7 +14,10 @@ export function ActionBar({ notice, children }: ActionBarProps): ReactNode {
     return (
         <View style={styles.bar}>
             {notice}
-            <View style={styles.buttons}>{children}</View>
+            <View style={styles.buttons}>
+                {children}
+                <DoublePressGuard />
+            </View>
         </View>
     )
 }

@@ -1,8 +1,9 @@
 import { canStartAction, type Item } from '@tapcrib/domain'
-import { router } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/controls/ActionButton'
+import { DoublePressGuard } from '../../components/controls/DoublePressGuard'
 import { SubmitNotice } from '../../components/feedback/SubmitNotice'
 import { ActionBar } from '../../components/layout/ActionBar'
 import { useMembership } from '../../context/MemberContext'
@@ -17,6 +18,7 @@ export function ItemActionBar({ item }: ItemActionBarProps): ReactNode {
     const { t } = useTranslation()
     const { member } = useMembership()
     const submit = useActionSubmit()
+    const isFocused = useIsFocused()
     const isMissing = item.missingSince !== null
 
     async function markFound(): Promise<void> {
@@ -87,6 +89,8 @@ export function ItemActionBar({ item }: ItemActionBarProps): ReactNode {
                     onPress={markFound}
                 />
             )}
+            {/* Remounts when a closing sheet or "Mark as found" puts another button under the finger. */}
+            {isFocused && <DoublePressGuard key={item.missingSince} />}
         </ActionBar>
     )
 }
