@@ -2,6 +2,7 @@ import { Stack, type NativeStackNavigationOptions } from 'expo-router'
 import type { ReactNode } from 'react'
 import { MemberProvider } from '../../context/MemberContext'
 import { LaunchHandler } from '../../screens/launch/LaunchHandler'
+import { ListTagReader } from '../../screens/scan/ListTagReader'
 import { useAppSelector } from '../../store/hooks'
 import { selectMembership } from '../../store/slices/session'
 
@@ -29,6 +30,7 @@ export function MemberNavigator(): ReactNode {
                     }
                 />
                 <LaunchHandler />
+                <ListTagReader />
             </MemberProvider>
         )
     )
