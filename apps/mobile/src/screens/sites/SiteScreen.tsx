@@ -23,6 +23,7 @@ import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useIsCacheIncomplete } from '../../hooks/useIsCacheIncomplete'
 import { useIsOffline } from '../../hooks/useIsOffline'
+import { useIsWriteBlocked } from '../../hooks/useIsWriteBlocked'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useCountItemsQuery } from '../../store/endpoints/itemApi'
 import { useAppDispatch } from '../../store/hooks'
@@ -125,6 +126,8 @@ function SiteActions({ site }: SiteProps): ReactNode {
     const dispatch = useAppDispatch()
     const closeScreen = useCloseScreen()
     const isOffline = useIsOffline()
+    const isWriteBlocked = useIsWriteBlocked()
+    const { data: counts } = useCountItemsQuery({ siteId: site.id })
     const archiveDialog = useDisclosure()
 
     function openInventory(): void {
@@ -151,6 +154,12 @@ function SiteActions({ site }: SiteProps): ReactNode {
                 title={t('sites.rename')}
                 href={`/sites/${site.id}/rename`}
                 isDisabled={isOffline}
+            />
+            <LinkRow
+                icon="truck-outline"
+                title={t('sites.moveItems')}
+                href={`/sites/${site.id}/move-items`}
+                isDisabled={isWriteBlocked || counts?.available === 0}
             />
             <IconRow
                 icon="archive-outline"

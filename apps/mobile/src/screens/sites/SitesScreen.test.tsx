@@ -72,6 +72,36 @@ it('disables "Add site" while offline', async () => {
     expect(screen.getByRole('button', { name: 'Add site' })).toBeDisabled()
 })
 
+describe('moving all items', () => {
+    it('moves the available items to the chosen site', async () => {
+        const team = createTeam()
+        const site = team.server.addSite(team.owner, 'Mill Lane')
+        const items = [team.addItem(), team.addItem()]
+        const app = await renderSites(team, { url: `/sites/${team.site.id}` })
+
+        await app.pressButton(/Move all items/)
+        await app.pressButton('Move to Mill Lane')
+
+        expect(
+            items.map(({ id }) => team.getItemDetail(id).item.siteId),
+        ).toEqual([site.id, site.id])
+    })
+
+    it('names an item that cannot be moved', async () => {
+        const team = createTeam()
+        team.server.addSite(team.owner, 'Mill Lane')
+        team.addItem()
+        team.addAssignedItem(team.siteWorker, { name: 'Jigsaw' })
+        const app = await renderSites(team, { url: `/sites/${team.site.id}` })
+
+        await app.pressButton(/Move all items/)
+
+        expect(
+            screen.getByText('Jigsaw: It is already assigned.'),
+        ).toBeVisible()
+    })
+})
+
 describe('archiving', () => {
     it('moves the site to the Archived section', async () => {
         const team = createTeam()

@@ -10,6 +10,7 @@ export const sites: typeof english = {
     memberCount_one: '{{count}} Mitglied',
     memberCount_other: '{{count, number}} Mitglieder',
     showInventory: 'Im Bestand anzeigen',
+    moveItems: 'Alle Geräte umlagern',
     homeSiteOf: 'Mitglieder an diesem Standort',
     noMembers: 'Niemand hat hier seinen Stammstandort.',
     notFound: {

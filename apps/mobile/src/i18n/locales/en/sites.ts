@@ -8,6 +8,7 @@ export const sites = {
     memberCount_one: '{{count}} member',
     memberCount_other: '{{count, number}} members',
     showInventory: 'Show in Inventory',
+    moveItems: 'Move all items',
     homeSiteOf: 'Members based here',
     noMembers: 'This is nobody’s home site.',
     notFound: {
