@@ -13,6 +13,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useTagReader } from '../../hooks/useTagReader'
 import { useAppDispatch } from '../../store/hooks'
 import { snackbarShown } from '../../store/slices/snackbar'
+import { FirstSteps } from './FirstSteps'
 import { ItemSearch } from './ItemSearch'
 import { NfcUnavailableState } from './NfcUnavailableState'
 import { OverdueBanner } from './OverdueBanner'
@@ -94,6 +95,7 @@ export function ScanScreen(): ReactNode {
                     </AppText>
                     <ScanModeChips />
                 </PageBlock>
+                <FirstSteps />
                 <RecentlyScanned />
             </ScrollView>
             <UnknownTagSheet navigation={tagNavigation} />

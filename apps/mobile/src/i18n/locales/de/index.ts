@@ -7,6 +7,7 @@ import { conflicts } from './conflicts'
 import { csvExport } from './csvExport'
 import { errors } from './errors'
 import { events } from './events'
+import { firstSteps } from './firstSteps'
 import { inventory } from './inventory'
 import { itemActions } from './itemActions'
 import { itemImport } from './itemImport'
@@ -37,6 +38,7 @@ export const de = {
     csvExport,
     errors,
     events,
+    firstSteps,
     inventory,
     itemActions,
     itemImport,

@@ -1,0 +1,13 @@
+import type { firstSteps as english } from '../en/firstSteps'
+
+export const firstSteps: typeof english = {
+    title: 'Erste Schritte',
+    importItems: {
+        title: 'Geräteliste importieren',
+        hint: 'Oder einen neuen Tag scannen',
+    },
+    inviteMembers: {
+        title: 'Team einladen',
+        hint: 'Dann kannst du Geräte ausgeben',
+    },
+}
