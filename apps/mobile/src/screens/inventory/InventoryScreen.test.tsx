@@ -12,6 +12,40 @@ function listShownItemNames() {
     return ITEM_NAMES.filter((name) => screen.queryByText(name))
 }
 
+describe('the site selector', () => {
+    it('returns to all sites when the selected site is archived', async () => {
+        const team = createTeam()
+        const site = team.server.addSite(team.owner, 'Mill Lane')
+        const app = await renderApp(team, {
+            member: team.admin,
+            url: '/inventory',
+        })
+        await app.pressButton(/All sites/)
+        await app.selectOption('Mill Lane')
+
+        team.server.callRoute(team.owner, 'PATCH', `/sites/${site.id}`, {
+            archived: true,
+        })
+        await advanceTime(15_000)
+
+        expect(screen.getByRole('button', { name: /All sites/ })).toBeVisible()
+    })
+
+    it("has a label while the home site's name cannot be loaded", async () => {
+        const team = createTeam()
+
+        await renderApp(team, {
+            member: team.siteWorker,
+            url: '/inventory',
+            isSynced: false,
+            settings: { isOnline: false },
+            preferences: { isOfflineStorageOn: false },
+        })
+
+        expect(screen.getByText('Home site')).toBeVisible()
+    })
+})
+
 describe('Inventory', () => {
     async function openInventory() {
         const team = createTeam()

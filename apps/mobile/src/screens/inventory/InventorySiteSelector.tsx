@@ -1,5 +1,6 @@
 import { hasPermission } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { FilterChip } from '../../components/controls/FilterChip'
 import { SiteChip } from '../../components/items/SiteChip'
@@ -12,19 +13,22 @@ const RESERVED_HEADER_WIDTH = 178
 
 /** Returns the site that Inventory shows, or undefined for all sites. */
 export function useInventorySiteId(): string | undefined {
-    const { member } = useMembership()
+    const { member, sites } = useMembership()
     const selectedSiteId = useAppSelector(
         (state) => state.recents.inventorySiteId,
     )
-    return (
-        (hasPermission(member, 'readAllItems')
-            ? selectedSiteId
-            : member.homeSiteId) ?? undefined
+    if (!hasPermission(member, 'readAllItems')) {
+        return member.homeSiteId ?? undefined
+    }
+    const isArchived = sites.some(
+        ({ id, archived }) => id === selectedSiteId && archived,
     )
+    return isArchived ? undefined : (selectedSiteId ?? undefined)
 }
 
 /** A site worker sees their home site and cannot change it. */
 export function InventorySiteSelector(): ReactNode {
+    const { t } = useTranslation()
     const dispatch = useAppDispatch()
     const { member, getSiteName } = useMembership()
     const siteId = useInventorySiteId()
@@ -46,7 +50,9 @@ export function InventorySiteSelector(): ReactNode {
             ) : (
                 <FilterChip
                     icon="map-marker-outline"
-                    label={getSiteName(member.homeSiteId)}
+                    label={
+                        getSiteName(member.homeSiteId) || t('members.homeSite')
+                    }
                 />
             )}
         </View>
