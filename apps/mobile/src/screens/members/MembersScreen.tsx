@@ -1,5 +1,5 @@
-import { router } from 'expo-router'
-import { useState, type ReactNode } from 'react'
+import { router, useFocusEffect } from 'expo-router'
+import { useCallback, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { RequestBar } from '../../components/controls/RequestBar'
@@ -9,12 +9,15 @@ import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { useMembership } from '../../context/MemberContext'
 import { useListInvitesQuery } from '../../store/endpoints/teamApi'
+import { useAppDispatch } from '../../store/hooks'
+import { syncRequested } from '../../store/slices/sync'
 import { joinParts } from '../../utils/joinParts'
 import { InviteList } from './InviteList'
 import { MemberList } from './MemberList'
 
 export function MembersScreen(): ReactNode {
     const { t } = useTranslation()
+    const dispatch = useAppDispatch()
     const { members } = useMembership()
     const invitesQuery = useListInvitesQuery(undefined)
     const [segment, setSegment] = useState<'members' | 'invites'>('members')
@@ -23,6 +26,13 @@ export function MembersScreen(): ReactNode {
         segment === 'members'
             ? members.length > 0
             : invitesQuery.data !== undefined
+
+    // An invited person often joins while the invite is still shown, before the next poll.
+    useFocusEffect(
+        useCallback(() => {
+            dispatch(syncRequested())
+        }, [dispatch]),
+    )
 
     return (
         <Screen

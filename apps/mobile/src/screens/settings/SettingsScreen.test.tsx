@@ -264,3 +264,13 @@ describe('without a session', () => {
         ).toBeOnTheScreen()
     })
 })
+
+it('opens Members with a person who has just joined, before the next poll', async () => {
+    const team = createTeam()
+    const app = await renderApp(team, { member: team.owner, url: '/settings' })
+    team.server.addMember(team.owner, { role: 'site', displayName: 'Ali Öz' })
+
+    await app.pressButton(/^Members/)
+
+    expect(screen.getByText('Ali Öz')).toBeVisible()
+})
