@@ -3,10 +3,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { IconAction } from '../../components/controls/IconAction'
+import { buildEventColumns } from '../../components/export/columns'
+import { ExportDialog } from '../../components/export/ExportDialog'
+import { useCsvExport } from '../../components/export/useCsvExport'
 import { createReportLoader } from '../../store/thunks/csvExport'
-import { buildEventColumns } from '../export/columns'
-import { ExportDialog } from '../export/ExportDialog'
-import { useCsvExport } from '../export/useCsvExport'
 
 interface ExportAuditLogActionProps {
     readonly filter: EventFilter

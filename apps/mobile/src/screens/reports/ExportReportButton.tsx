@@ -7,15 +7,15 @@ import type {
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextButton } from '../../components/controls/TextButton'
-import { createReportLoader } from '../../store/thunks/csvExport'
 import {
     buildAssignmentColumns,
     buildEventColumns,
     buildOverdueColumns,
     buildReturnColumns,
-} from '../export/columns'
-import { ExportDialog } from '../export/ExportDialog'
-import { useCsvExport } from '../export/useCsvExport'
+} from '../../components/export/columns'
+import { ExportDialog } from '../../components/export/ExportDialog'
+import { useCsvExport } from '../../components/export/useCsvExport'
+import { createReportLoader } from '../../store/thunks/csvExport'
 
 const COLUMN_BUILDER_BY_TYPE = {
     assignments: buildAssignmentColumns,

@@ -2,12 +2,15 @@ import { formatTagUid, type Item } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/controls/ActionButton'
+import { buildItemColumns } from '../../components/export/columns'
+import { ExportDialog } from '../../components/export/ExportDialog'
+import type { CsvColumn } from '../../components/export/shareCsvFile'
+import {
+    useCsvExport,
+    type ColumnContext,
+} from '../../components/export/useCsvExport'
 import type { UnresolvedTag } from '../../store/slices/stocktake'
 import { createArrayLoader } from '../../store/thunks/csvExport'
-import { buildItemColumns } from '../export/columns'
-import { ExportDialog } from '../export/ExportDialog'
-import type { CsvColumn } from '../export/shareCsvFile'
-import { useCsvExport, type ColumnContext } from '../export/useCsvExport'
 import { STOCK_GROUPS, type StockResult } from './classifyStock'
 
 interface StockRow {

@@ -7,9 +7,9 @@ import {
     type LocalEvent,
     type OverdueReportRow,
 } from '@tapcrib/domain'
-import { describeEvent } from '../../components/events/describeEvent'
 import type { ReportRow } from '../../store/endpoints/reportApi'
 import { joinParts } from '../../utils/joinParts'
+import { describeEvent } from '../events/describeEvent'
 import type { CsvColumn } from './shareCsvFile'
 import type { ColumnContext } from './useCsvExport'
 

@@ -2,13 +2,13 @@ import type { IsoDate } from '@tapcrib/domain'
 import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toFailure, type Failure } from '../../api/ApiError'
-import type { EventWording } from '../../components/events/EventWording'
 import { useMembership } from '../../context/MemberContext'
 import { useServices } from '../../context/ServicesContext'
 import { useLanguage } from '../../i18n/useLanguage'
 import type { Directory } from '../../repositories/ItemRepository'
 import { useAppDispatch } from '../../store/hooks'
 import { prepareExport, type PageLoader } from '../../store/thunks/csvExport'
+import type { EventWording } from '../events/EventWording'
 import {
     shareCsvFile,
     type CsvColumn,
