@@ -90,12 +90,23 @@ describe.each([
     })
 })
 
-it('returns 413 for a body over the limit', async () => {
-    const response = await owner.post('/sites', {
-        name: 'x'.repeat(MAX_BODY_BYTES),
+describe('a body over the limit', async () => {
+    const origin = await server.app.listen({ host: '127.0.0.1', port: 0 })
+    const client = createClient({ origin }, owner.token)
+    const body = { name: 'x'.repeat(MAX_BODY_BYTES) }
+
+    it('gets a 413', async () => {
+        expect(await client.post('/sites', body)).toMatchObject({
+            status: 413,
+            body: { code: 'too_large' },
+        })
     })
 
-    expect(response).toMatchObject({ status: 413, body: { code: 'too_large' } })
+    it('does not close the connection of a client that is still sending', async () => {
+        const { headers } = await client.post('/sites', body)
+
+        expect(headers.connection).toBe('keep-alive')
+    })
 })
 
 it('returns 404 for an unknown route', async () => {

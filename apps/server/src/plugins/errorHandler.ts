@@ -54,10 +54,14 @@ function toHttpError(error: RequestError): HttpError {
         })
     }
     if (error.statusCode === 413) {
-        return new HttpError({
-            code: 'too_large',
-            message: `body must have at most ${MAX_BODY_BYTES} bytes`,
-        })
+        return new HttpError(
+            {
+                code: 'too_large',
+                message: `body must have at most ${MAX_BODY_BYTES} bytes`,
+            },
+            // Fastify would close the connection, and a client that is still sending would lose the response.
+            { headers: { Connection: 'keep-alive' } },
+        )
     }
     // Fastify's own refusals, such as malformed JSON or an unsupported content type.
     if (error.statusCode !== undefined && error.statusCode < 500) {
