@@ -22,3 +22,15 @@ it('logs a failed query without its parameters or row values', () => {
     })
     expect(JSON.stringify(logged)).not.toContain('K7M2P9QX')
 })
+
+it('logs an SMTP refusal without the recipient', () => {
+    const error = Object.assign(
+        new Error('Recipient command failed: 550 <kim@example.com> is unknown'),
+        { command: 'RCPT TO', responseCode: 550 },
+    )
+
+    const logged = serialiseError(error)
+
+    expect(logged.message).toBe('SMTP command RCPT TO failed with status 550')
+    expect(JSON.stringify(logged)).not.toContain('kim@example.com')
+})

@@ -6,15 +6,11 @@ interface LoggedError extends Record<string, unknown> {
     stack: string
 }
 
-/** Omits query parameters and row values, which can hold invite codes and email addresses. */
+/** Omits query parameters, row values and SMTP responses, which can hold codes and email addresses. */
 export function serialiseError(error: Error): LoggedError {
-    const message =
-        error instanceof DrizzleQueryError
-            ? `Failed query: ${error.query}`
-            : error.message
     return {
         type: error.constructor.name,
-        message,
+        message: getLoggedMessage(error),
         stack: error.stack?.replace(error.message, '') ?? '',
         code: 'code' in error ? error.code : undefined,
         cause:
@@ -22,4 +18,15 @@ export function serialiseError(error: Error): LoggedError {
                 ? serialiseError(error.cause)
                 : undefined,
     }
+}
+
+function getLoggedMessage(error: Error): string {
+    if (error instanceof DrizzleQueryError) {
+        return `Failed query: ${error.query}`
+    }
+    // Nodemailer appends the mail server's response, which can quote the recipient or the subject.
+    if ('responseCode' in error && 'command' in error) {
+        return `SMTP command ${String(error.command)} failed with status ${String(error.responseCode)}`
+    }
+    return error.message
 }
