@@ -12,6 +12,9 @@ import { getDeviceId } from './input'
 
 type Work<Context, Result> = (context: Context) => Result | Promise<Result>
 
+/** The long writes that this process is running. A promise resolves when its write ends. */
+const longWriteByOrgId = new Map<string, Promise<unknown>>()
+
 export function runAsUser<Result>(
     request: FastifyRequest,
     work: Work<UserContext, Result>,
@@ -42,13 +45,39 @@ export function runAsMember<Result>(
 }
 
 /** Like `runAsMember`, but serialised with every other write to the organisation. */
-export function writeAsMember<Result>(
+export async function writeAsMember<Result>(
     request: FastifyRequest,
     work: Work<WriteContext, Result>,
 ): Promise<Result> {
-    return runAsMember(request, async (context) =>
-        work(await beginWrite(request, context)),
-    )
+    const attempt = await runAsMember(request, async (context) => {
+        const longWrite = longWriteByOrgId.get(context.member.orgId)
+        return longWrite
+            ? { longWrite }
+            : { result: await work(await beginWrite(request, context)) }
+    })
+    if (attempt.longWrite) {
+        await attempt.longWrite
+        return writeAsMember(request, work)
+    }
+    return attempt.result
+}
+
+/**
+ * Like `writeAsMember`, for `work` that can take seconds. The organisation's other writes
+ * wait without a database connection, so that they cannot exhaust the pool.
+ */
+export function runLongWrite<Result>(
+    request: FastifyRequest,
+    work: (context: WriteContext) => Promise<Result>,
+): Promise<Result> {
+    return writeAsMember(request, (context) => {
+        const { orgId } = context.member
+        const result = work(context).finally(() =>
+            longWriteByOrgId.delete(orgId),
+        )
+        longWriteByOrgId.set(orgId, Promise.allSettled([result]))
+        return result
+    })
 }
 
 /** Locks the member's organisation, then checks access again, because the previous writer may have changed it. */

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify'
-import { runAsMember, writeAsMember } from '../../http/transactions'
+import { runAsMember, runLongWrite } from '../../http/transactions'
 import { parseImportFile } from './parseImportFile'
 import { readUpload } from './readUpload'
 import { importItems, previewImport, type ImportRequest } from './service'
@@ -14,7 +14,7 @@ export function registerImportRoutes(app: FastifyInstance): void {
 
     app.post('/imports', options, async (request) => {
         const input = await readImportRequest(request)
-        return writeAsMember(request, (context) => importItems(context, input))
+        return runLongWrite(request, (context) => importItems(context, input))
     })
 }
 
