@@ -121,6 +121,10 @@ export function getLatestCode(server, email) {
     return /\d{6}/.exec(server.findLatestMail(email).text)[0]
 }
 
+export function getWrongCode(code) {
+    return code === '000000' ? '000001' : '000000'
+}
+
 export async function signInUser(server, email = createEmail()) {
     const code = await requestCode(server, email)
     const { token } = await readBody(

@@ -1,18 +1,8 @@
 import { randomBytes } from 'node:crypto'
-import { existsSync } from 'node:fs'
-import pg from 'pg'
-
-const ENV_FILE = new URL('../../../../.env', import.meta.url)
-if (existsSync(ENV_FILE)) {
-    process.loadEnvFile(ENV_FILE)
-}
-
-const SERVER_URL =
-    process.env.DATABASE_URL ??
-    'postgres://postgres:postgres@localhost:5432/tapcrib_dev'
+import { getDatabaseUrl, queryDatabase } from '@tapcrib/dev/database'
 
 function buildDatabaseUrl(name) {
-    const url = new URL(SERVER_URL)
+    const url = new URL(getDatabaseUrl())
     url.pathname = name
     return url.href
 }
@@ -23,13 +13,7 @@ export function createUniqueName() {
 
 /** Runs one statement as the login user, on a connection of its own, and returns its rows. */
 export async function runSql(databaseUrl, text, values = []) {
-    const client = new pg.Client(databaseUrl)
-    await client.connect()
-    try {
-        return (await client.query(text, values)).rows
-    } finally {
-        await client.end()
-    }
+    return (await queryDatabase(databaseUrl, text, values)).rows
 }
 
 export function runMaintenanceSql(text) {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest'
 import {
     createClient,
     createEmail,
+    getWrongCode,
     readSortedStatuses,
     requestCode,
 } from '../../test/client'
@@ -21,7 +22,7 @@ function verifyCode(email, code) {
 async function createPendingSignIn() {
     const email = createEmail()
     const code = await requestCode(server, email)
-    return { email, code, wrongCode: code === '000000' ? '000001' : '000000' }
+    return { email, code, wrongCode: getWrongCode(code) }
 }
 
 function repeatConcurrently(requestCount, sendRequest) {

@@ -4,6 +4,7 @@ import {
     createClient,
     createEmail,
     getLatestCode,
+    getWrongCode,
     signInUser,
 } from '../../test/client'
 import { addMember, createOwner } from '../../test/fixtures'
@@ -28,7 +29,7 @@ async function requestDeletion({ email }) {
 }
 
 function replaceCode({ email, code }) {
-    return { email, code: code === '000000' ? '000001' : '000000' }
+    return { email, code: getWrongCode(code) }
 }
 
 async function hasSession(client) {

@@ -4,6 +4,7 @@ import journal from '../../db/migrations/meta/_journal.json'
 import {
     createClient,
     createEmail,
+    getWrongCode,
     readRows,
     readSortedStatuses,
     requestCode,
@@ -106,7 +107,7 @@ it('shares the limit of five attempts per code', async () => {
     const servers = await startTwoServers()
     const email = createEmail()
     const code = await requestCode(servers[0], email)
-    const wrongCode = code === '000000' ? '000001' : '000000'
+    const wrongCode = getWrongCode(code)
     await sendAlternately(servers, 5, (client) =>
         client.post('/auth/verify', { email, code: wrongCode }),
     )
