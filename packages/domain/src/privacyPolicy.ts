@@ -1,5 +1,9 @@
 // The app and the server's web page both show this text. Update it when stored data changes.
-import { SESSION_IDLE_DAYS, SIGN_IN_CODE_VALID_MINUTES } from './limits'
+import {
+    REMOVED_PHOTO_RETENTION_DAYS,
+    SESSION_IDLE_DAYS,
+    SIGN_IN_CODE_VALID_MINUTES,
+} from './limits'
 import type { Language } from './schemas/account'
 
 /** All values are plain text, which a web page must escape. */
@@ -67,6 +71,7 @@ function buildEnglishPolicy(serverHost: string): PrivacyPolicy {
                 paragraphs: [
                     `You can delete your account in the app: in Settings, or on the Create or join screen. Without the app, use ${serverHost}/delete-account. Deleting it erases your email address and sessions. The audit log keeps your display name, and the notes, reports and photos that you added stay with the organisation. The only owner of an organisation must first appoint another owner or delete the organisation.`,
                     'Being removed from an organisation does not delete your account. The organisation keeps your email address until you delete the account.',
+                    `A photo that is removed from an item is erased ${REMOVED_PHOTO_RETENTION_DAYS} days after the item was last edited.`,
                     'An owner can delete the organisation. This erases its members’ records, sites, items, photos and audit log; until then they are kept. The operator’s backups can hold deleted data for longer.',
                 ],
             },
@@ -127,6 +132,7 @@ function buildGermanPolicy(serverHost: string): PrivacyPolicy {
                 paragraphs: [
                     `Du kannst dein Konto in der App löschen: in den Einstellungen oder unter „Anlegen oder beitreten“. Ohne die App geht es unter ${serverHost}/delete-account. Das löscht deine E-Mail-Adresse und deine Sitzungen. Das Protokoll behält deinen Anzeigenamen, und deine Notizen, Meldungen und Fotos bleiben bei der Organisation. Der einzige Inhaber einer Organisation muss zuerst einen weiteren Inhaber ernennen oder die Organisation löschen.`,
                     'Wirst du aus einer Organisation entfernt, bleibt dein Konto bestehen. Die Organisation behält deine E-Mail-Adresse, bis du das Konto löschst.',
+                    `Ein Foto, das von einem Gerät entfernt wurde, wird ${REMOVED_PHOTO_RETENTION_DAYS} Tage nach der letzten Bearbeitung des Geräts gelöscht.`,
                     'Ein Inhaber kann die Organisation löschen. Das löscht ihre Mitgliedsdaten, Standorte, Geräte, Fotos und das Protokoll; bis dahin bleiben sie gespeichert. In Sicherungen des Betreibers können gelöschte Daten länger enthalten sein.',
                 ],
             },

@@ -26,7 +26,7 @@ describe.each(['sessions', 'sign_in_codes', 'rate_limit_hits', 'invites'])(
             )
         })
 
-        it('loses expired rows', async () => {
+        it('deletes expired rows', async () => {
             expect(await countRowsAfterCleanup({ days: 90 })).toBe(0)
         })
     },

@@ -8,6 +8,7 @@ import type { FastifyInstance } from 'fastify'
 import type { Dependencies } from '../app'
 import { runUnrestrictedTransaction } from '../db/rowSecurity'
 import { invites, rateLimitHits, sessions, signInCodes } from '../db/schema'
+import { deleteRemovedPhotos } from '../modules/media/deleteRemovedPhotos'
 import { STAGING_DIRECTORY_PREFIX } from '../modules/media/photoFiles'
 
 export async function deleteExpiredRows({
@@ -43,12 +44,13 @@ export async function deleteAbandonedUploads({
     }
 }
 
-/** Deletes expired rows and abandoned uploads at startup and then hourly. */
+/** Deletes expired rows, abandoned uploads and removed photos at startup and then hourly. */
 export function scheduleCleanup(app: FastifyInstance): void {
     async function runCleanup(): Promise<void> {
         try {
             await deleteExpiredRows(app.dependencies)
             await deleteAbandonedUploads(app.dependencies)
+            await deleteRemovedPhotos(app.dependencies)
         } catch (error) {
             app.log.warn({ err: error }, 'The cleanup failed')
         }

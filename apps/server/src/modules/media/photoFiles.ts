@@ -72,6 +72,15 @@ export async function readPhotoFile(
     }
 }
 
+export async function deletePhotoFiles(
+    config: AppConfig,
+    photoId: PhotoId,
+): Promise<void> {
+    for (const size of PHOTO_SIZES) {
+        await rm(getPhotoPath(config, photoId, size), { force: true })
+    }
+}
+
 function getPhotoPath(
     config: AppConfig,
     { orgId, key }: PhotoId,

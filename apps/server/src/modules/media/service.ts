@@ -1,5 +1,5 @@
 import { hasPermission } from '@tapcrib/domain'
-import { and, eq, isNotNull, sql } from 'drizzle-orm'
+import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
 import { defineStatement } from '../../db/database'
 import { actions, items, maintenanceReports, media } from '../../db/schema'
@@ -83,14 +83,20 @@ async function isListedInConflict(
     if (!hasPermission(member, 'reviewConflicts')) {
         return false
     }
-    const payload = sql`${actions.action} -> 'payload'`
-    const conflictCount = await db.$count(
-        actions,
-        and(
-            isNotNull(actions.refusalReason),
-            eq(actions.actorId, uploaderId),
-            sql`coalesce(${payload} -> 'photoKeys', ${payload} -> 'addedPhotoKeys') ? ${key}`,
-        ),
+    return (
+        (await db.$count(actions, matchConflictsWithPhoto(key, uploaderId))) > 0
     )
-    return conflictCount > 0
+}
+
+/** Matches the refused actions of `uploaderId` that list `key`. */
+export function matchConflictsWithPhoto(
+    key: string | Column,
+    uploaderId: string | Column,
+): SQL | undefined {
+    const payload = sql`${actions.action} -> 'payload'`
+    return and(
+        isNotNull(actions.refusalReason),
+        eq(actions.actorId, uploaderId),
+        sql`coalesce(${payload} -> 'photoKeys', ${payload} -> 'addedPhotoKeys') ? ${key}::text`,
+    )
 }
