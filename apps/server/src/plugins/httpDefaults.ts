@@ -35,6 +35,8 @@ export async function registerHttpDefaults(
     await app.register(compress, {
         encodings: ['br', 'gzip'],
         globalDecompression: false,
+        // For an item's details, a stream costs more than the compression itself.
+        syncThreshold: 16_384,
     })
     acceptEmptyJsonBody(app)
 }

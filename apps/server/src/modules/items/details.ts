@@ -5,100 +5,135 @@ import {
     type ItemSnapshot,
     type ItemState,
 } from '@tapcrib/domain'
-import { desc, eq, sql } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
 import { defineStatement, type Database } from '../../db/database'
 import { matchAny } from '../../db/filters'
-import { events, items, maintenanceReports } from '../../db/schema'
-import { toAuditEvent } from '../events/queries'
-import { toItem, type ItemRow } from './itemRows'
+import {
+    buildJsonObject,
+    selectJsonRow,
+    selectJsonRows,
+} from '../../db/jsonRows'
+import { assignments, events, items, maintenanceReports } from '../../db/schema'
+import { matchParentItem } from './selectItemValue'
 
 export interface StoredItemState extends ItemState {
     latestEventId: string | null
 }
 
-type DetailRow = ItemRow &
-    Omit<ItemState, 'item'> & { events: (typeof events.$inferSelect)[] }
+function omitKeys<Value extends object, Key extends keyof Value>(
+    value: Value,
+    ...keys: Key[]
+): Omit<Value, Key> {
+    const entries = Object.entries(value).filter(
+        ([key]) => !keys.includes(key as Key),
+    )
+    return Object.fromEntries(entries) as Omit<Value, Key>
+}
 
 const newestEventsFirst = [desc(events.revision), desc(events.ordinal)]
 
-const stateRelations = {
-    assignment: { columns: { orgId: false } as const },
-    maintenanceReports: {
-        columns: { orgId: false, revision: false, ordinal: false } as const,
-        orderBy: [
-            desc(maintenanceReports.revision),
-            desc(maintenanceReports.ordinal),
-        ],
-    },
+const stateFields = {
+    item: buildJsonObject(
+        omitKeys(getTableColumns(items), 'sortKey', 'searchText', 'revision'),
+    ),
+    assignment: selectJsonRow(
+        assignments,
+        omitKeys(getTableColumns(assignments), 'orgId'),
+        and(
+            eq(assignments.orgId, items.orgId),
+            eq(assignments.id, items.assignmentId),
+        ),
+    ),
+    maintenanceReports: selectJsonRows(
+        maintenanceReports,
+        omitKeys(
+            getTableColumns(maintenanceReports),
+            'orgId',
+            'revision',
+            'ordinal',
+        ),
+        matchParentItem(maintenanceReports),
+        {
+            orderBy: [
+                desc(maintenanceReports.revision),
+                desc(maintenanceReports.ordinal),
+            ],
+        },
+    ),
 }
 
-const detailRelations = {
-    ...stateRelations,
-    events: { orderBy: newestEventsFirst, limit: ITEM_DETAIL_EVENT_COUNT },
+const detailFields = {
+    ...stateFields,
+    events: selectJsonRows(
+        events,
+        {
+            ...omitKeys(getTableColumns(events), 'revision', 'ordinal'),
+            itemName: items.name,
+            pendingSync: sql<boolean>`false`,
+        },
+        matchParentItem(events),
+        { orderBy: newestEventsFirst, limit: ITEM_DETAIL_EVENT_COUNT },
+    ),
 }
 
 const selectDetailById = defineStatement((db) =>
-    db.query.items
-        .findMany({
-            where: eq(items.id, sql.placeholder('itemId')),
-            with: detailRelations,
-        })
+    db
+        .select(detailFields)
+        .from(items)
+        .where(eq(items.id, sql.placeholder('itemId')))
         .prepare('select_item_detail_by_id'),
 )
 
 const selectDetailByTag = defineStatement((db) =>
-    db.query.items
-        .findMany({
-            where: eq(items.tagUid, sql.placeholder('tagUid')),
-            with: detailRelations,
-        })
+    db
+        .select(detailFields)
+        .from(items)
+        .where(eq(items.tagUid, sql.placeholder('tagUid')))
         .prepare('select_item_detail_by_tag'),
 )
 
 const selectStates = defineStatement((db) =>
-    db.query.items
-        .findMany({
-            where: matchAny(items.id, 'itemIds'),
-            with: {
-                ...stateRelations,
-                events: {
-                    columns: { id: true },
-                    orderBy: newestEventsFirst,
-                    limit: 1,
-                },
-            },
+    db
+        .select({
+            ...stateFields,
+            latestEvents: selectJsonRows(
+                events,
+                { id: events.id },
+                matchParentItem(events),
+                { orderBy: newestEventsFirst, limit: 1 },
+            ),
         })
+        .from(items)
+        .where(matchAny(items.id, 'itemIds'))
         .prepare('select_item_states'),
 )
 
-function toItemDetail({
-    assignment,
-    maintenanceReports,
-    events,
-    ...row
-}: DetailRow): ItemDetail {
-    return {
-        item: toItem(row),
-        assignment,
-        maintenanceReports,
-        events: events.map((event) => toAuditEvent(event, row.name)),
-    }
-}
+const selectSnapshots = defineStatement((db) =>
+    db
+        .select({ ...detailFields, revision: items.revision })
+        .from(items)
+        .where(
+            sql`(${items.revision}, ${items.id}) > (${sql.placeholder('revision')}, ${sql.placeholder('id')})`,
+        )
+        .orderBy(items.revision, items.id)
+        .limit(sql.placeholder('limit'))
+        .prepare('select_item_snapshots'),
+)
 
 export async function findItemDetail(
     db: Database,
     itemId: string,
 ): Promise<ItemDetail | undefined> {
-    const [row] = await selectDetailById(db).execute({ itemId })
-    return row && toItemDetail(row)
+    const [detail] = await selectDetailById(db).execute({ itemId })
+    return detail
 }
 
 export async function findItemDetailByTag(
     db: Database,
     tagUid: string,
 ): Promise<ItemDetail | undefined> {
-    const [row] = await selectDetailByTag(db).execute({ tagUid })
-    return row && toItemDetail(row)
+    const [detail] = await selectDetailByTag(db).execute({ tagUid })
+    return detail
 }
 
 export async function listItemStates(
@@ -106,25 +141,17 @@ export async function listItemStates(
     itemIds: string[],
 ): Promise<StoredItemState[]> {
     const rows = await selectStates(db).execute({ itemIds })
-    return rows.map(({ assignment, maintenanceReports, events, ...row }) => ({
-        item: toItem(row),
-        assignment,
-        maintenanceReports,
-        latestEventId: events[0]?.id ?? null,
+    return rows.map(({ latestEvents, ...state }) => ({
+        ...state,
+        latestEventId: latestEvents[0]?.id ?? null,
     }))
 }
 
 /** Returns the first `limit` items that follow `position` in the order of revision and id. */
-export async function listItemSnapshots(
+export function listItemSnapshots(
     db: Database,
     position: { revision: number; id: string },
     limit: number,
 ): Promise<ItemSnapshot[]> {
-    const rows = await db.query.items.findMany({
-        where: sql`(${items.revision}, ${items.id}) > (${position.revision}, ${position.id})`,
-        orderBy: [items.revision, items.id],
-        limit,
-        with: detailRelations,
-    })
-    return rows.map((row) => ({ ...toItemDetail(row), revision: row.revision }))
+    return selectSnapshots(db).execute({ ...position, limit })
 }
