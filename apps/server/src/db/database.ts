@@ -1,20 +1,10 @@
+import { memoise } from '@tapcrib/domain'
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
 import type { PoolClient } from 'pg'
 import * as schema from './schema'
 
 /** Drizzle on one pooled connection, inside a transaction. */
 export type Database = NodePgDatabase<typeof schema>
-
-function memoise<Key extends object, Value>(
-    createValue: (key: Key) => Value,
-): (key: Key) => Value {
-    const values = new WeakMap<Key, Value>()
-    return (key) => {
-        const value = values.get(key) ?? createValue(key)
-        values.set(key, value)
-        return value
-    }
-}
 
 export const getDatabase = memoise((client: PoolClient): Database =>
     drizzle(client, { schema, casing: 'snake_case' }),

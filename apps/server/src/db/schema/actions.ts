@@ -8,7 +8,11 @@ import {
     text,
     uuid,
 } from 'drizzle-orm/pg-core'
-import { createScopedForeignKey, isoTimestamp } from './columns'
+import {
+    createMemberIndex,
+    createScopedForeignKey,
+    isoTimestamp,
+} from './columns'
 import { appliedOrder } from './items'
 import { members, organisationScope } from './organisations'
 import {
@@ -42,6 +46,11 @@ export const actions = pgTable(
         index('actions_conflict_idx')
             .on(table.orgId, table.revision, table.ordinal)
             .where(sql`refusal_reason is not null`),
+        index('actions_open_conflict_idx')
+            .on(table.orgId, table.revision, table.ordinal)
+            .where(sql`refusal_reason is not null and reviewed_at is null`),
+        createMemberIndex('actions_actor_idx', table.actorId),
+        createMemberIndex('actions_reviewed_by_idx', table.reviewedBy),
         createScopedForeignKey(
             'actions_actor_fk',
             [table.orgId, table.actorId],

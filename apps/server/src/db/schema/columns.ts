@@ -1,12 +1,15 @@
 import type { IsoTimestamp } from '@tapcrib/domain'
-import { inArray } from 'drizzle-orm'
+import { inArray, isNotNull } from 'drizzle-orm'
 import {
     check,
     customType,
     foreignKey,
+    index,
     type AnyPgColumn,
     type CheckBuilder,
+    type ExtraConfigColumn,
     type ForeignKeyBuilder,
+    type IndexBuilder,
 } from 'drizzle-orm/pg-core'
 
 export const isoTimestamp = customType<{
@@ -42,4 +45,12 @@ export function createScopedForeignKey(
         columns,
         foreignColumns: [target.orgId, target.id],
     })
+}
+
+/** Indexes a foreign key to `members`. Without it, deleting an organisation scans the table once for each member. */
+export function createMemberIndex(
+    name: string,
+    column: ExtraConfigColumn,
+): IndexBuilder {
+    return index(name).on(column).where(isNotNull(column))
 }

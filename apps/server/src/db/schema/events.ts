@@ -87,7 +87,7 @@ export const events = pgTable(
         ),
         index('events_site_idx').on(table.orgId, table.siteId, table.at),
         index('events_from_site_idx')
-            .on(table.orgId, table.fromSiteId, table.at)
+            .on(table.orgId, table.fromSiteId, table.at, table.itemId)
             .where(sql`from_site_id is not null`),
         index('events_actor_idx').on(table.orgId, table.actorId, table.at),
         index('events_holder_idx')

@@ -21,6 +21,7 @@ import {
 import {
     byteOrderedText,
     createEnumCheck,
+    createMemberIndex,
     createScopedForeignKey,
     isoTimestamp,
 } from './columns'
@@ -32,6 +33,7 @@ import {
     currentHomeSiteId,
     currentMemberId,
     hasRolePermission,
+    matchSiteWorkerItems,
 } from './policies'
 
 /** The order in which the server inserted rows: by organisation revision, then within that revision. */
@@ -45,22 +47,23 @@ export const items = pgTable(
     {
         ...organisationScope,
         id: uuid().notNull(),
+        // A scan decodes each row up to the last column that it needs, so those of searches and counts come first.
+        siteId: uuid().notNull(),
+        holderId: uuid(),
+        searchText: text().notNull(),
+        status: text({ enum: ITEM_STATUSES }).notNull(),
+        category: text().notNull(),
+        dueAt: date(),
+        missingSince: isoTimestamp(),
         /** Its unique constraint is in custom.sql. */
         tagUid: text(),
         name: text().notNull(),
-        category: text().notNull(),
         serial: text(),
-        siteId: uuid().notNull(),
-        status: text({ enum: ITEM_STATUSES }).notNull(),
-        holderId: uuid(),
-        dueAt: date(),
         assignmentId: uuid(),
         lastReturnedBy: uuid(),
-        missingSince: isoTimestamp(),
         photoKeys: uuid().array().notNull(),
         updatedAt: isoTimestamp().notNull(),
         sortKey: byteOrderedText().notNull(),
-        searchText: text().notNull(),
         /** The organisation revision that last changed the item. */
         revision: bigint({ mode: 'number' }).notNull(),
     },
@@ -77,6 +80,7 @@ export const items = pgTable(
             .on(table.orgId, table.holderId)
             .where(sql`holder_id is not null`),
         index('items_revision_idx').on(table.orgId, table.revision, table.id),
+        createMemberIndex('items_last_returned_by_idx', table.lastReturnedBy),
         createScopedForeignKey(
             'items_site_fk',
             [table.orgId, table.siteId],
@@ -107,7 +111,7 @@ export const items = pgTable(
         ),
         createPolicy(
             'select',
-            sql`${canAccessAllItems} or site_id = ${currentHomeSiteId} or holder_id = ${currentMemberId}`,
+            sql`${canAccessAllItems} or ${matchSiteWorkerItems(currentHomeSiteId, currentMemberId)}`,
         ),
         createPolicy('insert', hasRolePermission('createItems')),
         createPolicy('update', canAccessAllItems),
@@ -133,6 +137,8 @@ export const assignments = pgTable(
             columns: [table.orgId, table.id],
         }),
         index('assignments_item_idx').on(table.itemId),
+        createMemberIndex('assignments_holder_idx', table.holderId),
+        createMemberIndex('assignments_assigned_by_idx', table.assignedBy),
         uniqueIndex('assignments_open_idx')
             .on(table.orgId, table.itemId)
             .where(sql`returned_at is null`),
@@ -186,6 +192,11 @@ export const maintenanceReports = pgTable(
             name: 'maintenance_reports_pkey',
             columns: [table.orgId, table.id],
         }),
+        createMemberIndex(
+            'maintenance_reports_created_by_idx',
+            table.createdBy,
+        ),
+        createMemberIndex('maintenance_reports_closed_by_idx', table.closedBy),
         index('maintenance_reports_item_idx').on(table.orgId, table.itemId),
         index('maintenance_reports_state_idx').on(
             table.orgId,

@@ -18,11 +18,18 @@ export const SETTING_NAMES = {
     organisationVisibility: 'tapcrib.organisation_visibility',
 }
 
-/** A reused connection returns an empty string for an unset setting. The subquery runs once per statement. */
+/** A reused connection returns an empty string for an unset setting. */
+function readSetting(name: string, type: string): SQL {
+    return sql.raw(`nullif(current_setting('${name}', true), '')::${type}`)
+}
+
+/** A subquery runs once per statement instead of once per row. Each one also costs time to start, so they are not nested. */
 function selectSetting(name: string, type: string): SQL {
-    return sql.raw(
-        `(select nullif(current_setting('${name}', true), '')::${type})`,
-    )
+    return sql`(select ${readSetting(name, type)})`
+}
+
+function matchRoles(permission: Permission): SQL {
+    return sql`${readSetting(SETTING_NAMES.role, 'text')} in ${ROLES_BY_PERMISSION[permission]}`
 }
 
 export const currentOrgId = selectSetting(SETTING_NAMES.orgId, 'uuid')
@@ -35,15 +42,26 @@ export const hasOrganisationVisibility = selectSetting(
 )
 
 export function hasRolePermission(permission: Permission): SQL {
-    return sql`(select ${currentRole} in ${ROLES_BY_PERMISSION[permission]})`
+    return sql`(select ${matchRoles(permission)})`
 }
 
-export const canAccessAllItems = sql`(${hasRolePermission('readAllItems')} or ${hasOrganisationVisibility})`
+export const canAccessAllItems = sql`(select ${matchRoles('readAllItems')} or ${readSetting(SETTING_NAMES.organisationVisibility, 'boolean')})`
 
-/** The subquery is subject to the policy of `items`. */
+/** Matches the rows of `items` that a member without the permission `readAllItems` can read. */
+export function matchSiteWorkerItems(
+    homeSiteId: SQL | string | null,
+    memberId: SQL | string,
+): SQL {
+    return sql`(site_id = ${homeSiteId} or holder_id = ${memberId})`
+}
+
+/**
+ * The subquery is subject to the policy of `items`. `offset 0` keeps it a primary key lookup.
+ * Without it, the planner also prepares a scan of all items, and often chooses that.
+ */
 export function canReadParentItem(tableName: string): SQL {
     const table = sql.identifier(tableName)
-    return sql`(${canAccessAllItems} or exists (select from items where items.org_id = ${table}.org_id and items.id = ${table}.item_id))`
+    return sql`(${canAccessAllItems} or exists (select from items where items.org_id = ${table}.org_id and items.id = ${table}.item_id offset 0))`
 }
 
 /** Allows `command` on the rows of the current organisation that meet `condition`. */

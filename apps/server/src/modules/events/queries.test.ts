@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest'
+import { beforeAll, describe, expect, it } from 'vitest'
 import { readRows } from '../../test/client'
 import {
     addMember,
@@ -13,6 +13,7 @@ import {
     pushActions,
 } from '../../test/fixtures'
 import { createTestServer } from '../../test/testServer'
+import { MAX_LISTED_ITEM_COUNT } from '../items/readableItems'
 
 const server = await createTestServer()
 
@@ -120,18 +121,49 @@ it('returns each of many events with one timestamp exactly once', async () => {
     )
 })
 
-it('searches for a word that more than 500 items contain', async () => {
+it("gives a site worker their item's events at its former site", async () => {
     const owner = await createOwner(server)
-    await pushActions(
-        owner,
-        Array.from({ length: 500 }, () => buildCreateAction(owner)),
-    )
-    await createItem(owner)
-    await createItem(owner, { name: 'Saw' })
+    const siteWorker = await addMember(server, owner, 'site')
+    const siteId = await createSite(owner)
+    await createItem(owner, { siteId })
+    const movedItem = await createItem(owner, { siteId })
+    await changeItem(owner, movedItem, 'move', { toSiteId: owner.siteId })
 
-    expect(
-        await listTypes(owner, { search: 'drill', limit: 500 }),
-    ).toHaveLength(501)
+    expect(await listTypes(siteWorker, { siteId })).toEqual([
+        'moved',
+        'created',
+    ])
+})
+
+describe('with more items than a filter lists by id', () => {
+    const drillCount = MAX_LISTED_ITEM_COUNT + 2
+    let owner
+
+    beforeAll(async () => {
+        owner = await createOwner(server)
+        const actions = Array.from({ length: drillCount }, () =>
+            buildCreateAction(owner),
+        )
+        while (actions.length > 0) {
+            await pushActions(owner, actions.splice(0, 500))
+        }
+        const siteId = await createSite(owner)
+        await createItem(owner, { name: 'Saw', siteId })
+    })
+
+    it('finds the events of every matching item', async () => {
+        expect(
+            await listTypes(owner, { search: 'drill', limit: 500 }),
+        ).toHaveLength(drillCount)
+    })
+
+    it('gives a site worker the events of every readable item', async () => {
+        const siteWorker = await addMember(server, owner, 'site')
+
+        expect(await listTypes(siteWorker, { limit: 500 })).toHaveLength(
+            drillCount,
+        )
+    })
 })
 
 it('includes the whole local day of a daylight-saving change', async () => {

@@ -5,7 +5,7 @@ import {
     type EventQuery,
     type Page,
 } from '@tapcrib/domain'
-import { and, getTableColumns, type SQL } from 'drizzle-orm'
+import { and, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
 import { matchDateRange, matchValue } from '../../db/filters'
 import { events, items } from '../../db/schema'
@@ -14,6 +14,7 @@ import {
     ordinalField,
     revisionField,
 } from '../../http/pagination'
+import { matchReadableRows } from '../items/readableItems'
 import { selectItemValue } from '../items/selectItemValue'
 import { buildEventSearchFilter } from './search'
 
@@ -37,19 +38,31 @@ export function toAuditEvent(
 }
 
 export async function buildEventFilter(
-    { db, organisation }: MemberContext,
+    context: MemberContext,
     query: EventFilter,
 ): Promise<SQL | undefined> {
     return and(
-        matchValue(query.itemId, events.itemId),
+        matchValue(query.itemId, events.itemId) ??
+            (await matchReadableRows(
+                context,
+                events,
+                query.siteId ? matchItemsEverAt(query.siteId) : undefined,
+            )),
         matchValue(query.siteId, events.siteId, events.fromSiteId),
         matchValue(query.actorId, events.actorId),
         matchValue(query.holderId, events.holderId),
         matchValue(query.memberId, events.actorId, events.holderId),
         matchValue(query.type, events.type),
-        matchDateRange(events.at, query, organisation.timeZone),
-        await buildEventSearchFilter(db, query.search),
+        matchDateRange(events.at, query, context.organisation.timeZone),
+        await buildEventSearchFilter(context, query.search),
     )
+}
+
+/** Few of a site worker's items were ever at another site, while the planner expects their events to be spread evenly. */
+function matchItemsEverAt(siteId: string): SQL {
+    return sql`(${items.siteId} = ${siteId} or ${items.id} in (
+        select ${events.itemId} from ${events} where ${events.fromSiteId} = ${siteId}
+    ))`
 }
 
 export async function listEvents(

@@ -29,6 +29,7 @@ import { items } from '../../db/schema'
 import { defineKeyset } from '../../http/pagination'
 import { getLocalDate } from '../../timeZones'
 import { toItem } from './itemRows'
+import { matchReadableItems } from './readableItems'
 import { buildItemSearchFilter } from './search'
 
 const keyset = defineKeyset('asc', {
@@ -65,6 +66,7 @@ export async function listItems(
         .from(items)
         .where(
             and(
+                matchReadableItems(context.member),
                 matchValue(query.siteId, items.siteId),
                 matchValue(query.status, items.status),
                 matchValue(query.holderId, items.holderId),
@@ -96,17 +98,23 @@ export async function countItems(
             missing: countWhere(isMissing),
         })
         .from(items)
-        .where(matchValue(siteId, items.siteId))
+        .where(
+            and(
+                matchReadableItems(context.member),
+                matchValue(siteId, items.siteId),
+            ),
+        )
     return getOnlyRow(rows)
 }
 
 export function listCategories({
     db,
+    member,
 }: MemberContext): Promise<CategoryCount[]> {
     return db
         .select({ category: items.category, itemCount: count() })
         .from(items)
-        .where(ne(items.category, ''))
+        .where(and(matchReadableItems(member), ne(items.category, '')))
         .groupBy(items.category)
         .orderBy(desc(count()), sql`${items.category} collate "C"`)
 }
@@ -119,7 +127,7 @@ export function listHolders(context: MemberContext): Promise<HolderCount[]> {
             overdueCount: countWhere(matchOverdueItems(context)),
         })
         .from(items)
-        .where(isHeld)
+        .where(and(matchReadableItems(context.member), isHeld))
         .groupBy(items.holderId)
         .orderBy(items.holderId)
 }

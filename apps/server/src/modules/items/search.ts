@@ -6,7 +6,7 @@ import { items, members } from '../../db/schema'
 
 /** A record matches a term if its item meets `itemFilter` or one of its members is in `memberIds`. */
 interface SearchTerm {
-    itemFilter: SQL | undefined
+    itemFilter: SQL
     memberIds: string[]
 }
 
@@ -37,10 +37,8 @@ export async function resolveSearchTerms(
             itemOnlyFilters.push(itemFilter)
         }
     }
-    if (itemOnlyFilters.length > 0) {
-        terms.push({ itemFilter: and(...itemOnlyFilters), memberIds: [] })
-    }
-    return terms
+    const itemFilter = and(...itemOnlyFilters)
+    return itemFilter ? [...terms, { itemFilter, memberIds: [] }] : terms
 }
 
 /** Matches items whose search text or holder's name contains each word of `search`. */

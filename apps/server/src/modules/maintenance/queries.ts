@@ -4,8 +4,8 @@ import {
     type MaintenanceReportSummary,
     type Page,
 } from '@tapcrib/domain'
-import { and, getTableColumns } from 'drizzle-orm'
-import type { Database } from '../../db/database'
+import { and, eq, getTableColumns } from 'drizzle-orm'
+import type { MemberContext } from '../../context'
 import { matchValue } from '../../db/filters'
 import { items, maintenanceReports } from '../../db/schema'
 import {
@@ -13,6 +13,7 @@ import {
     ordinalField,
     revisionField,
 } from '../../http/pagination'
+import { matchReadableRows, matchRowsOfItems } from '../items/readableItems'
 import { selectItemValue } from '../items/selectItemValue'
 
 const itemName = selectItemValue<string>(maintenanceReports, items.name)
@@ -25,10 +26,15 @@ const keyset = defineKeyset('desc', {
 })
 
 export async function listMaintenanceReports(
-    db: Database,
+    context: MemberContext,
     query: MaintenanceQuery,
 ): Promise<Page<MaintenanceReportSummary>> {
-    const rows = await db
+    const siteConditions = await matchRowsOfItems(
+        context,
+        maintenanceReports,
+        query.siteId ? [eq(items.siteId, query.siteId)] : [],
+    )
+    const rows = await context.db
         .select({
             ...getTableColumns(maintenanceReports),
             itemName,
@@ -37,8 +43,9 @@ export async function listMaintenanceReports(
         .from(maintenanceReports)
         .where(
             and(
-                matchValue(query.itemId, maintenanceReports.itemId),
-                matchValue(query.siteId, siteId),
+                matchValue(query.itemId, maintenanceReports.itemId) ??
+                    (await matchReadableRows(context, maintenanceReports)),
+                ...siteConditions,
                 matchValue(query.state, maintenanceReports.state),
                 keyset.matchAfter(query.cursor),
             ),

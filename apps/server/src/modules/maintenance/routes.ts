@@ -9,9 +9,9 @@ export function registerMaintenanceRoutes(app: FastifyInstance): void {
         '/maintenance-reports',
         { config: { access: 'member' } },
         (request) =>
-            runAsMember(request, ({ db }) =>
+            runAsMember(request, (context) =>
                 listMaintenanceReports(
-                    db,
+                    context,
                     validateInput(maintenanceQuerySchema, request.query),
                 ),
             ),

@@ -1,9 +1,11 @@
 import type { Site, SiteSummary } from '@tapcrib/domain'
-import { count, eq, ne } from 'drizzle-orm'
+import { and, count, eq, ne } from 'drizzle-orm'
+import type { MemberContext } from '../../context'
 import { selectInputRows, writeRows } from '../../db/bulk'
 import type { Database } from '../../db/database'
 import { items, sites } from '../../db/schema'
 import { ConflictError } from '../../http/errors'
+import { matchReadableItems } from '../items/readableItems'
 
 const siteColumns = {
     id: sites.id,
@@ -21,11 +23,14 @@ export function listSites(db: Database): Promise<Site[]> {
     return db.select(siteColumns).from(sites).orderBy(sites.nameKey)
 }
 
-export async function listSiteSummaries(db: Database): Promise<SiteSummary[]> {
+export async function listSiteSummaries({
+    db,
+    member,
+}: MemberContext): Promise<SiteSummary[]> {
     const counts = await db
         .select({ siteId: items.siteId, itemCount: count() })
         .from(items)
-        .where(ne(items.status, 'retired'))
+        .where(and(matchReadableItems(member), ne(items.status, 'retired')))
         .groupBy(items.siteId)
     const countBySiteId = new Map(
         counts.map((row) => [row.siteId, row.itemCount]),

@@ -8,8 +8,8 @@ import { createSite, updateSite } from './service'
 
 export function registerSiteRoutes(app: FastifyInstance): void {
     app.get('/sites', { config: { access: 'member' } }, (request) =>
-        runAsMember(request, async ({ db }) =>
-            buildSinglePage(await listSiteSummaries(db)),
+        runAsMember(request, async (context) =>
+            buildSinglePage(await listSiteSummaries(context)),
         ),
     )
 
