@@ -32,7 +32,8 @@ import {
 import { createSystem, createTokenStorage, type SystemControls } from './system'
 
 /** The phone's pragmas that apply to an in-memory database. */
-export const CONNECTION_PRAGMAS = 'pragma foreign_keys = on'
+export const CONNECTION_PRAGMAS =
+    'pragma foreign_keys = on; pragma cache_size = -16000'
 
 export interface StandInCameraProps extends CameraViewProps {
     readonly isBroken: boolean

@@ -1,26 +1,35 @@
-import { sql, type SQL } from 'drizzle-orm'
+import { sql, type Placeholder, type SQL } from 'drizzle-orm'
 import type {
     SQLiteColumn,
     SQLiteInsertValue,
     SQLiteTable,
 } from 'drizzle-orm/sqlite-core'
 import type { Database } from '../services/services'
-import { splitIntoChunks } from '../utils/splitIntoChunks'
 
-/** Keeps a statement below SQLite's limit of 32,766 parameters. */
-const INSERT_ROW_COUNT = 500
-
-/** Like `inArray`, but binds one parameter for any number of `values`. */
-export function isAnyOf(column: SQLiteColumn, values: readonly string[]): SQL {
-    return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`
+/** Like `inArray`, but binds one parameter for any number of `values`. A placeholder receives them as JSON. */
+export function isAnyOf(
+    column: SQLiteColumn,
+    values: readonly string[] | Placeholder,
+): SQL {
+    const json = Array.isArray(values) ? JSON.stringify(values) : values
+    return sql`${column} in (select value from json_each(${json}))`
 }
 
+/** Call this in a transaction. All `rows` must have the same keys, because they share one statement. */
 export function insertRows<Table extends SQLiteTable>(
     database: Database,
     table: Table,
-    rows: SQLiteInsertValue<Table>[],
+    rows: Table['$inferInsert'][],
 ): void {
-    for (const chunk of splitIntoChunks(rows, INSERT_ROW_COUNT)) {
-        database.insert(table).values(chunk).run()
+    const [firstRow] = rows
+    if (!firstRow) {
+        return
+    }
+    const placeholders = Object.fromEntries(
+        Object.keys(firstRow).map((key) => [key, sql.placeholder(key)]),
+    ) as SQLiteInsertValue<Table>
+    const statement = database.insert(table).values(placeholders).prepare()
+    for (const row of rows) {
+        statement.run(row)
     }
 }

@@ -1,6 +1,7 @@
 import {
     DEFAULT_PAGE_SIZE,
-    isSearchMatch,
+    memoise,
+    normaliseSearchText,
     splitSearchWords,
     type CategoryCount,
     type HolderCount,
@@ -33,6 +34,14 @@ import { itemRows } from './schema'
 
 const IS_UNTAGGED = sql`${itemRows.tagUid} is null and ${itemRows.status} <> 'retired'`
 const IS_MISSING = isNotNull(itemRows.missingSince)
+
+const selectItemByTag = memoise((database: Database) =>
+    database
+        .select({ item: itemRows.item })
+        .from(itemRows)
+        .where(eq(itemRows.tagUid, sql.placeholder('tagUid')))
+        .prepare(),
+)
 
 export function listItems(
     database: Database,
@@ -132,11 +141,7 @@ export function findItemByTag(
     database: Database,
     tagUid: string,
 ): Item | undefined {
-    return database
-        .select({ item: itemRows.item })
-        .from(itemRows)
-        .where(eq(itemRows.tagUid, tagUid))
-        .get()?.item
+    return selectItemByTag(database).get({ tagUid })?.item
 }
 
 function buildSearchCondition(
@@ -146,11 +151,15 @@ function buildSearchCondition(
     const { members } = getCachedDirectory(database)
     const wordConditions = splitSearchWords(search).map((word) => {
         const holderIds = members
-            .filter((member) => isSearchMatch(member.displayName, word))
+            .filter((member) =>
+                normaliseSearchText(member.displayName).includes(word),
+            )
             .map((member) => member.id)
         return or(
             sql`instr(${itemRows.searchText}, ${word}) > 0`,
-            isAnyOf(itemRows.holderId, holderIds),
+            holderIds.length > 0
+                ? isAnyOf(itemRows.holderId, holderIds)
+                : undefined,
         )
     })
     return and(...wordConditions)

@@ -1,10 +1,33 @@
-import type { IsoTimestamp, PushResult } from '@tapcrib/domain'
-import { and, desc, eq, max, ne, type SQL } from 'drizzle-orm'
+import { memoise, type IsoTimestamp, type PushResult } from '@tapcrib/domain'
+import {
+    and,
+    desc,
+    eq,
+    max,
+    ne,
+    sql,
+    type Placeholder,
+    type SQL,
+} from 'drizzle-orm'
 import type { Database } from '../services/services'
 import { isAnyOf } from './bulk'
 import { outbox } from './schema'
 
 export type OutboxEntry = typeof outbox.$inferSelect
+
+const selectPendingEntries = memoise((database: Database) =>
+    database
+        .select()
+        .from(outbox)
+        .where(
+            and(
+                isPending(sql.placeholder('memberId')),
+                isAnyOf(outbox.itemId, sql.placeholder('itemIds')),
+            ),
+        )
+        .orderBy(outbox.sequence)
+        .prepare(),
+)
 
 export function insertEntry(
     database: Database,
@@ -37,10 +60,10 @@ export function listPendingEntries(
     memberId: string,
     itemIds: string[],
 ): OutboxEntry[] {
-    return listEntries(
-        database,
-        and(isPending(memberId), isAnyOf(outbox.itemId, itemIds)),
-    )
+    return selectPendingEntries(database).all({
+        memberId,
+        itemIds: JSON.stringify(itemIds),
+    })
 }
 
 export function listWaitingEntries(
@@ -175,7 +198,7 @@ function listEntries(
         .all()
 }
 
-function isPending(memberId: string): SQL | undefined {
+function isPending(memberId: string | Placeholder): SQL | undefined {
     return and(eq(outbox.memberId, memberId), ne(outbox.status, 'refused'))
 }
 

@@ -61,7 +61,18 @@ export const itemRows = sqliteTable(
     },
     (table) => [
         index('item_rows_tag').on(table.tagUid),
-        index('item_rows_order').on(table.sortKey, table.id),
+        // The trailing columns let a list or count test its conditions without reading the rows.
+        index('item_rows_order').on(
+            table.sortKey,
+            table.id,
+            table.siteId,
+            table.status,
+            table.dueAt,
+            table.missingSince,
+            table.tagUid,
+            table.holderId,
+            table.searchText,
+        ),
         index('item_rows_holder').on(table.holderId, table.dueAt),
         index('item_rows_category').on(table.category, table.sortKey, table.id),
     ],

@@ -1,18 +1,23 @@
-import type { ItemSnapshot } from '@tapcrib/domain'
-import { count, eq } from 'drizzle-orm'
+import { memoise, type ItemSnapshot } from '@tapcrib/domain'
+import { count, eq, sql } from 'drizzle-orm'
 import type { Database } from '../services/services'
 import { insertRows, isAnyOf } from './bulk'
 import { snapshots } from './schema'
+
+const selectSnapshots = memoise((database: Database) =>
+    database
+        .select({ snapshot: snapshots.snapshot })
+        .from(snapshots)
+        .where(isAnyOf(snapshots.itemId, sql.placeholder('itemIds')))
+        .prepare(),
+)
 
 export function listSnapshots(
     database: Database,
     itemIds: string[],
 ): ItemSnapshot[] {
-    return database
-        .select({ snapshot: snapshots.snapshot })
-        .from(snapshots)
-        .where(isAnyOf(snapshots.itemId, itemIds))
-        .all()
+    return selectSnapshots(database)
+        .all({ itemIds: JSON.stringify(itemIds) })
         .map((row) => row.snapshot)
 }
 

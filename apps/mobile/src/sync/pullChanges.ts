@@ -17,7 +17,7 @@ import { sendSyncRequest } from './sendSyncRequest'
 import type { SyncContext } from './SyncContext'
 
 /** SQLite blocks the JavaScript thread while it stores a page, so pages are small. */
-const PULL_PAGE_SIZE = 200
+export const PULL_PAGE_SIZE = 200
 
 export type PageListener = (page: PullResponse, hasItemChanges: boolean) => void
 

@@ -21,7 +21,7 @@ CREATE TABLE `item_rows` (
 );
 --> statement-breakpoint
 CREATE INDEX `item_rows_tag` ON `item_rows` (`tag_uid`);--> statement-breakpoint
-CREATE INDEX `item_rows_order` ON `item_rows` (`sort_key`,`id`);--> statement-breakpoint
+CREATE INDEX `item_rows_order` ON `item_rows` (`sort_key`,`id`,`site_id`,`status`,`due_at`,`missing_since`,`tag_uid`,`holder_id`,`search_text`);--> statement-breakpoint
 CREATE INDEX `item_rows_holder` ON `item_rows` (`holder_id`,`due_at`);--> statement-breakpoint
 CREATE INDEX `item_rows_category` ON `item_rows` (`category`,`sort_key`,`id`);--> statement-breakpoint
 CREATE TABLE `outbox` (

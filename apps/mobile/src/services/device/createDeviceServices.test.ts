@@ -11,12 +11,15 @@ jest.mock('react-native-nfc-manager/dist/src/NativeNfcManager', () =>
 )
 
 let sqlite
+let prepareSync
 
 beforeEach(async () => {
     const { Database } = await initSqlJs()
     sqlite = new Database()
+    prepareSync = jest.fn(() => ({ executeSync: () => ({}) }))
     jest.mocked(openDatabaseSync).mockReturnValue({
         execSync: (sql) => sqlite.exec(sql),
+        prepareSync,
     })
 })
 
@@ -34,4 +37,17 @@ it.each([
     createDeviceServices('https://tools.example.com')
 
     expect(sqlite.exec(`PRAGMA ${pragma}`)[0].values).toEqual([[expected]])
+})
+
+it('prepares a repeated statement once', () => {
+    const { database } = createDeviceServices('https://tools.example.com')
+
+    database.run('delete from outbox')
+    database.run('delete from uploads')
+    database.run('delete from outbox')
+
+    expect(prepareSync.mock.calls).toEqual([
+        ['delete from outbox'],
+        ['delete from uploads'],
+    ])
 })

@@ -5,7 +5,7 @@ import { syncItems } from '../thunks/sync'
 import type { AppThunk, RootState, StartListening } from '../types'
 import { hasChanged } from './hasChanged'
 
-const POLL_INTERVAL_MS = 15_000
+export const POLL_INTERVAL_MS = 15_000
 
 /** Resolves to true on success. */
 type Task = (signal: AbortSignal) => AppThunk<Promise<boolean>>

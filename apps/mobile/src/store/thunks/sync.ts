@@ -4,7 +4,7 @@ import { toFailure } from '../../api/ApiError'
 import { deleteCache } from '../../db/cacheInfo'
 import { deleteAppliedEntries } from '../../db/outbox'
 import type { Unsubscribe } from '../../services/system'
-import { pullChanges, type PageListener } from '../../sync/pullChanges'
+import { pullChanges } from '../../sync/pullChanges'
 import { pushActions } from '../../sync/pushActions'
 import type { SyncContext } from '../../sync/SyncContext'
 import { selectLoopKey } from '../selectLoopKey'
@@ -104,15 +104,37 @@ function pushOutbox(context: SyncContext): AppThunk<Promise<void>> {
         })
 }
 
+function pullIntoCache(
+    context: SyncContext,
+): AppThunk<ReturnType<typeof pullChanges>> {
+    return (dispatch) => {
+        let changedPageCount = 0
+        let publishedPageCount = 0
+
+        function publishItemChanges(): void {
+            if (changedPageCount > publishedPageCount) {
+                publishedPageCount = changedPageCount
+                dispatch(invalidateItemQueries())
+                dispatch(invalidateActivityQueries())
+            }
+        }
+
+        return pullChanges(context, (page, hasItemChanges) => {
+            changedPageCount += Number(hasItemChanges)
+            // Counts read the whole cache, so reloading them after every page would take quadratic time.
+            if (!page.hasMore || changedPageCount >= 2 * publishedPageCount) {
+                publishItemChanges()
+            }
+            dispatch(publishPulledPage(page))
+        }).finally(publishItemChanges)
+    }
+}
+
 function syncCache(context: SyncContext): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const { isOnline, failure } = getState().sync
-        const onPage: PageListener = (page, hasItemChanges) => {
-            dispatch(publishPulledPage(page, hasItemChanges))
-        }
-
         await dispatch(pushOutbox(context))
-        while ((await pullChanges(context, onPage)) === 'reset') {
+        while ((await dispatch(pullIntoCache(context))) === 'reset') {
             dispatch(loadLocalStatus())
             await dispatch(pushOutbox(context))
         }
@@ -136,10 +158,7 @@ function syncWithoutCache(context: SyncContext): AppThunk<Promise<void>> {
     }
 }
 
-function publishPulledPage(
-    page: PullResponse,
-    hasItemChanges: boolean,
-): AppThunk {
+function publishPulledPage(page: PullResponse): AppThunk {
     return (dispatch, getState) => {
         const membership = selectMembership(getState())
         if (
@@ -158,9 +177,6 @@ function publishPulledPage(
                 }),
             )
             dispatch(invalidateAllQueries())
-        } else if (hasItemChanges) {
-            dispatch(invalidateItemQueries())
-            dispatch(invalidateActivityQueries())
         }
         dispatch(loadLocalStatus())
     }
