@@ -9,6 +9,8 @@ export interface PreviewConfig {
     initialSession?: Session
     /** Settings that were changed later take precedence. */
     initialSettings?: Partial<DeviceSettings>
+    /** If true, a reload loses the database. Saving copies all of it after each write, which is slow for a large cache. */
+    isDatabaseTransient?: boolean
 }
 
 declare global {

@@ -19,7 +19,7 @@ import {
     type TestOrganisation,
 } from './TestOrganisation'
 
-interface PhoneOptions {
+interface PhoneOptions extends Pick<PreviewConfig, 'isDatabaseTransient'> {
     settings?: Partial<DeviceSettings>
     viewport?: ViewportSize
     /** Shows the preview's own controls. */
@@ -97,13 +97,14 @@ export const test = baseTest.extend<Fixtures>({
 async function injectPreviewConfig(
     page: Page,
     session: Session | null | undefined,
-    { settings, hasControls = false }: PhoneOptions,
+    { settings, hasControls = false, isDatabaseTransient }: PhoneOptions,
 ): Promise<void> {
     const { apiUrl, sinkUrl } = getRunState()
     const previewConfig: PreviewConfig = {
         apiUrl,
         sinkUrl,
         hasControls,
+        isDatabaseTransient,
         initialSession: session
             ? { email: session.email, token: session.token }
             : undefined,

@@ -3,6 +3,7 @@ import type { Database } from '@tapcrib/mobile/services/services'
 import { drizzle } from 'drizzle-orm/sql-js'
 import initSqlJs, { type Database as Connection } from 'sql.js'
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm'
+import { previewConfig } from '../previewConfig'
 import type { PhoneStorage } from './storage'
 
 const READ_STATEMENT_PATTERN = /^\s*select\b/i
@@ -37,7 +38,10 @@ export async function openStoredDatabase(
     }
 
     function scheduleSave(statement: string): void {
-        if (!READ_STATEMENT_PATTERN.test(statement)) {
+        if (
+            !previewConfig.isDatabaseTransient &&
+            !READ_STATEMENT_PATTERN.test(statement)
+        ) {
             hasUnsavedWrites = true
             // Transactions are synchronous, so none is open when a microtask runs.
             pendingSave ??= Promise.resolve().then(saveWrites)
