@@ -21,7 +21,7 @@ import { insertOrganisation } from './routes/organisations'
 import { insertSite } from './routes/sites'
 import { createId, type Store } from './store'
 
-export interface SignedInMember extends Member {
+interface SignedInMember extends Member {
     email: string
     token: string
 }

@@ -4,8 +4,6 @@ import { createNetwork, type Network } from './network'
 import { MEMORY_SERVER_URL } from './router'
 import { createStore } from './store'
 
-export type { SignedInMember } from './fixtures'
-
 export interface MemoryServer extends Network, Fixtures {
     apiUrl: string
     /** Refuses every item action with `reason` until it is called with null. */

@@ -10,7 +10,7 @@ const LOOPBACK_HOST = '127.0.0.1'
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/
 const CODE_PATTERN = new RegExp(`\\b\\d{${SIGN_IN_CODE_LENGTH}}\\b`)
 
-export interface SinkMessage {
+interface SinkMessage {
     to: string
     subject: string
     text: string

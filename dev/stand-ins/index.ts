@@ -3,7 +3,6 @@ export {
     createStandIns,
     type Controls,
     type StandInCameraProps,
-    type StandInOptions,
     type StandIns,
 } from './createStandIns'
 export type { DeviceRecords, DeviceSettings } from './deviceState'

@@ -1,9 +1,5 @@
 export { expect } from '@playwright/test'
-export {
-    createSamplePhotoUri,
-    createTagUid,
-    RANDOM_TAG_UID,
-} from '@tapcrib/dev/stand-ins'
+export { createTagUid, RANDOM_TAG_UID } from '@tapcrib/dev/stand-ins'
 export {
     createEmail,
     createSession,
@@ -14,5 +10,5 @@ export { createApiClient } from './apiClient'
 export { test } from './fixtures'
 export type { Phone } from './Phone'
 export { captureScreen } from './screenshots/captureScreen'
-export { createOrganisation, type TestOrganisation } from './TestOrganisation'
+export type { TestOrganisation } from './TestOrganisation'
 export * from './itemSteps'

@@ -10,7 +10,7 @@ export type ActionPayload<Type extends ActionType> = InferType<
     (typeof payloadSchemas)[Type]
 >
 
-export interface ActionMetadata {
+interface ActionMetadata {
     /** The idempotency key, and the id of an assignment or report that the action creates. */
     id: string
     at: IsoTimestamp

@@ -61,7 +61,7 @@ export interface PullResponse {
     members?: Member[]
 }
 
-export const CONFLICT_STATES = ['open', 'reviewed'] as const
+const CONFLICT_STATES = ['open', 'reviewed'] as const
 export type ConflictState = (typeof CONFLICT_STATES)[number]
 
 export const conflictQuerySchema = createObjectSchema({

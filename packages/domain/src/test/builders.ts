@@ -13,7 +13,7 @@ export const NOW = '2027-01-08T09:00:00.000Z'
 export const TODAY = '2027-01-08'
 export const TOMORROW = '2027-01-09'
 
-export const ORG_ID = randomUUID()
+const ORG_ID = randomUUID()
 export const SITE_ID = randomUUID()
 export const OTHER_SITE_ID = randomUUID()
 export const HOLDER_ID = randomUUID()

@@ -8,7 +8,7 @@ import { RADIUS, useAppTheme } from '../../theme/theme'
 import { AppIcon, type IconName } from '../AppIcon'
 import { IconAction } from './IconAction'
 
-export interface MenuEntry {
+interface MenuEntry {
     label: string
     icon: IconName
     isDestructive?: boolean

@@ -5,7 +5,7 @@ import { useLanguage } from '../../i18n/useLanguage'
 import { RADIUS, useAppTheme, type Tone } from '../../theme/theme'
 import { AppText } from '../AppText'
 
-export interface Figure {
+interface Figure {
     label: string
     /** Undefined while loading. */
     value: number | undefined
