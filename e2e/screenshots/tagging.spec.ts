@@ -1,5 +1,6 @@
 import { captureScreen, createTagUid, expect, test } from '../harness'
 import { importCsv } from '../harness/imports'
+import { disableOfflineStorage } from '../harness/syncSteps'
 
 const TOOL_LIST = `Name,Category,Serial number,Site
 Angle grinder 125 mm,Power tools,0048-2217,Harbour Street
@@ -72,4 +73,17 @@ test('before the items have loaded', async ({ organisation, createPhone }) => {
     releaseRequests()
     await expect(phone.getByRole('button', 'Retry')).toBeVisible()
     await captureScreen(phone, 'failed')
+})
+
+test('offline with storage off', async ({ organisation, startPhone }) => {
+    await importCsv(organisation, TOOL_LIST)
+    const phone = await startPhone(organisation.owner)
+    await disableOfflineStorage(phone)
+    await phone.openRoute('/tagging')
+    await expect(phone.getByText('0 of 4 tagged')).toBeVisible()
+
+    await phone.setOnline(false)
+
+    await expect(phone.getByText(/enable offline storage/)).toBeVisible()
+    await captureScreen(phone, 'storage-off')
 })

@@ -74,5 +74,5 @@ export function ItemList({
 
 const styles = StyleSheet.create({
     // The last row can scroll clear of a floating button.
-    content: { paddingBottom: 88 },
+    content: { flexGrow: 1, paddingBottom: 88 },
 })

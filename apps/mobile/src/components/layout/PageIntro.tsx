@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import logo from '../../../assets/icon.png'
+import { useIsShort } from '../../hooks/useIsShort'
 import { AppText } from '../AppText'
 
 interface PageIntroProps {
@@ -12,9 +13,11 @@ interface PageIntroProps {
 
 /** The large heading of a sign-in or set-up screen. */
 export function PageIntro({ title, text, hasLogo }: PageIntroProps): ReactNode {
+    const logoStyle = useIsShort() ? styles.smallLogo : styles.logo
+
     return (
         <View style={styles.intro}>
-            {hasLogo && <Image source={logo} style={styles.logo} aria-hidden />}
+            {hasLogo && <Image source={logo} style={logoStyle} aria-hidden />}
             <AppText
                 variant={hasLogo ? 'displaySmall' : 'headlineMedium'}
                 role="heading"
@@ -38,4 +41,5 @@ const styles = StyleSheet.create({
         marginTop: 44,
         marginBottom: 20,
     },
+    smallLogo: { width: 56, height: 56, borderRadius: 16, marginBottom: 4 },
 })

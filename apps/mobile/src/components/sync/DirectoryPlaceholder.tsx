@@ -7,13 +7,12 @@ import { AfterFirstSync } from './AfterFirstSync'
 /** The loading or failed state of content that needs the members or sites while there are none. */
 export function DirectoryPlaceholder(): ReactNode {
     const query = useGetDirectoryQuery(undefined)
+    const skeleton = <SkeletonRows leading="circle" />
 
     return (
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={skeleton}>
             {() => (
-                <AfterFirstSync>
-                    <SkeletonRows />
-                </AfterFirstSync>
+                <AfterFirstSync skeleton={skeleton}>{skeleton}</AfterFirstSync>
             )}
         </QueryContent>
     )

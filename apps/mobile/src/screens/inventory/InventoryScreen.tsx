@@ -25,6 +25,7 @@ import {
     InventorySiteSelector,
     useInventorySiteId,
 } from './InventorySiteSelector'
+import { InventorySkeleton } from './InventorySkeleton'
 import { NewItemButton } from './NewItemButton'
 import { SelectableItemRow } from './SelectableItemRow'
 import { StatusSummary } from './StatusSummary'
@@ -125,7 +126,7 @@ export function InventoryScreen(): ReactNode {
             }
         >
             {isEmpty ? (
-                <AfterFirstSync>
+                <AfterFirstSync skeleton={<InventorySkeleton />}>
                     <EmptyInventory />
                 </AfterFirstSync>
             ) : (

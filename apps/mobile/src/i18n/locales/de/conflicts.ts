@@ -35,7 +35,7 @@ export const conflicts: typeof english = {
         holder_inactive: 'Diese Person war nicht mehr Mitglied',
         due_date_out_of_range:
             'Die Frist war schon vorbei oder über ein Jahr entfernt',
-        site_changed: 'Es war inzwischen verlegt worden',
+        site_changed: 'Es war inzwischen umgelagert worden',
         same_site: 'Es war schon an diesem Standort',
         site_unavailable: 'Der Standort war archiviert',
         tag_used: 'Tag gehört schon zu {{itemName}}',

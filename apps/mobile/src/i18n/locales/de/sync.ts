@@ -92,7 +92,7 @@ export const sync: typeof english = {
         return_damaged: 'Beschädigt zurückgeben',
         transfer_item: 'An {{target}} übergeben',
         extend_assignment: 'Frist ändern',
-        move_item: 'Nach {{target}} verlegen',
+        move_item: 'Nach {{target}} umlagern',
         retire_item: 'Ausmustern',
         mark_item_missing: 'Als vermisst melden',
         mark_item_found: 'Als gefunden melden',
