@@ -304,7 +304,7 @@ CREATE POLICY "allow_all" ON "revisions" AS PERMISSIVE FOR ALL TO public USING (
 CREATE POLICY "allow_select" ON "sites" AS PERMISSIVE FOR SELECT TO public USING (org_id = (select nullif(current_setting('tapcrib.org_id', true), '')::uuid) and (true));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "sites" AS PERMISSIVE FOR INSERT TO public WITH CHECK (org_id = (select nullif(current_setting('tapcrib.org_id', true), '')::uuid) and ((select nullif(current_setting('tapcrib.member_role', true), '')::text in ('owner', 'admin'))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "sites" AS PERMISSIVE FOR UPDATE TO public USING (org_id = (select nullif(current_setting('tapcrib.org_id', true), '')::uuid) and ((select nullif(current_setting('tapcrib.member_role', true), '')::text in ('owner', 'admin'))));--> statement-breakpoint
--- What Drizzle's schema cannot declare. `npm run db:generate` appends this file to the migration.
+-- The rest is what Drizzle's schema cannot declare.
 
 -- An organisation and its first owner refer to each other, so the check waits for the commit.
 ALTER TABLE organisations ADD CONSTRAINT organisations_owner_fk

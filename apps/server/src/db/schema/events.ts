@@ -32,7 +32,7 @@ import {
     hasRolePermission,
 } from './policies'
 
-/** Insert-only, through the privileges and the trigger in custom.sql. */
+/** Insert-only, through the privileges and the trigger in the first migration. */
 export const events = pgTable(
     'events',
     {

@@ -55,7 +55,7 @@ export const items = pgTable(
         category: text().notNull(),
         dueAt: date(),
         missingSince: isoTimestamp(),
-        /** Its unique constraint is in custom.sql. */
+        /** Its unique constraint is in the first migration. */
         tagUid: text(),
         name: text().notNull(),
         serial: text(),

@@ -33,7 +33,7 @@ export const organisations = pgTable(
     {
         id: uuid().primaryKey(),
         name: text().notNull(),
-        /** Its foreign key is in custom.sql. */
+        /** Its foreign key is in the first migration. */
         ownerId: uuid().notNull(),
         timeZone: text().notNull(),
         createdAt: isoTimestamp().notNull(),
