@@ -11,7 +11,7 @@ it('requests the bundle that the page loads', async () => {
     })
     onTestFinished(() => server.close())
 
-    await buildPreview(await server.listen({ host: '127.0.0.1' }))
+    await buildPreview(await server.listen({ host: '127.0.0.1', port: 0 }))
 
     expect(requestedPaths).toEqual(['/', bundlePath])
 })
