@@ -112,3 +112,14 @@ describe('with offline storage off', () => {
         expect(team.server.listRequests('POST /items')).toHaveLength(1)
     })
 })
+
+it('writes the link to the tag before the item is saved', async () => {
+    const app = await openForm(createTeam())
+
+    await app.pressButton(/Write tag/)
+    await app.tapTag(TAG_UID)
+
+    expect(app.controls.getRecords().writtenTags).toEqual([
+        { tagUid: TAG_UID, url: `${app.services.apiUrl}/t/${TAG_UID}` },
+    ])
+})

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { FailureNotice } from '../../components/feedback/FailureNotice'
 import { Notice } from '../../components/feedback/Notice'
 import { ReadProblemNotice } from '../scan/ReadProblemNotice'
+import { WriteTagButton } from '../tags/WriteTagButton'
 import { useUnusedTagReader } from './useUnusedTagReader'
 
 interface TagFieldProps {
@@ -88,6 +89,9 @@ export function TagField({
     return (
         <>
             {renderStatus()}
+            {!isWaitingForTag && availability === 'ready' && (
+                <WriteTagButton tagUid={tagUid} />
+            )}
             {isWaitingForTag && <ReadProblemNotice problem={problem} />}
             {isWaitingForTag && <FailureNotice failure={failure} />}
         </>

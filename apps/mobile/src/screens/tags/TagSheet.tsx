@@ -14,7 +14,7 @@ import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { joinParts } from '../../utils/joinParts'
 import { ItemActionGate } from '../items/ItemActionGate'
 import { LinkTagStep } from './LinkTagStep'
-import { WriteTagStep, type WriteFailure } from './WriteTagStep'
+import { WriteTagSheet } from './WriteTagSheet'
 
 export function TagSheet(): ReactNode {
     const { t } = useTranslation()
@@ -37,7 +37,6 @@ function TagSteps({ item }: TagStepsProps): ReactNode {
     const [step, setStep] = useState<'menu' | 'link' | 'write' | 'unlink'>(
         item.tagUid ? 'menu' : 'link',
     )
-    const [writeFailure, setWriteFailure] = useState<WriteFailure | null>(null)
 
     async function saveTag(tagUid: string | null): Promise<void> {
         const confirmation = t(tagUid ? 'tags.linked' : 'tags.unlinked', {
@@ -63,6 +62,11 @@ function TagSteps({ item }: TagStepsProps): ReactNode {
         { step: 'unlink', icon: 'link-variant-off', isShown: true },
     ] as const
 
+    if (step === 'write' && item.tagUid) {
+        return (
+            <WriteTagSheet isRoute tagUid={item.tagUid} onClose={closeScreen} />
+        )
+    }
     return (
         <RouteSheet
             title={t('items.menu.tag')}
@@ -78,15 +82,6 @@ function TagSteps({ item }: TagStepsProps): ReactNode {
                         isBusy={submit.isSubmitting}
                         onPress={closeScreen}
                     />
-                    {writeFailure && (
-                        <ActionButton
-                            label={t('common.retry')}
-                            icon="refresh"
-                            onPress={() => {
-                                setWriteFailure(null)
-                            }}
-                        />
-                    )}
                 </ActionBar>
             }
         >
@@ -95,15 +90,6 @@ function TagSteps({ item }: TagStepsProps): ReactNode {
                     itemId={item.id}
                     isEnabled={!submit.isSubmitting && !submit.isBlocked}
                     onTag={(tagUid) => void saveTag(tagUid)}
-                />
-            )}
-            {step === 'write' && item.tagUid && (
-                <WriteTagStep
-                    tagUid={item.tagUid}
-                    itemName={item.name}
-                    failure={writeFailure}
-                    onFailure={setWriteFailure}
-                    onWritten={closeScreen}
                 />
             )}
             {(step === 'menu' || step === 'unlink') && (

@@ -13,7 +13,6 @@ export type WriteFailure = Exclude<WriteTagResult, 'written'>
 
 interface WriteTagStepProps {
     readonly tagUid: string
-    readonly itemName: string
     /** Clearing it starts a new attempt. */
     readonly failure: WriteFailure | null
     readonly onFailure: (failure: WriteFailure) => void
@@ -23,7 +22,6 @@ interface WriteTagStepProps {
 /** Writes the link that opens the app. The UID identifies the item whether or not this succeeds. */
 export function WriteTagStep({
     tagUid,
-    itemName,
     failure,
     onFailure,
     onWritten,
@@ -46,7 +44,7 @@ export function WriteTagStep({
     const handleResult = useEffectEvent((result: WriteTagResult) => {
         haptics.playPattern(result === 'written' ? 'success' : 'error')
         if (result === 'written') {
-            dispatch(snackbarShown(t('tags.written', { item: itemName })))
+            dispatch(snackbarShown(t('tags.written')))
             onWritten()
         } else {
             onFailure(result)

@@ -22,7 +22,7 @@ export const tags: typeof english = {
     },
     linked: 'Tag mit {{item}} verknüpft.',
     unlinked: 'Tag von {{item}} gelöst.',
-    written: 'Tag beschrieben. Ein Scan öffnet jetzt {{item}}.',
+    written: 'Tag beschrieben. Ein Scan öffnet jetzt die App.',
     writeFailures: {
         wrong_tag: 'Dieser Sticker ist nicht mit dem Gerät verknüpft.',
         not_writable:

@@ -20,7 +20,7 @@ export const tags = {
     },
     linked: 'Tag linked to {{item}}.',
     unlinked: 'Tag unlinked from {{item}}.',
-    written: 'Tag written. A tap now opens {{item}}.',
+    written: 'Tag written. A tap now opens the app.',
     writeFailures: {
         wrong_tag: 'That sticker is not the one linked to this item.',
         not_writable:
