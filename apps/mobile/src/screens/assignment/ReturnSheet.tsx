@@ -26,6 +26,7 @@ import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { joinParts } from '../../utils/joinParts'
 import { ItemActionGate } from '../items/ItemActionGate'
+import { TagListener } from '../scan/TagListener'
 import { DamageReportOffer } from './DamageReportOffer'
 
 type ReturnPayload = ActionPayload<'return_item'>
@@ -86,6 +87,7 @@ function ReturnForm({ item, onReturned }: ReturnFormProps): ReactNode {
     })
     const condition = useController({ control, name: 'condition' })
     const note = useWatch({ control, name: 'note' })
+    const hasInput = Boolean(note) || condition.field.value === 'damaged'
 
     const returnItem = handleSubmit(async (payload) => {
         const confirmation = t('assignment.returned', { item: item.name })
@@ -154,6 +156,9 @@ function ReturnForm({ item, onReturned }: ReturnFormProps): ReactNode {
                 </PageBlock>
             </ScrollView>
             <NoteField control={control} name="note" />
+            {!hasInput && !submit.isSubmitting && (
+                <TagListener ignoredTagUid={item.tagUid} />
+            )}
             <DiscardGuard
                 hasUnsavedChanges={Boolean(note) && !submit.isSubmitting}
             />

@@ -1,4 +1,9 @@
-import { router, useIsFocused, useSegments } from 'expo-router'
+import {
+    router,
+    useGlobalSearchParams,
+    useIsFocused,
+    useSegments,
+} from 'expo-router'
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Failure } from '../../api/ApiError'
@@ -9,7 +14,7 @@ import { tagLinkOpened } from '../../store/slices/tagLink'
 import { UnknownTagSheet } from '../scan/UnknownTagSheet'
 import { useTagNavigation } from '../scan/useTagNavigation'
 
-/** Opens the tag that `TagLinkScreen` stored, once a member's screen is focused. */
+/** Opens the tag that `TagLinkScreen` or `TagListener` stored, once a member's screen is focused. */
 export function TagLinkHandler(): ReactNode {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
@@ -17,7 +22,10 @@ export function TagLinkHandler(): ReactNode {
     const isFocused = useIsFocused() && segments.includes('(member)')
     const isSheetOpen = segments.includes('(sheet)')
     const tagUid = useAppSelector((state) => state.tagLink.tagUid)
-    const tagNavigation = useTagNavigation()
+    const { itemId } = useGlobalSearchParams<{ itemId?: string }>()
+    const tagNavigation = useTagNavigation(
+        segments.at(-1) === '[itemId]' ? itemId : undefined,
+    )
     const { failure } = tagNavigation
     const openTag = useEffectEvent(tagNavigation.openTag)
 

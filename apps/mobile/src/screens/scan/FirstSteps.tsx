@@ -1,4 +1,4 @@
-import { hasPermission, ITEM_STATUSES } from '@tapcrib/domain'
+import { hasPermission } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -8,6 +8,7 @@ import { useMembership } from '../../context/MemberContext'
 import { useIsCacheIncomplete } from '../../hooks/useIsCacheIncomplete'
 import { useCountItemsQuery } from '../../store/endpoints/itemApi'
 import { useAppSelector } from '../../store/hooks'
+import { sumItemCounts } from '../../utils/sumItemCounts'
 
 /** Links to what a new organisation still lacks, until scanned items take the space. */
 export function FirstSteps(): ReactNode {
@@ -20,7 +21,8 @@ export function FirstSteps(): ReactNode {
     )
     const needsItems =
         hasPermission(member, 'createItems') &&
-        ITEM_STATUSES.every((status) => counts?.[status] === 0)
+        counts !== undefined &&
+        sumItemCounts(counts) === 0
     const needsMembers = members.length === 1
 
     if (isCacheIncomplete || hasScanned || !(needsItems || needsMembers)) {

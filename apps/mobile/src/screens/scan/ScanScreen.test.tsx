@@ -1,6 +1,11 @@
 import { RANDOM_TAG_UID } from '@tapcrib/dev/stand-ins'
 import { screen } from '@testing-library/react-native'
-import { createTeam, renderApp, TAG_UID } from '../../test/renderApp'
+import {
+    createTeam,
+    OTHER_TAG_UID,
+    renderApp,
+    TAG_UID,
+} from '../../test/renderApp'
 
 describe('a tap', () => {
     it('opens Item detail for a known tag', async () => {
@@ -230,4 +235,43 @@ it('lists a scanned item under "Recently scanned"', async () => {
     await app.user.press(screen.getByRole('button', { name: 'Back' }))
 
     expect(await screen.findByRole('button', { name: /Drill A/ })).toBeVisible()
+})
+
+describe('another tag while "Return?" is open', () => {
+    async function openReturnSheet() {
+        const team = createTeam()
+        const heldItem = team.addAssignedItem(team.siteWorker, {
+            tagUid: TAG_UID,
+        })
+        const otherItem = team.addItem({ tagUid: OTHER_TAG_UID })
+        const app = await renderApp(team, { member: team.admin })
+        await app.tapTag(TAG_UID)
+        return { app, heldItem, otherItem }
+    }
+
+    it('opens its item', async () => {
+        const { app, otherItem } = await openReturnSheet()
+
+        await app.tapTag(OTHER_TAG_UID)
+
+        expect(app.getPathname()).toBe(`/items/${otherItem.id}`)
+    })
+
+    it('replaces the first item in the navigation stack', async () => {
+        const { app } = await openReturnSheet()
+        await app.tapTag(OTHER_TAG_UID)
+
+        await app.pressButton('Back')
+
+        expect(app.getPathname()).toBe('/')
+    })
+
+    it('is ignored after "Damaged" was chosen', async () => {
+        const { app, heldItem } = await openReturnSheet()
+        await app.selectOption('Damaged')
+
+        await app.tapTag(OTHER_TAG_UID)
+
+        expect(app.getPathname()).toBe(`/items/${heldItem.id}/return`)
+    })
 })
