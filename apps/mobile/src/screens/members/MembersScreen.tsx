@@ -8,6 +8,7 @@ import { PageBlock } from '../../components/layout/PageBlock'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { useMembership } from '../../context/MemberContext'
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible'
 import { useListInvitesQuery } from '../../store/endpoints/teamApi'
 import { useAppDispatch } from '../../store/hooks'
 import { syncRequested } from '../../store/slices/sync'
@@ -19,6 +20,7 @@ export function MembersScreen(): ReactNode {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
     const { members } = useMembership()
+    const isSearching = useIsKeyboardVisible()
     const invitesQuery = useListInvitesQuery(undefined)
     const [segment, setSegment] = useState<'members' | 'invites'>('members')
     const memberCount = members.filter(({ active }) => active).length
@@ -38,7 +40,8 @@ export function MembersScreen(): ReactNode {
         <Screen
             header={<ScreenHeader title={t('members.title')} />}
             footer={
-                isListLoaded && (
+                isListLoaded &&
+                !isSearching && (
                     <RequestBar
                         icon="account-plus-outline"
                         label={t('members.invites.new')}

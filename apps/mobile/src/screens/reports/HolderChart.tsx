@@ -47,6 +47,7 @@ export function HolderChart({ buckets }: HolderChartProps): ReactNode {
             color: colors.outline,
         })
     }
+    const maxCount = Math.max(...bars.map(({ count }) => count))
     const rowHeight = font.fontSize + BAR_HEIGHT + ROW_GAP
     const contentWidth = width - 2 * CARD_PADDING
     const maxLabelLength =
@@ -75,6 +76,8 @@ export function HolderChart({ buckets }: HolderChartProps): ReactNode {
                 })}
                 renderBar={({ bar }) => {
                     const y = bar.y + (bar.height - BAR_HEIGHT) / 2
+                    // bar.width can exceed contentWidth.
+                    const barWidth = (bar.value / maxCount) * contentWidth
                     return (
                         <G transform={`translate(${CARD_PADDING} ${y})`}>
                             <SvgText {...textProps}>
@@ -91,7 +94,7 @@ export function HolderChart({ buckets }: HolderChartProps): ReactNode {
                                 {bar.value.toLocaleString(language)}
                             </SvgText>
                             <Rect
-                                width={Math.max(bar.width, BAR_HEIGHT)}
+                                width={Math.max(barWidth, BAR_HEIGHT)}
                                 height={BAR_HEIGHT}
                                 rx={BAR_HEIGHT / 2}
                                 fill={bar.raw?.color}

@@ -11,6 +11,7 @@ import { SectionHeader } from '../../components/layout/SectionHeader'
 import { TonalCard } from '../../components/layout/TonalCard'
 import { useMembership } from '../../context/MemberContext'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
+import { useIsWriteBlocked } from '../../hooks/useIsWriteBlocked'
 import { joinParts } from '../../utils/joinParts'
 import { ReaderCard } from '../scan/ReaderCard'
 import { UntaggedItemRow } from './UntaggedItemRow'
@@ -36,6 +37,7 @@ export function CurrentItem({
     const { t } = useTranslation()
     const { getSiteName } = useMembership()
     const isNarrow = useIsNarrow()
+    const isBlocked = useIsWriteBlocked()
 
     return (
         // The key scrolls each new item's name into view.
@@ -72,10 +74,12 @@ export function CurrentItem({
                         </AppText>
                     </View>
                 </TonalCard>
-                <ReaderCard
-                    headline={t('tagging.tapSticker')}
-                    reader={tagging.reader}
-                />
+                {!isBlocked && (
+                    <ReaderCard
+                        headline={t('tagging.tapSticker')}
+                        reader={tagging.reader}
+                    />
+                )}
             </PageBlock>
             {nextItems.length > 0 && (
                 <SectionHeader
