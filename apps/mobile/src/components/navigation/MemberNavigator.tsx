@@ -2,9 +2,9 @@ import { Stack, type NativeStackNavigationOptions } from 'expo-router'
 import type { ReactNode } from 'react'
 import { MemberProvider } from '../../context/MemberContext'
 import { LaunchHandler } from '../../screens/launch/LaunchHandler'
-import { ListTagReader } from '../../screens/scan/ListTagReader'
 import { useAppSelector } from '../../store/hooks'
 import { selectMembership } from '../../store/slices/session'
+import { ListTagReader } from '../nfc/ListTagReader'
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false }
 

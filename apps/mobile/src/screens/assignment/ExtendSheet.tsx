@@ -8,13 +8,13 @@ import {
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SubmitBar } from '../../components/controls/SubmitBar'
+import { ItemActionGate } from '../../components/items/ItemActionGate'
 import { ItemRow } from '../../components/items/ItemRow'
 import { RouteSheet } from '../../components/layout/RouteSheet'
 import { useMembership } from '../../context/MemberContext'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { useDateFormat } from '../../i18n/useDateFormat'
-import { ItemActionGate } from '../items/ItemActionGate'
 import { DueDateField } from './DueDateField'
 
 const DEFAULT_EXTENSION_DAYS = 7

@@ -4,7 +4,7 @@ import { useTagReader, type TagReader } from '../../hooks/useTagReader'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { batchItemAdded } from '../../store/slices/batch'
 import type { UnresolvedTag } from '../../store/slices/stocktake'
-import { resolveTag } from '../scan/resolveTag'
+import { resolveTag } from '../../store/thunks/resolveTag'
 
 interface BatchReader {
     reader: TagReader

@@ -6,6 +6,7 @@ import { SectionList, StyleSheet } from 'react-native'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { MessageState } from '../../components/feedback/MessageState'
 import { QueryContent } from '../../components/feedback/QueryContent'
+import { HeldItemRow } from '../../components/items/HeldItemRow'
 import { FigureRow } from '../../components/layout/FigureRow'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
@@ -19,7 +20,6 @@ import { useMembership } from '../../context/MemberContext'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useListAllItemsQuery } from '../../store/endpoints/itemApi'
 import { sortByKey } from '../../utils/sortByKey'
-import { HeldItemRow } from './HeldItemRow'
 
 export function MyToolsScreen(): ReactNode {
     const { t } = useTranslation()

@@ -12,6 +12,7 @@ import { MessageState } from '../../components/feedback/MessageState'
 import { DiscardGuard } from '../../components/forms/DiscardGuard'
 import { NoteField } from '../../components/forms/NoteField'
 import { describeItems } from '../../components/items/describeItems'
+import { ItemActionGate } from '../../components/items/ItemActionGate'
 import { IconCircle } from '../../components/layout/IconCircle'
 import { RouteSheet } from '../../components/layout/RouteSheet'
 import { SectionHeader } from '../../components/layout/SectionHeader'
@@ -19,7 +20,6 @@ import { DirectoryPlaceholder } from '../../components/sync/DirectoryPlaceholder
 import { useMembership } from '../../context/MemberContext'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
-import { ItemActionGate } from '../items/ItemActionGate'
 import { buildMoveRequest } from './buildMoveRequest'
 
 export function MoveItemSheet(): ReactNode {

@@ -9,10 +9,10 @@ import { SubmitBar } from '../../components/controls/SubmitBar'
 import { DiscardGuard } from '../../components/forms/DiscardGuard'
 import { FormScrollView } from '../../components/forms/FormScrollView'
 import { NoteField } from '../../components/forms/NoteField'
+import { ItemActionGate } from '../../components/items/ItemActionGate'
 import { RouteSheet } from '../../components/layout/RouteSheet'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
-import { ItemActionGate } from '../items/ItemActionGate'
 
 type NoteActionType = 'retire_item' | 'mark_item_missing' | 'write_off_item'
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppIcon } from '../../components/AppIcon'
 import { getItemIcon } from '../../components/items/getItemIcon'
+import { PhotoCarousel } from '../../components/photos/PhotoCarousel'
 import { useIsShort } from '../../hooks/useIsShort'
 import { RADIUS, useAppTheme } from '../../theme/theme'
-import { PhotoCarousel } from '../photos/PhotoCarousel'
 
 /** On a short screen, the holder and the site must be visible without scrolling. */
 export function useHeroHeight(): number {

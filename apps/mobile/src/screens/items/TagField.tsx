@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FailureNotice } from '../../components/feedback/FailureNotice'
 import { Notice } from '../../components/feedback/Notice'
-import { ReadProblemNotice } from '../scan/ReadProblemNotice'
+import { ReadProblemNotice } from '../../components/nfc/ReadProblemNotice'
+import { useUnusedTagReader } from '../../hooks/useUnusedTagReader'
 import { WriteTagButton } from '../tags/WriteTagButton'
-import { useUnusedTagReader } from './useUnusedTagReader'
 
 interface TagFieldProps {
     readonly tagUid: string | null

@@ -7,12 +7,12 @@ import {
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Failure } from '../../api/ApiError'
+import { UnknownTagSheet } from '../../components/nfc/UnknownTagSheet'
+import { useTagNavigation } from '../../hooks/useTagNavigation'
 import { describeFailure } from '../../i18n/describeFailure'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { snackbarShown } from '../../store/slices/snackbar'
 import { tagLinkOpened } from '../../store/slices/tagLink'
-import { UnknownTagSheet } from '../scan/UnknownTagSheet'
-import { useTagNavigation } from '../scan/useTagNavigation'
 
 /** Opens the tag that `TagLinkScreen` or `TagListener` stored, once a member's screen is focused. */
 export function TagLinkHandler(): ReactNode {

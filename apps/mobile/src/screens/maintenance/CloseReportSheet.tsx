@@ -14,11 +14,11 @@ import { Notice } from '../../components/feedback/Notice'
 import { DiscardGuard } from '../../components/forms/DiscardGuard'
 import { FormScrollView } from '../../components/forms/FormScrollView'
 import { NoteField } from '../../components/forms/NoteField'
+import { ItemActionGate } from '../../components/items/ItemActionGate'
 import { STATUS_STYLES } from '../../components/items/StatusBadge'
 import { RouteSheet } from '../../components/layout/RouteSheet'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
-import { ItemActionGate } from '../items/ItemActionGate'
 
 export function CloseReportSheet(): ReactNode {
     const { t } = useTranslation()

@@ -6,12 +6,12 @@ import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { SubmitBar } from '../../components/controls/SubmitBar'
 import { DiscardGuard } from '../../components/forms/DiscardGuard'
+import { ItemActionGate } from '../../components/items/ItemActionGate'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { useFindItemQuery } from '../../store/endpoints/itemApi'
-import { ItemActionGate } from '../items/ItemActionGate'
 import { ReportFields } from './ReportFields'
 
 export function NewReportScreen(): ReactNode {

@@ -15,7 +15,7 @@ import { FormScrollView } from '../../components/forms/FormScrollView'
 import { FormTextField } from '../../components/forms/FormTextField'
 import { ItemTile } from '../../components/items/ItemTile'
 import { TonalCard } from '../../components/layout/TonalCard'
-import { PhotoField } from '../photos/PhotoField'
+import { PhotoField } from '../../components/photos/PhotoField'
 
 interface ReportFieldsProps {
     readonly control: Control<ActionPayload<'open_maintenance_report'>>

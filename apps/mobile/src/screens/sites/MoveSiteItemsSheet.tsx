@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { BatchActionGate } from '../../components/items/BatchActionGate'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { useListAllItemsQuery } from '../../store/endpoints/itemApi'
-import { BatchActionGate } from '../batch/BatchActionGate'
 import { MoveSheet } from '../itemActions/MoveSheet'
 
 /** Moves every available item of the route's site, and names the others that prevent archiving it. */

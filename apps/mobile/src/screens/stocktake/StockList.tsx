@@ -7,6 +7,7 @@ import { IconAction } from '../../components/controls/IconAction'
 import { Badge } from '../../components/feedback/Badge'
 import { InlineHint } from '../../components/feedback/InlineHint'
 import { ItemRow } from '../../components/items/ItemRow'
+import { UnknownTagRow } from '../../components/nfc/UnknownTagRow'
 import { useMembership } from '../../context/MemberContext'
 import { useAppDispatch } from '../../store/hooks'
 import {
@@ -16,7 +17,6 @@ import {
     type UnresolvedTag,
 } from '../../store/slices/stocktake'
 import { openItem } from '../../utils/itemNavigation'
-import { UnknownTagRow } from '../scan/UnknownTagRow'
 import type { StockGroups, StockResult } from './classifyStock'
 
 interface StockListProps {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { ChipRow } from '../../components/controls/ChipRow'
 import { FilterChip } from '../../components/controls/FilterChip'
 import { PageBlock } from '../../components/layout/PageBlock'
+import { ReaderCard } from '../../components/nfc/ReaderCard'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { useTagReader } from '../../hooks/useTagReader'
 import { useAppDispatch } from '../../store/hooks'
@@ -12,8 +13,7 @@ import {
     stocktakeTagAdded,
     stocktakeTagRemoved,
 } from '../../store/slices/stocktake'
-import { ReaderCard } from '../scan/ReaderCard'
-import { resolveTag } from '../scan/resolveTag'
+import { resolveTag } from '../../store/thunks/resolveTag'
 import {
     STOCK_GROUPS,
     type StockGroups,

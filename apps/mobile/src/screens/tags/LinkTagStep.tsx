@@ -4,9 +4,9 @@ import { ActionButton } from '../../components/controls/ActionButton'
 import { FailureNotice } from '../../components/feedback/FailureNotice'
 import { MessageState } from '../../components/feedback/MessageState'
 import { PageBlock } from '../../components/layout/PageBlock'
-import { useUnusedTagReader } from '../items/useUnusedTagReader'
-import { NfcUnavailableState } from '../scan/NfcUnavailableState'
-import { ReadProblemNotice } from '../scan/ReadProblemNotice'
+import { NfcUnavailableState } from '../../components/nfc/NfcUnavailableState'
+import { ReadProblemNotice } from '../../components/nfc/ReadProblemNotice'
+import { useUnusedTagReader } from '../../hooks/useUnusedTagReader'
 
 interface LinkTagStepProps {
     readonly itemId: string

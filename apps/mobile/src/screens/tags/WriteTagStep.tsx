@@ -2,12 +2,12 @@ import { buildTagUrl } from '@tapcrib/domain'
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MessageState } from '../../components/feedback/MessageState'
+import { NfcUnavailableState } from '../../components/nfc/NfcUnavailableState'
 import { useServices } from '../../context/ServicesContext'
 import { useNfcAvailability } from '../../hooks/useNfcAvailability'
 import type { WriteTagResult } from '../../services/nfc'
 import { useAppDispatch } from '../../store/hooks'
 import { snackbarShown } from '../../store/slices/snackbar'
-import { NfcUnavailableState } from '../scan/NfcUnavailableState'
 
 export type WriteFailure = Exclude<WriteTagResult, 'written'>
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper'
-import { TextButton } from '../../components/controls/TextButton'
-import { PhotoImage } from '../../components/photos/PhotoImage'
 import { PAGE_MARGIN, RADIUS, useAppTheme } from '../../theme/theme'
+import { TextButton } from '../controls/TextButton'
+import { PhotoImage } from './PhotoImage'
 
 const SHUTTER_SIZE = 80
 

@@ -1,7 +1,7 @@
 import type { Item } from '@tapcrib/domain'
-import type { UnresolvedTag } from '../../store/slices/stocktake'
-import { lookUpTag } from '../../store/thunks/items'
-import type { AppThunk } from '../../store/types'
+import type { UnresolvedTag } from '../slices/stocktake'
+import type { AppThunk } from '../types'
+import { lookUpTag } from './items'
 
 /** Looks up a tag of a continuous scan. A failure becomes a row of the list, so the scan goes on. */
 export function resolveTag(

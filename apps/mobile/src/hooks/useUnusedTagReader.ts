@@ -1,13 +1,13 @@
 import { toErrorBody } from '@tapcrib/domain'
-import { ApiError, type Failure } from '../../api/ApiError'
-import { useAsyncTask } from '../../hooks/useAsyncTask'
+import { ApiError, type Failure } from '../api/ApiError'
+import { useAppDispatch } from '../store/hooks'
+import { lookUpTag } from '../store/thunks/items'
+import { useAsyncTask } from './useAsyncTask'
 import {
     useTagReader,
     type TagReader,
     type TagReaderOptions,
-} from '../../hooks/useTagReader'
-import { useAppDispatch } from '../../store/hooks'
-import { lookUpTag } from '../../store/thunks/items'
+} from './useTagReader'
 
 interface UnusedTagReaderOptions extends TagReaderOptions {
     /** This item's own tag counts as unused. */

@@ -1,7 +1,7 @@
 import type { RefusalReason } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { UnavailableState } from '../../components/feedback/UnavailableState'
+import { UnavailableState } from '../feedback/UnavailableState'
 
 interface ItemUnavailableStateProps {
     readonly reason: RefusalReason

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { LargePhoto } from '../../components/photos/LargePhoto'
-import { PhotoButton } from '../../components/photos/PhotoButton'
 import { PAGE_MARGIN, RADIUS, useAppTheme } from '../../theme/theme'
+import { LargePhoto } from './LargePhoto'
+import { PhotoButton } from './PhotoButton'
 
 const ASPECT_RATIO = 16 / 9
 

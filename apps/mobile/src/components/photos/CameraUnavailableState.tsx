@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../components/controls/ActionButton'
-import { TextButton } from '../../components/controls/TextButton'
-import { MessageState } from '../../components/feedback/MessageState'
+import { ActionButton } from '../controls/ActionButton'
+import { TextButton } from '../controls/TextButton'
+import { MessageState } from '../feedback/MessageState'
 
 interface CameraUnavailableStateProps {
     readonly problem: 'denied' | 'bothDenied' | 'broken'

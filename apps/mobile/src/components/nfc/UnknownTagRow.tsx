@@ -1,10 +1,10 @@
 import { formatTagUid } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { IconAction } from '../../components/controls/IconAction'
-import { IconCircle } from '../../components/layout/IconCircle'
-import { ListRow } from '../../components/layout/ListRow'
 import type { UnresolvedTag } from '../../store/slices/stocktake'
+import { IconAction } from '../controls/IconAction'
+import { IconCircle } from '../layout/IconCircle'
+import { ListRow } from '../layout/ListRow'
 
 interface UnknownTagRowProps {
     readonly tag: UnresolvedTag

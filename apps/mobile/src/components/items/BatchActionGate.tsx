@@ -7,16 +7,13 @@ import {
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
-import { InlineHint } from '../../components/feedback/InlineHint'
-import { Notice } from '../../components/feedback/Notice'
-import {
-    QueryContent,
-    type QueryResult,
-} from '../../components/feedback/QueryContent'
-import { SkeletonRows } from '../../components/feedback/Skeleton'
-import { PageBlock } from '../../components/layout/PageBlock'
-import { RouteSheet } from '../../components/layout/RouteSheet'
 import { useMembership } from '../../context/MemberContext'
+import { InlineHint } from '../feedback/InlineHint'
+import { Notice } from '../feedback/Notice'
+import { QueryContent, type QueryResult } from '../feedback/QueryContent'
+import { SkeletonRows } from '../feedback/Skeleton'
+import { PageBlock } from '../layout/PageBlock'
+import { RouteSheet } from '../layout/RouteSheet'
 
 interface BatchActionGateProps {
     readonly actionType: ActionType

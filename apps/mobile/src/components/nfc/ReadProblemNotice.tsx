@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Notice } from '../../components/feedback/Notice'
 import type { ReadProblem } from '../../hooks/useTagReader'
+import { Notice } from '../feedback/Notice'
 
 interface ReadProblemNoticeProps {
     readonly problem: ReadProblem | null

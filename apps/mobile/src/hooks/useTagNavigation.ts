@@ -1,12 +1,12 @@
 import { canStartAction, hasPermission, type Item } from '@tapcrib/domain'
 import { router } from 'expo-router'
 import { useState } from 'react'
-import type { Failure } from '../../api/ApiError'
-import { useMembership } from '../../context/MemberContext'
-import { useAsyncTask } from '../../hooks/useAsyncTask'
-import { useAppDispatch } from '../../store/hooks'
-import { itemScanned } from '../../store/slices/recents'
-import { lookUpTag } from '../../store/thunks/items'
+import type { Failure } from '../api/ApiError'
+import { useMembership } from '../context/MemberContext'
+import { useAppDispatch } from '../store/hooks'
+import { itemScanned } from '../store/slices/recents'
+import { lookUpTag } from '../store/thunks/items'
+import { useAsyncTask } from './useAsyncTask'
 
 export interface UnknownTag {
     tagUid: string

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../components/controls/ActionButton'
-import { MessageState } from '../../components/feedback/MessageState'
 import { useServices } from '../../context/ServicesContext'
+import { ActionButton } from '../controls/ActionButton'
+import { MessageState } from '../feedback/MessageState'
 
 interface NfcUnavailableStateProps {
     readonly availability: 'disabled' | 'unsupported'

@@ -5,13 +5,13 @@ import {
 } from '@tapcrib/domain'
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
-import { QueryContent } from '../../components/feedback/QueryContent'
-import { SkeletonRows } from '../../components/feedback/Skeleton'
-import { RouteSheet } from '../../components/layout/RouteSheet'
-import { Screen } from '../../components/layout/Screen'
-import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { useMembership } from '../../context/MemberContext'
 import { useFindItemQuery } from '../../store/endpoints/itemApi'
+import { QueryContent } from '../feedback/QueryContent'
+import { SkeletonRows } from '../feedback/Skeleton'
+import { RouteSheet } from '../layout/RouteSheet'
+import { Screen } from '../layout/Screen'
+import { ScreenHeader } from '../layout/ScreenHeader'
 import { ItemUnavailableState } from './ItemUnavailableState'
 
 interface ItemActionGateProps {
