@@ -4,7 +4,7 @@ import {
 } from '@tapcrib/domain'
 import type { FastifyInstance } from 'fastify'
 import { getDeviceId, getIdParam, validateInput } from '../../http/input'
-import { runAsUser, writeAsMember } from '../../http/transactions'
+import { runAsUser, runLongWrite, writeAsMember } from '../../http/transactions'
 import {
     createOrganisation,
     deleteMediaDirectory,
@@ -40,7 +40,7 @@ export function registerOrganisationRoutes(app: FastifyInstance): void {
         '/orgs/:id',
         { config: { access: 'manageOrganisation' } },
         async (request, reply) => {
-            await writeAsMember(request, (context) =>
+            await runLongWrite(request, (context) =>
                 deleteOrganisation(context, getIdParam(request)),
             )
             await deleteMediaDirectory(request, getIdParam(request))
