@@ -1,3 +1,4 @@
+import { itemApi } from '../store/endpoints/itemApi'
 import { lookUpTag } from '../store/thunks/items'
 import { createTeam, OTHER_TAG_UID, TAG_UID } from '../test/renderApp'
 import {
@@ -15,11 +16,15 @@ async function listItemNames(phone) {
     return rows.map(({ name }) => name)
 }
 
-/** Lets the next pull request through and fails the later ones. Returns a function that ends the failures. */
-function failAfterNextPull(server, member) {
+/** Lets `pageCount` pull requests through and fails the later ones. Returns a function that ends the failures. */
+function failLaterPulls(server, member, pageCount = 1) {
+    let answerCount = 0
     const restoreRequests = server.failRequests('GET /sync', 'offline')
     const removeAnswer = server.answerRequests('GET /sync', ({ query }) => {
-        removeAnswer()
+        answerCount++
+        if (answerCount === pageCount) {
+            removeAnswer()
+        }
         return server.callRoute(
             member,
             'GET',
@@ -58,12 +63,26 @@ it('replays a waiting action over a pulled change', async () => {
     ])
 })
 
+it('shows every stored page after a long pull fails', async () => {
+    const team = await createPhoneFixture()
+    const { countItems } = itemApi.endpoints
+    await team.phone.dispatch(countItems.initiate({}))
+    Array.from({ length: 700 }).forEach(() => team.addItem())
+    failLaterPulls(team.server, team.admin, 3)
+
+    await runTimers(POLL_INTERVAL_MS)
+
+    expect(countItems.select({})(team.phone.getState()).data).toMatchObject({
+        available: 1 + 3 * 200,
+    })
+})
+
 describe('an interrupted first sync', () => {
     async function createInterruptedFixture() {
         const team = createTeam()
         Array.from({ length: 200 }).forEach(() => team.addItem())
         team.addItem({ tagUid: TAG_UID })
-        const restoreRequests = failAfterNextPull(team.server, team.admin)
+        const restoreRequests = failLaterPulls(team.server, team.admin)
         return {
             ...team,
             restoreRequests,
@@ -153,7 +172,7 @@ describe('a cache reset', () => {
         server.callRoute(owner, 'PATCH', `/members/${admin.id}`, {
             role: 'office',
         })
-        failAfterNextPull(server, admin)
+        failLaterPulls(server, admin)
 
         await runTimers(POLL_INTERVAL_MS)
 
