@@ -33,7 +33,7 @@ describe('a tag link', () => {
 
     it('closes an open sheet', async () => {
         const team = createTeam()
-        const item = team.addAssignedItem(team.siteWorker, { tagUid: TAG_UID })
+        team.addAssignedItem(team.siteWorker, { tagUid: TAG_UID })
         team.addItem({ tagUid: OTHER_TAG_UID })
         const app = await renderApp(team, { member: team.siteWorker })
         await app.tapTag(TAG_UID)
