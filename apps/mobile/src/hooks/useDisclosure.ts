@@ -1,4 +1,5 @@
-import { useState } from 'react'
+import { useNavigation } from 'expo-router'
+import { useEffect, useState } from 'react'
 
 interface Disclosure {
     isOpen: boolean
@@ -9,6 +10,16 @@ interface Disclosure {
 /** Holds the open state of a sheet, menu or dialog. */
 export function useDisclosure(): Disclosure {
     const [isOpen, setIsOpen] = useState(false)
+    const navigation = useNavigation()
+
+    // A tapped tag can open another screen, which the overlay would cover.
+    useEffect(
+        () =>
+            navigation.addListener('blur', () => {
+                setIsOpen(false)
+            }),
+        [navigation],
+    )
 
     return {
         isOpen,
