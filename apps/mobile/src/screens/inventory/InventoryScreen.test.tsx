@@ -88,6 +88,33 @@ describe('Inventory', () => {
         expect(listShownItemNames()).toEqual(['Ladder'])
     })
 
+    it('starts a new item at the selected site', async () => {
+        const app = await openInventory()
+        await app.pressButton('Site: All sites')
+        await app.selectOption('Mill Lane')
+
+        await app.pressButton(/New item/)
+
+        expect(app.getPathname()).toBe('/items/new')
+        expect(
+            screen.getByRole('button', { name: 'Site: Mill Lane' }),
+        ).toBeVisible()
+    })
+
+    it('closes an open filter when a tag opens its item', async () => {
+        const app = await openInventory()
+        await app.pressButton('Site: All sites')
+
+        await app.tapTag(TAG_UID)
+
+        expect(
+            screen.queryByRole('radio', {
+                name: 'Mill Lane',
+                includeHiddenElements: true,
+            }),
+        ).toBeNull()
+    })
+
     it('searches by holder', async () => {
         const app = await openInventory()
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { FAB } from 'react-native-paper'
 import { TextButton } from '../../components/controls/TextButton'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
+import { useInventorySiteId } from './InventorySiteSelector'
 
 interface NewItemButtonProps {
     /** A floating button drops its label on a narrow screen, where it would cover half a row. */
@@ -13,7 +14,12 @@ interface NewItemButtonProps {
 export function NewItemButton({ isFloating }: NewItemButtonProps): ReactNode {
     const { t } = useTranslation()
     const isNarrow = useIsNarrow()
+    const siteId = useInventorySiteId()
     const label = t('items.new.title')
+
+    function openNewItem(): void {
+        router.navigate({ pathname: '/items/new', params: { siteId } })
+    }
 
     return isFloating ? (
         <FAB
@@ -25,8 +31,4 @@ export function NewItemButton({ isFloating }: NewItemButtonProps): ReactNode {
     ) : (
         <TextButton label={label} onPress={openNewItem} />
     )
-}
-
-function openNewItem(): void {
-    router.navigate('/items/new')
 }

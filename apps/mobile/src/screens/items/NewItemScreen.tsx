@@ -18,12 +18,15 @@ import { useItemForm, type ItemFormValues } from './useItemForm'
 
 export function NewItemScreen(): ReactNode {
     const { t } = useTranslation()
-    const siteId = useNewItemSiteId()
-    const { tagUid = '' } = useLocalSearchParams<{ tagUid?: string }>()
+    const { tagUid = '', siteId: preferredSiteId } = useLocalSearchParams<{
+        tagUid?: string
+        siteId?: string
+    }>()
     const [previous, setPrevious] = useState<{
         itemId: string
         category: string
     } | null>(null)
+    const siteId = useNewItemSiteId(previous ? undefined : preferredSiteId)
 
     if (!siteId) {
         return (
