@@ -3,10 +3,11 @@ import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ApiError, isRetryableFailure, type Failure } from '../api/ApiError'
 import { useServices } from '../context/ServicesContext'
-import { useAppDispatch, useAppSelector } from '../store/hooks'
+import { useAppDispatch } from '../store/hooks'
 import { snackbarShown } from '../store/slices/snackbar'
 import { submitActions, type IdentifiedDraft } from '../store/thunks/items'
 import { useAsyncTask } from './useAsyncTask'
+import { useIsOffline } from './useIsOffline'
 import { useIsWriteBlocked } from './useIsWriteBlocked'
 
 /** A new item has no `itemId` yet: it takes the id of its action. */
@@ -37,7 +38,7 @@ export function useActionSubmit(): ActionSubmit {
     const { t } = useTranslation()
     const { createId, haptics } = useServices()
     const dispatch = useAppDispatch()
-    const isOnline = useAppSelector((state) => state.sync.isOnline)
+    const isOffline = useIsOffline()
     const isBlocked = useIsWriteBlocked()
     const { isRunning, hasSucceeded, failure, runTask, clearResult } =
         useAsyncTask()
@@ -72,9 +73,9 @@ export function useActionSubmit(): ActionSubmit {
             }
             dispatch(
                 snackbarShown(
-                    isOnline
-                        ? confirmation
-                        : `${confirmation} ${t('common.willSync')}`,
+                    isOffline
+                        ? `${confirmation} ${t('common.willSync')}`
+                        : confirmation,
                 ),
             )
         })

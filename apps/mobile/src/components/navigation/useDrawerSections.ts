@@ -2,6 +2,7 @@ import { hasPermission, type Permission } from '@tapcrib/domain'
 import { useDrawerStatus } from 'expo-router/drawer'
 import { useTranslation } from 'react-i18next'
 import { useMembership } from '../../context/MemberContext'
+import { useIsOffline } from '../../hooks/useIsOffline'
 import { useCountOpenConflictsQuery } from '../../store/endpoints/conflictApi'
 import { useListMaintenanceReportsInfiniteQuery } from '../../store/endpoints/itemApi'
 import { useAppSelector } from '../../store/hooks'
@@ -96,7 +97,7 @@ function useSyncLabel(): string | undefined {
     const { t } = useTranslation()
     const waitingCount = useAppSelector(selectWaitingCount)
     const refusedCount = useAppSelector((state) => state.sync.refusedCount)
-    const isOnline = useAppSelector((state) => state.sync.isOnline)
+    const isOffline = useIsOffline()
     const isUpToDate = useAppSelector(
         (state) => state.sync.syncedAt !== null && state.sync.failure === null,
     )
@@ -107,7 +108,7 @@ function useSyncLabel(): string | undefined {
     if (waitingCount > 0) {
         return t('common.waitingCount', { count: waitingCount })
     }
-    if (!isOnline) {
+    if (isOffline) {
         return t('common.offline')
     }
     return isUpToDate ? t('navigation.upToDate') : undefined

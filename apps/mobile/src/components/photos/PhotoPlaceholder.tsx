@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useAppSelector } from '../../store/hooks'
+import { useIsOffline } from '../../hooks/useIsOffline'
 import { useAppTheme } from '../../theme/theme'
 import { AppIcon } from '../AppIcon'
 import { AppText } from '../AppText'
@@ -16,18 +16,18 @@ export function PhotoPlaceholder({
 }: PhotoPlaceholderProps): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
-    const isOnline = useAppSelector((state) => state.sync.isOnline)
+    const isOffline = useIsOffline()
 
     return (
         <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
             <AppIcon
-                name={isOnline ? 'image-sync-outline' : 'cloud-off-outline'}
+                name={isOffline ? 'cloud-off-outline' : 'image-sync-outline'}
                 size={hasText ? 48 : 28}
                 color={colors.outline}
             />
             {hasText && (
                 <AppText variant="bodyMedium" tone="muted" style={styles.text}>
-                    {t(isOnline ? 'photos.notArrived' : 'photos.notStored')}
+                    {t(isOffline ? 'photos.notStored' : 'photos.notArrived')}
                 </AppText>
             )}
         </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
+import { useIsOffline } from '../../hooks/useIsOffline'
 import { useAppSelector } from '../../store/hooks'
 import { selectWaitingCount } from '../../store/slices/sync'
 import { RADIUS, TOUCH_TARGET } from '../../theme/theme'
@@ -13,7 +14,7 @@ import { Badge } from '../feedback/Badge'
 /** Shown in a header while offline, or while work is refused or cannot be sent. Opens Sync. */
 export function ConnectionBadge(): ReactNode {
     const { t } = useTranslation()
-    const isOnline = useAppSelector((state) => state.sync.isOnline)
+    const isOffline = useIsOffline()
     const hasSyncFailed = useAppSelector((state) => state.sync.failure !== null)
     const refusedCount = useAppSelector((state) => state.sync.refusedCount)
     const waitingCount = useAppSelector(selectWaitingCount)
@@ -22,7 +23,7 @@ export function ConnectionBadge(): ReactNode {
         waitingCount > 0 && t('common.waitingCount', { count: waitingCount })
 
     function renderBadge(): ReactNode {
-        if (!isOnline) {
+        if (isOffline) {
             // The full label would cut off the title of a narrow header.
             const countLabel =
                 waitingLabel && isNarrow ? String(waitingCount) : waitingLabel

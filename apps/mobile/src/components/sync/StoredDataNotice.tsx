@@ -2,8 +2,8 @@ import type { IsoTimestamp } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { useIsOffline } from '../../hooks/useIsOffline'
 import { useDateFormat } from '../../i18n/useDateFormat'
-import { useAppSelector } from '../../store/hooks'
 import { Notice } from '../feedback/Notice'
 import { PageBlock } from '../layout/PageBlock'
 
@@ -20,10 +20,10 @@ interface StoredDataNoticeProps {
 export function StoredDataNotice({ query }: StoredDataNoticeProps): ReactNode {
     const { t } = useTranslation()
     const { formatDateTime } = useDateFormat()
-    const isOnline = useAppSelector((state) => state.sync.isOnline)
+    const isOffline = useIsOffline()
     const { currentData, error, fulfilledTimeStamp } = query
     const fulfilledAt =
-        (error || !isOnline) && fulfilledTimeStamp
+        (error || isOffline) && fulfilledTimeStamp
             ? new Date(fulfilledTimeStamp).toISOString()
             : undefined
     const loadedAt = currentData?.pages[0]?.storedAt ?? fulfilledAt
@@ -34,10 +34,10 @@ export function StoredDataNotice({ query }: StoredDataNoticeProps): ReactNode {
                 <Notice
                     tone="neutral"
                     icon={
-                        isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'
+                        isOffline ? 'cloud-off-outline' : 'cloud-alert-outline'
                     }
                     title={t(
-                        isOnline ? 'sync.notRefreshed' : 'common.lastLoaded',
+                        isOffline ? 'common.lastLoaded' : 'sync.notRefreshed',
                         {
                             time: formatDateTime(loadedAt),
                         },

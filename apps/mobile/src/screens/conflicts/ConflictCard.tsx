@@ -16,8 +16,9 @@ import { PhotoBlock } from '../../components/sync/PhotoBlock'
 import { RefusalCard } from '../../components/sync/RefusalCard'
 import { useMembership } from '../../context/MemberContext'
 import { useAsyncTask } from '../../hooks/useAsyncTask'
+import { useIsOffline } from '../../hooks/useIsOffline'
 import { useReviewConflictMutation } from '../../store/endpoints/conflictApi'
-import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { useAppDispatch } from '../../store/hooks'
 import { snackbarShown } from '../../store/slices/snackbar'
 import { getTargetName } from '../../sync/getTargetName'
 
@@ -32,7 +33,7 @@ export function ConflictCard({ conflict }: ConflictCardProps): ReactNode {
     const { t } = useTranslation()
     const { getMemberName } = useMembership()
     const dispatch = useAppDispatch()
-    const isOnline = useAppSelector((state) => state.sync.isOnline)
+    const isOffline = useIsOffline()
     const [reviewConflict] = useReviewConflictMutation()
     const { isRunning, hasSucceeded, failure, runTask } = useAsyncTask()
     const { action, recordedEvent, reviewedAt } = conflict
@@ -52,7 +53,7 @@ export function ConflictCard({ conflict }: ConflictCardProps): ReactNode {
         accessibilityLabel: t('conflicts.markNamedReviewed', {
             item: itemName,
         }),
-        isDisabled: !isOnline || hasSucceeded,
+        isDisabled: isOffline || hasSucceeded,
         isBusy: isRunning,
         onPress: () => runTask(markReviewed),
     }

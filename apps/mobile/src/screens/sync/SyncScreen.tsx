@@ -10,6 +10,7 @@ import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { FirstSyncNotice } from '../../components/sync/FirstSyncNotice'
 import { useAsyncTask } from '../../hooks/useAsyncTask'
+import { useIsOffline } from '../../hooks/useIsOffline'
 import { useUnsentCount } from '../../hooks/useUnsentCount'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { enableOfflineStorage } from '../../store/thunks/offlineStorage'
@@ -51,11 +52,11 @@ function SyncActionBar(): ReactNode {
     const isStorageOn = useAppSelector(
         (state) => state.preferences.isOfflineStorageOn,
     )
-    const isOnline = useAppSelector((state) => state.sync.isOnline)
+    const isOffline = useIsOffline()
     const failure = useAppSelector((state) => state.sync.failure)
     const { isRunning, hasSucceeded: hasFinished, runTask } = useAsyncTask()
     // With storage on, being offline is an error only in answer to a press.
-    const isFailureShown = isOnline || hasFinished || !isStorageOn
+    const isFailureShown = !isOffline || hasFinished || !isStorageOn
 
     return (
         <ActionBar
