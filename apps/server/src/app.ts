@@ -26,7 +26,7 @@ import { registerSyncRoutes } from './modules/sync/routes'
 import { registerAccessControl } from './plugins/accessControl'
 import { registerErrorHandler, sendError } from './plugins/errorHandler'
 import { registerHttpDefaults } from './plugins/httpDefaults'
-import { serialiseError } from './plugins/logging'
+import { RequestLogController, serialiseError } from './plugins/logging'
 
 /** Limits only the time to receive a request. A handler, such as deleting a large organisation, has no timeout. */
 const REQUEST_TIMEOUT_MS = 300_000
@@ -51,6 +51,7 @@ export async function buildApp(
     const { logLevel, trustProxy } = dependencies.config
     const app = Fastify({
         logger: { level: logLevel, serializers: { err: serialiseError } },
+        logController: new RequestLogController(),
         trustProxy,
         bodyLimit: MAX_BODY_BYTES,
         requestTimeout: REQUEST_TIMEOUT_MS,

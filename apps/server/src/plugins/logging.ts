@@ -1,9 +1,34 @@
 import { DrizzleQueryError } from 'drizzle-orm'
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify'
 
 interface LoggedError extends Record<string, unknown> {
     type: string
     message: string
     stack: string
+}
+
+/** Writes one line for each request at level `info`, where Fastify writes two. */
+export class RequestLogController extends LogController {
+    override incomingRequest(request: FastifyRequest): void {
+        request.log.debug({ req: request }, 'incoming request')
+    }
+
+    override requestCompleted(
+        error: Error | null | undefined,
+        request: FastifyRequest,
+        reply: FastifyReply,
+    ): void {
+        const fields = {
+            req: request,
+            res: reply,
+            responseTime: reply.elapsedTime,
+        }
+        if (error) {
+            request.log.error({ ...fields, err: error }, 'request errored')
+        } else {
+            request.log.info(fields, 'request completed')
+        }
+    }
 }
 
 /** Omits query parameters, row values and SMTP responses, which can hold codes and email addresses. */

@@ -14,7 +14,7 @@ import type { AppThunk } from '../types'
 import { deleteUnsentWork } from './session'
 
 /** The server deletes every row and photo file before it responds. */
-const DELETE_ORGANISATION_TIMEOUT_MS = 60_000
+const DELETE_ORGANISATION_TIMEOUT_MS = 180_000
 
 export function refreshMembership(): AppThunk<Promise<void>> {
     return async (dispatch, getState, { apiClient }) => {

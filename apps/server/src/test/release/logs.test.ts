@@ -29,6 +29,7 @@ it('writes one JSON object per line', async () => {
     expect(lines.map((line) => JSON.parse(line))).toContainEqual(
         expect.objectContaining({
             reqId: expect.any(String),
+            req: expect.objectContaining({ url: '/health' }),
             res: { statusCode: 200 },
         }),
     )
