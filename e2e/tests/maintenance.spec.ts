@@ -31,7 +31,7 @@ async function waitUntilCached(phone: Phone) {
     await phone.pressTab('Scan')
 }
 
-test('a damaged return makes the item available and offers a report', async ({
+test('acceptance 4: a damaged return makes the item available and offers a report', async ({
     organisation,
     startPhone,
 }) => {
@@ -82,7 +82,7 @@ test('a site worker reports an item that the return has hidden', async ({
         })
 })
 
-test('a fault report is open and shows both photos after a restart', async ({
+test('acceptance 10: a fault report is open and shows both photos after a restart', async ({
     organisation,
     startPhone,
 }) => {

@@ -12,7 +12,7 @@ async function fetchEventTypes(organisation, item) {
     return events.map(({ type }) => type).reverse()
 }
 
-test('an offline return survives a restart and reaches the server after reconnecting', async ({
+test('acceptance 8: an offline return survives a restart and reaches the server after reconnecting', async ({
     organisation,
     startPhone,
 }) => {
@@ -50,7 +50,7 @@ test('an offline return survives a restart and reaches the server after reconnec
     })
 })
 
-test('with storage off and no connection, Assign is disabled and says why', async ({
+test('acceptance 9: with storage off and no connection, Assign is disabled and says why', async ({
     organisation,
     startPhone,
 }) => {

@@ -2,7 +2,7 @@ import { expect, test } from '../harness'
 
 const DANGER_COLOR = 'rgb(169, 21, 22)'
 
-test('acceptance check 5: an item due yesterday is red and in the overdue report', async ({
+test('acceptance 5: an item due yesterday is red and in the overdue report', async ({
     organisation,
     startPhone,
 }) => {
