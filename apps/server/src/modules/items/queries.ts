@@ -37,6 +37,12 @@ const keyset = defineKeyset('asc', {
     id: [items.id, idField.required()],
 })
 
+/**
+ * The order of `keyset` in a form that the name index cannot serve. Items with similar names are
+ * adjacent in that index, so a search along it can read nearly every row before its first match.
+ */
+const searchOrder = [sql`${items.sortKey} || ''`, items.id]
+
 const isUntagged = and(isNull(items.tagUid), ne(items.status, 'retired'))
 const isMissing = isNotNull(items.missingSince)
 /** Equivalent to the status `assigned`, and served by a partial index. */
@@ -78,7 +84,7 @@ export async function listItems(
                 keyset.matchAfter(query.cursor),
             ),
         )
-        .orderBy(...keyset.orderBy)
+        .orderBy(...(searchFilter ? searchOrder : keyset.orderBy))
         .limit(query.limit + 1)
     return keyset.buildPage(rows, query.limit, toItem)
 }
