@@ -78,3 +78,9 @@ test('nothing overdue', async ({ organisation, startPhone }) => {
     await expect(phone.getByText('Nothing is overdue')).toBeVisible()
     await captureScreen(phone, 'overdue-empty')
 })
+
+test('a new organisation', async ({ organisation, startPhone }) => {
+    const phone = await startPhone(organisation.owner)
+    await expect(phone.getByText('First steps')).toBeVisible()
+    await captureScreen(phone, 'first-steps')
+})
