@@ -1,6 +1,6 @@
 import {
     DEFAULT_PAGE_SIZE,
-    memoise,
+    memoiseFunction,
     normaliseSearchText,
     splitSearchWords,
     type CategoryCount,
@@ -35,7 +35,7 @@ import { itemRows } from './schema'
 const IS_UNTAGGED = sql`${itemRows.tagUid} is null and ${itemRows.status} <> 'retired'`
 const IS_MISSING = isNotNull(itemRows.missingSince)
 
-const selectItemByTag = memoise((database: Database) =>
+const selectItemByTag = memoiseFunction((database: Database) =>
     database
         .select({ item: itemRows.item })
         .from(itemRows)

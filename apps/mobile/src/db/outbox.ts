@@ -1,4 +1,8 @@
-import { memoise, type IsoTimestamp, type PushResult } from '@tapcrib/domain'
+import {
+    memoiseFunction,
+    type IsoTimestamp,
+    type PushResult,
+} from '@tapcrib/domain'
 import {
     and,
     desc,
@@ -15,7 +19,7 @@ import { outbox } from './schema'
 
 export type OutboxEntry = typeof outbox.$inferSelect
 
-const selectPendingEntries = memoise((database: Database) =>
+const selectPendingEntries = memoiseFunction((database: Database) =>
     database
         .select()
         .from(outbox)

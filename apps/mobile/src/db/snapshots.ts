@@ -1,10 +1,10 @@
-import { memoise, type ItemSnapshot } from '@tapcrib/domain'
+import { memoiseFunction, type ItemSnapshot } from '@tapcrib/domain'
 import { count, eq, sql } from 'drizzle-orm'
 import type { Database } from '../services/services'
 import { insertRows, isAnyOf } from './bulk'
 import { snapshots } from './schema'
 
-const selectSnapshots = memoise((database: Database) =>
+const selectSnapshots = memoiseFunction((database: Database) =>
     database
         .select({ snapshot: snapshots.snapshot })
         .from(snapshots)

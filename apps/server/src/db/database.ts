@@ -1,4 +1,4 @@
-import { memoise } from '@tapcrib/domain'
+import { memoiseFunction } from '@tapcrib/domain'
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
 import type { PoolClient } from 'pg'
 import * as schema from './schema'
@@ -6,7 +6,7 @@ import * as schema from './schema'
 /** Drizzle on one pooled connection, inside a transaction. */
 export type Database = NodePgDatabase<typeof schema>
 
-export const getDatabase = memoise((client: PoolClient): Database =>
+export const getDatabase = memoiseFunction((client: PoolClient): Database =>
     drizzle(client, { schema, casing: 'snake_case' }),
 )
 
@@ -14,7 +14,7 @@ export const getDatabase = memoise((client: PoolClient): Database =>
 export function defineStatement<Statement>(
     prepare: (db: Database) => Statement,
 ): (db: Database) => Statement {
-    return memoise(prepare)
+    return memoiseFunction(prepare)
 }
 
 /**

@@ -59,7 +59,7 @@ export function useImportFlow(): ImportFlow {
         options: ImportOptions,
     ): Promise<void> {
         const preview = await dispatch(previewImport(document, options))
-        // The user may have gone back while the request was pending.
+        // The user may have navigated back while the request was pending.
         setStep((currentStep) =>
             currentStep === step
                 ? { name, draft: { document, options, preview } }

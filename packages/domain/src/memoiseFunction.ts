@@ -1,5 +1,5 @@
 /** Returns a function that calls `createValue` once for each key, for as long as that key exists. */
-export function memoise<Key extends object, Value>(
+export function memoiseFunction<Key extends object, Value>(
     createValue: (key: Key) => Value,
 ): (key: Key) => Value {
     const values = new WeakMap<Key, Value>()
