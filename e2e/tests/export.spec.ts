@@ -35,7 +35,7 @@ test('the item export has names, and keeps formulas and serial numbers as text',
 
 for (const [language, buttonName] of [
     ['en', 'Export CSV'],
-    ['de', 'CSV teilen'],
+    ['de', 'CSV-Export'],
 ]) {
     test(`the item export in ${language} imports as all existing`, async ({
         organisation,

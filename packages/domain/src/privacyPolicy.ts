@@ -89,7 +89,7 @@ function buildGermanPolicy(serverHost: string): PrivacyPolicy {
     return {
         title: 'Datenschutzerklärung',
         summary:
-            'Tapcrib speichert, was dein Team braucht, um zu wissen, wer welches Werkzeug hat. Die App enthält keine Werbung und keine Analysedienste und ortet dich nie.',
+            'Tapcrib speichert, was dein Team braucht, um zu wissen, wer welches Gerät hat. Die App enthält keine Werbung und keine Analysedienste und ortet dich nie.',
         sections: [
             {
                 heading: 'Wer verantwortlich ist',
@@ -103,12 +103,12 @@ function buildGermanPolicy(serverHost: string): PrivacyPolicy {
                 paragraphs: [
                     `Dein Konto: deine E-Mail-Adresse, den Zeitpunkt deiner ersten Anmeldung sowie Anmeldecodes und Sitzungen als Hashwerte. Ein Code gilt ${SIGN_IN_CODE_VALID_MINUTES} Minuten. Eine Sitzung endet mit dem Abmelden oder nach ${SESSION_IDLE_DAYS} Tagen ohne Nutzung.`,
                     'Deine Mitgliedschaft: deinen Anzeigenamen, deine Rolle, deinen Stammstandort und die Einladungen, die du erstellst oder einlöst.',
-                    'Deine Arbeit: Geräte mit ihren Tag-Nummern, Ausgaben, Rückgaben, Verlegungen, Notizen, Wartungsmeldungen und Fotos. Fotos werden ohne Metadaten wie den Aufnahmeort gespeichert. Das Protokoll hält fest, wer wann was geändert hat. Eine Änderung an einem Gerät trägt außerdem eine zufällige Kennung der App-Installation. Lehnt der Server eine wartende Änderung ab, wird sie zur Prüfung aufbewahrt.',
+                    'Deine Arbeit: Geräte mit ihren Tag-Nummern, Ausgaben, Rückgaben, Umlagerungen, Notizen, Wartungsmeldungen und Fotos. Fotos werden ohne Metadaten wie den Aufnahmeort gespeichert. Das Protokoll hält fest, wer wann was geändert hat. Eine Änderung an einem Gerät trägt außerdem eine zufällige Kennung der App-Installation. Lehnt der Server eine wartende Änderung ab, wird sie zur Prüfung aufbewahrt.',
                     'Technische Daten: Die Logdatei des Servers kann IP-Adresse, Zeit und Webadresse jeder Anfrage enthalten, auch Suchbegriffe. Wie lange sie aufbewahrt wird, entscheidet der Betreiber. Um Anmeldeversuche zu begrenzen, werden Hashwerte von E-Mail- und IP-Adressen bis zu etwa einem Tag gespeichert.',
                 ],
             },
             {
-                heading: 'Wer es sehen kann',
+                heading: 'Wer die Daten sehen kann',
                 paragraphs: [
                     'Mitglieder deiner Organisation können deinen Namen, deine Rolle und deinen Stammstandort sehen. Die Rollen Inhaber, Admin und Büro sehen auch deine E-Mail-Adresse und alle Geräte mit ihrem Verlauf. Die Rolle Baustelle sieht nur die Geräte am Stammstandort und die eigenen. Andere Organisationen sehen nichts.',
                     'Die Rollen Inhaber, Admin und Büro können Gerätelisten und Berichte exportieren, in denen Namen von Mitgliedern stehen.',
@@ -117,14 +117,14 @@ function buildGermanPolicy(serverHost: string): PrivacyPolicy {
             {
                 heading: 'Was auf deinem Handy bleibt',
                 paragraphs: [
-                    'Die App legt deine Sitzung im geschützten Speicher des Handys ab. Sie speichert außerdem deine E-Mail-Adresse, Mitgliedschaft, Einstellungen, zuletzt gescannte Geräte und noch nicht gesendete Arbeit. Mit eingeschaltetem Offline-Speicher hält sie eine Kopie der Geräte, Fotos, Mitglieder und Standorte, die du sehen darfst.',
-                    'Beim Abmelden werden die Sitzung, diese Kopie und nicht gesendete Arbeit gelöscht. Wirst du aus der Organisation entfernt, wird die Kopie gelöscht, sobald die App den Server wieder erreicht.',
+                    'Die App legt deine Sitzung im geschützten Speicher des Handys ab. Sie speichert außerdem deine E-Mail-Adresse, Mitgliedschaft, Einstellungen, zuletzt gescannte Geräte und ungesendete Änderungen. Mit eingeschaltetem Offline-Speicher speichert sie auch eine Kopie der Geräte, Fotos, Mitglieder und Standorte, die du sehen darfst.',
+                    'Beim Abmelden werden die Sitzung, diese Kopie und ungesendete Änderungen gelöscht. Wirst du aus der Organisation entfernt, wird die Kopie gelöscht, sobald die App den Server wieder erreicht.',
                 ],
             },
             {
                 heading: 'Berechtigungen',
                 paragraphs: [
-                    'NFC liest und beschreibt die Tags an den Werkzeugen. Ein beschriebener Tag enthält nur die Adresse des Servers und seine eigene Nummer. Kamera und Fotomediathek werden nur genutzt, wenn du ein Foto hinzufügst. Erinnerungen plant dein Handy selbst, ohne Push-Dienst.',
+                    'NFC liest und beschreibt die Tags an den Geräten. Ein beschriebener Tag enthält nur die Adresse des Servers und seine eigene Nummer. Kamera und Galerie werden nur genutzt, wenn du ein Foto hinzufügst. Erinnerungen plant dein Handy selbst, ohne Push-Dienst.',
                 ],
             },
             {

@@ -75,7 +75,7 @@ it('starts a German file with the headers that the import recognises', async () 
     team.addItem()
     const app = await openExport(team, { preferences: { language: 'de' } })
 
-    await app.pressButton('CSV teilen')
+    await app.pressButton('CSV-Export')
 
     expect(app.controls.getRecords().sharedFiles[0].text).toMatch(
         /^\uFEFFName;Kategorie;Seriennummer;Standort;Tag-UID;/,

@@ -18,7 +18,7 @@ export const assignment: typeof english = {
     returnTitle: 'Zurückgeben?',
     condition: 'Zustand',
     conditions: {
-        ok: 'OK',
+        ok: 'Intakt',
         damaged: 'Beschädigt',
     },
     returned: '{{item}} zurückgegeben.',

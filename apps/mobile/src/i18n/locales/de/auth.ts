@@ -2,7 +2,7 @@ import type { auth as english } from '../en/auth'
 
 export const auth: typeof english = {
     tagline: 'Werkzeug scannen und sehen, wo es ist und wer es hat.',
-    email: 'E-Mail (Arbeit)',
+    email: 'Berufliche E-Mail',
     emailHint: 'Wir schicken dir einen 6-stelligen Code. Kein Passwort nötig.',
     emailInvalid: 'Gib eine Adresse wie name@firma.de ein',
     sendCode: 'Code senden',

@@ -11,7 +11,7 @@ export const batch: typeof english = {
     sections: {
         available: 'Verfügbar · {{count}}',
         assigned: 'Vergeben · {{count}}',
-        excluded: 'Wird ausgelassen · {{count}}',
+        excluded: 'Wird übersprungen · {{count}}',
     },
     buttons: {
         move: '{{count}} umlagern',
@@ -20,8 +20,8 @@ export const batch: typeof english = {
     },
     remove: '{{item}} entfernen',
     otherHolder: 'Jemand anderes hat es.',
-    nothingEligible: 'Es gibt kein Gerät, für das das möglich ist.',
-    returnHint: 'Ohne Markierung gelten alle als in Ordnung.',
+    nothingEligible: 'Dafür kommt kein Gerät infrage.',
+    returnHint: 'Nicht markierte Geräte gelten als intakt.',
     damaged: 'Beschädigt',
     damagedItem: '{{item}} ist beschädigt',
     select: 'Auswählen',

@@ -1,9 +1,9 @@
 import type { csvExport as english } from '../en/csvExport'
 
 export const csvExport: typeof english = {
-    action: 'CSV teilen',
+    action: 'CSV-Export',
     running: 'Export läuft',
-    preparing: 'Neueste Änderungen werden geholt',
+    preparing: 'Neueste Änderungen werden geladen',
     progress_one: '{{rowCount}} von {{count}} Zeile',
     progress_other: '{{rowCount, number}} von {{count, number}} Zeilen',
     failed: 'Export fehlgeschlagen',
@@ -34,7 +34,7 @@ export const csvExport: typeof english = {
         actor: 'Erfasst von',
         condition: 'Zustand',
         note: 'Notiz',
-        daysLate: 'Tage zu spät',
+        daysLate: 'Tage überfällig',
         details: 'Details',
     },
 }

@@ -5,11 +5,11 @@ export const errors: typeof english = {
     tooShort: 'Mindestens {{count}} Zeichen',
     tooLong: 'Höchstens {{count, number}} Zeichen',
     badCharacters:
-        'Der Text enthält ein Zeichen, das nicht gespeichert werden kann',
+        'Ein Zeichen lässt sich nicht speichern. Gib den Text neu ein',
     offlineTitle: 'Keine Verbindung',
     loadTitle: 'Laden fehlgeschlagen',
     writeBlocked:
-        'Offline – aktiviere den Offline-Speicher in den Einstellungen',
+        'Offline – schalte den Offline-Speicher in den Einstellungen ein',
     needsConnection: 'Du bist offline. Dafür brauchst du eine Verbindung.',
     retryAfter_one: 'Zu viele Versuche. Versuche es in einer Minute erneut.',
     retryAfter_other:
@@ -20,25 +20,27 @@ export const errors: typeof english = {
     },
     crash: {
         title: 'Etwas ist schiefgelaufen',
-        hint: 'Deine gespeicherte Arbeit ist sicher. Starte die App neu, wenn das wieder passiert.',
+        hint: 'Was du gespeichert hast, bleibt erhalten. Starte die App neu, wenn das wieder passiert.',
     },
     codes: {
         offline:
             'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
-        timeout: 'Der Server antwortet nicht rechtzeitig. Versuche es erneut.',
+        timeout:
+            'Der Server hat nicht rechtzeitig geantwortet. Versuche es erneut.',
         invalid_input:
             'Einige Angaben sind ungültig. Prüfe sie und versuche es erneut.',
         unauthorized: 'Deine Sitzung ist abgelaufen. Melde dich erneut an.',
         forbidden: 'Deine Rolle erlaubt das nicht.',
         no_membership: 'Du bist nicht mehr Mitglied dieser Organisation.',
-        not_found: 'Das gibt es nicht mehr.',
-        conflict: 'Jemand anderes hat das inzwischen geändert.',
+        not_found: 'Diesen Eintrag gibt es nicht mehr.',
+        conflict:
+            'Jemand anderes hat das inzwischen geändert. Prüfe es und versuche es erneut.',
         tag_used: 'Tag gehört schon zu {{itemName}}',
-        too_large: 'Das ist zu groß zum Senden.',
+        too_large: 'Die Daten sind zu groß zum Senden.',
         rate_limited: 'Zu viele Versuche. Versuche es später erneut.',
         internal_error: 'Etwas ist schiefgelaufen. Versuche es erneut.',
         unavailable:
-            'Der Server ist gerade nicht verfügbar. Versuche es gleich noch einmal.',
+            'Der Server ist gerade nicht verfügbar. Versuche es gleich erneut.',
     },
     reasons: {
         not_found:
@@ -53,12 +55,13 @@ export const errors: typeof english = {
         not_missing: 'Es ist nicht als vermisst gemeldet.',
         assignment_changed: 'Es wurde inzwischen neu ausgegeben.',
         same_holder: 'Diese Person hat es schon.',
-        holder_inactive: 'Diese Person ist nicht mehr Mitglied.',
+        holder_inactive:
+            'Diese Person ist nicht mehr Mitglied. Wähle eine andere.',
         due_date_out_of_range:
-            'Die Frist muss zwischen heute und in einem Jahr liegen.',
+            'Wähle eine Frist ab heute, höchstens ein Jahr im Voraus.',
         site_changed: 'Es wurde inzwischen umgelagert.',
         same_site: 'Es ist schon an diesem Standort.',
-        site_unavailable: 'Der Standort wurde archiviert.',
+        site_unavailable: 'Der Standort wurde archiviert. Wähle einen anderen.',
         tag_used: 'Tag gehört schon zu {{itemName}}',
         photo_used: 'Eines der Fotos gehört zu einem anderen Eintrag.',
         too_many_photos: 'Ein Gerät kann höchstens 6 Fotos haben.',
@@ -66,7 +69,7 @@ export const errors: typeof english = {
         report_closed: 'Die Meldung ist schon geschlossen.',
         already_member: 'Du gehörst schon zu einer Organisation.',
         invite_not_valid:
-            'Dieser Einladungscode ist ungültig. Er ist vielleicht abgelaufen oder schon benutzt.',
+            'Dieser Einladungscode ist ungültig. Vielleicht ist er abgelaufen oder schon eingelöst. Prüfe ihn oder bitte um einen neuen.',
         last_owner:
             'Die Organisation braucht einen Inhaber. Ernenne zuerst jemand anderen.',
         site_name_used: 'Ein anderer Standort hat schon diesen Namen.',
@@ -79,16 +82,16 @@ export const errors: typeof english = {
         photo_not_jpeg: 'Das Foto ist beschädigt oder kein JPEG.',
         photo_too_large: 'Das Foto ist größer als 5 MB oder 25 Megapixel.',
         file_too_large:
-            'Die Datei ist größer als 10 MB oder entpackt 100 MB. Teile sie in mehrere Dateien.',
+            'Die Datei ist größer als 10 MB (entpackt 100 MB). Teile sie in mehrere Dateien auf.',
         file_not_utf8:
             'Die Textkodierung der Datei wird nicht unterstützt. Speichere sie als „CSV UTF-8“ oder .xlsx.',
         file_unreadable:
             'Die Datei ist nicht lesbar. Speichere sie als „CSV UTF-8“ oder .xlsx.',
         file_empty: 'Die Datei enthält keine Zeilen zum Importieren.',
         too_many_rows:
-            'Die Datei hat mehr als 20.000 Zeilen. Teile sie in mehrere Dateien.',
+            'Die Datei hat mehr als 20.000 Zeilen. Teile sie in mehrere Dateien auf.',
         too_many_columns:
-            'Die Datei hat mehr als 500 Spalten. Lösche die, die du nicht brauchst.',
+            'Die Datei hat mehr als 500 Spalten. Lösche alle, die du nicht brauchst.',
         malformed_quote:
             'In Zeile {{rowNumber}} ist ein Anführungszeichen (") nicht richtig geschlossen. Korrigiere es oder speichere die Datei als .xlsx.',
         name_column_missing: 'Wähle die Spalte mit den Gerätenamen.',

@@ -4,7 +4,7 @@ export const firstSteps: typeof english = {
     title: 'Erste Schritte',
     importItems: {
         title: 'Geräteliste importieren',
-        hint: 'Oder einen neuen Tag scannen',
+        hint: 'Oder neuen Sticker scannen',
     },
     inviteMembers: {
         title: 'Team einladen',

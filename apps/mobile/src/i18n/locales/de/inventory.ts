@@ -2,12 +2,12 @@ import type { inventory as english } from '../en/inventory'
 
 export const inventory: typeof english = {
     search: 'Name, Seriennr., Person',
-    untagged: 'Ohne Tag',
+    untagged: 'Ohne NFC-Tag',
     startTagging: 'Diese Geräte nacheinander taggen',
     allCategories: 'Alle Kategorien',
     empty: {
-        title: 'Noch keine Geräte – scanne einen Tag',
-        hint: 'Klebe einen Tag auf ein Gerät und halte dein Handy daran.',
+        title: 'Noch keine Geräte – scanne einen Sticker',
+        hint: 'Klebe einen NFC-Sticker auf ein Gerät und halte dein Handy daran.',
         importList: 'Liste importieren',
         readerTitle: 'Noch keine Geräte',
         readerHint:
@@ -15,11 +15,11 @@ export const inventory: typeof english = {
     },
     noResults: {
         title: 'Keine Geräte gefunden',
-        hint: 'Versuche andere Wörter, einen anderen Standort oder weniger Filter.',
+        hint: 'Ändere die Suche, den Standort oder die Filter.',
     },
     nothingOverdue: {
         title: 'Nichts ist überfällig',
-        hint: 'Alle ausgegebenen Geräte sind in der Frist.',
+        hint: 'Bei keinem Gerät ist die Frist abgelaufen.',
     },
     myTools: {
         withMe: 'Bei mir',

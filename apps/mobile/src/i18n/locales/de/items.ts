@@ -16,8 +16,8 @@ export const items: typeof english = {
         date: 'fällig {{date}}',
         today: 'heute fällig',
         tomorrow: 'morgen fällig',
-        late_one: '{{count}} Tag zu spät',
-        late_other: '{{count}} Tage zu spät',
+        late_one: '{{count}} Tag überfällig',
+        late_other: '{{count}} Tage überfällig',
     },
     fields: {
         name: 'Name',
@@ -70,11 +70,11 @@ export const items: typeof english = {
         move: 'Umlagern',
         tag: 'NFC-Tag verwalten',
         missing: 'Als vermisst melden',
-        'write-off': 'Abschreiben',
+        'write-off': 'Als Verlust abschreiben',
         retire: 'Ausmustern',
     },
     foundConfirmation: '{{item}} als gefunden gemeldet.',
-    notVisible: 'Du kannst dieses Gerät nicht sehen',
+    notVisible: 'Dieses Gerät ist für dich nicht sichtbar',
     notPossible: 'Für dieses Gerät nicht möglich',
     new: {
         title: 'Neues Gerät',
@@ -84,6 +84,6 @@ export const items: typeof english = {
     tagField: {
         read: 'Tag gelesen',
         waiting: 'Bereit zum Scannen',
-        later: 'Du kannst später einen verknüpfen.',
+        later: 'Das geht auch später noch.',
     },
 }

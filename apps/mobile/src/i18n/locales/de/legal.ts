@@ -1,7 +1,7 @@
 import type { legal as english } from '../en/legal'
 
 export const legal: typeof english = {
-    intro: 'Tapcrib ist mit {{count, number}} Open-Source-Paketen gebaut. Danke an alle, die sie entwickelt haben.',
+    intro: 'Tapcrib nutzt {{count, number}} Open-Source-Pakete. Danke an alle, die sie entwickelt haben.',
     search: 'Paket oder Lizenz',
     noMatches: 'Kein Paket gefunden',
     noMatchesHint:

@@ -24,7 +24,7 @@ export const maintenance: typeof english = {
         },
         outOfService: 'Außer Betrieb nehmen',
         outOfServiceHint:
-            'Es wird erst wieder ausgegeben, wenn ein Admin die Meldung schließt.',
+            'Die Ausgabe ist gesperrt, bis ein Admin die Meldung schließt.',
         outOfServiceAssignedHint: 'Nach der Rückgabe geht es in die Wartung.',
         submit: 'Meldung speichern',
         confirmation: 'Meldung für {{item}} gespeichert.',

@@ -14,12 +14,12 @@ export const members: typeof english = {
     role: 'Rolle',
     roleSummaries: {
         site: 'Sieht Stammstandort und eigene Geräte. Gibt sie zurück, meldet Defekte.',
-        office: 'Sieht alle Standorte. Gibt Geräte aus, bearbeitet sie und erstellt Berichte.',
+        office: 'Sieht alle Standorte. Gibt aus, nimmt zurück, bearbeitet Geräte, erstellt Berichte.',
         admin: 'Wie Büro. Verwaltet auch Geräte, Tags, Standorte und Einladungen.',
         owner: 'Wie Admin. Verwaltet auch Rollen, Mitglieder und die Organisation.',
     },
     changeRole: 'Rolle ändern',
-    roleChanged: '{{name}} hat jetzt die Rolle {{role}}.',
+    roleChanged: '{{name}} hat jetzt die Rolle „{{role}}“.',
     demotion: 'Offene Einladungen dieser Person werden widerrufen.',
     selfDemotion: 'Nur ein anderer Inhaber kann dir die Rolle zurückgeben.',
     homeSite: 'Stammstandort',
@@ -28,7 +28,7 @@ export const members: typeof english = {
     homeSiteSaved: 'Stammstandort von {{name}} gespeichert.',
     lastOwner: {
         title: 'Du bist der einzige Inhaber',
-        text: 'Ernenne einen weiteren Inhaber, bevor du deine Rolle änderst oder gehst.',
+        text: 'Ernenne einen weiteren Inhaber, bevor du deine Rolle änderst oder austrittst.',
     },
     notFound: {
         title: 'Mitglied nicht gefunden',
@@ -44,7 +44,7 @@ export const members: typeof english = {
         action: 'Mitglied entfernen',
         title: '{{name}} entfernen?',
         message:
-            'Der Zugriff endet sofort, und offene Einladungen dieser Person werden widerrufen. Du kannst sie später wieder einladen.',
+            'Der Zugriff endet sofort, und offene Einladungen dieser Person werden widerrufen. Eine neue Einladung ist jederzeit möglich.',
         confirm: 'Entfernen',
         done: '{{name}} entfernt.',
     },
@@ -52,7 +52,7 @@ export const members: typeof english = {
         action: 'Organisation verlassen',
         title: '{{name}} verlassen?',
         message:
-            'Dein Zugriff endet sofort, und deine offenen Einladungen werden widerrufen. Für die Rückkehr brauchst du eine neue Einladung.',
+            'Dein Zugriff endet sofort, und deine offenen Einladungen werden widerrufen. Um wieder beizutreten, brauchst du eine neue Einladung.',
         confirm: 'Verlassen',
         done: 'Du hast {{name}} verlassen.',
     },
@@ -61,7 +61,7 @@ export const members: typeof english = {
         invite: 'Einladung',
         new: 'Person einladen',
         create: 'Einladung erstellen',
-        validity: 'Ein Code gilt {{count}} Tage und für eine Person.',
+        validity: 'Ein Code gilt {{count}} Tage lang für eine Person.',
         emptyTitle: 'Keine offenen Einladungen',
         expires: 'Gültig bis {{time}}',
         instructions:
@@ -71,10 +71,10 @@ export const members: typeof english = {
         shareCode: '{{code}} teilen',
         shareFailed: 'Teilen hat nicht geklappt. Gib den Code selbst weiter.',
         message:
-            'Tritt {{organisation}} auf Tapcrib bei. Öffne die App, melde dich mit deiner E-Mail-Adresse an und wähle „Mit Code beitreten“.\n\nDein Code: {{code}}\n\nEr gilt einmal und bis {{time}}.',
+            '{{organisation}} lädt dich zu Tapcrib ein. Öffne die App, melde dich mit deiner E-Mail-Adresse an und wähle „Mit Code beitreten“.\n\nDein Code: {{code}}\n\nDu kannst ihn einmal einlösen, bis {{time}} Uhr.',
         closed: {
             title: 'Diese Einladung ist nicht mehr offen',
-            hint: 'Sie wurde benutzt oder widerrufen, oder sie ist abgelaufen.',
+            hint: 'Sie ist eingelöst, widerrufen oder abgelaufen.',
         },
         revoke: {
             action: 'Einladung widerrufen',

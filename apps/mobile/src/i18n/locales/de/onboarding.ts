@@ -12,7 +12,7 @@ export const onboarding: typeof english = {
     create: {
         title: 'Organisation anlegen',
         summary: 'Richte Tapcrib für deine Firma ein',
-        intro: 'Du wirst Inhaber. Weitere Standorte und dein Team kannst du danach hinzufügen.',
+        intro: 'Du wirst Inhaber. Danach kannst du Standorte anlegen und dein Team einladen.',
         name: 'Name der Organisation',
         siteName: 'Erster Standort',
         siteHint: 'Wo deine Geräte liegen: Lager, Fahrzeug oder Baustelle.',

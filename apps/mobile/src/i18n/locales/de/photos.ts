@@ -4,7 +4,7 @@ export const photos: typeof english = {
     position: 'Foto {{position}} von {{total}}',
     previous: 'Vorheriges Foto',
     next: 'Nächstes Foto',
-    notArrived: 'Dieses Foto ist noch nicht angekommen.',
+    notArrived: 'Dieses Foto ist noch nicht hochgeladen.',
     notStored: 'Dieses Foto wird geladen, sobald du online bist.',
     field: {
         heading: 'Fotos · {{used}} von {{total}}',
@@ -20,20 +20,20 @@ export const photos: typeof english = {
         library: 'Aus Galerie wählen',
         openSettings: 'Einstellungen öffnen',
         addFailed:
-            'Ein Foto konnte nicht hinzugefügt werden. Versuche es noch einmal.',
+            'Ein Foto konnte nicht hinzugefügt werden. Versuche es erneut.',
         libraryDenied: 'Kein Zugriff auf deine Galerie',
         problems: {
             denied: {
                 title: 'Kein Zugriff auf die Kamera',
-                hint: 'Wähle stattdessen Fotos aus deiner Galerie oder erlaube die Kamera in den Einstellungen deines Handys.',
+                hint: 'Wähle stattdessen Fotos aus deiner Galerie oder erlaube den Kamerazugriff in den Einstellungen deines Handys.',
             },
             broken: {
                 title: 'Die Kamera startet nicht',
-                hint: 'Vielleicht nutzt sie gerade eine andere App. Du kannst stattdessen Fotos aus deiner Galerie wählen.',
+                hint: 'Vielleicht ist sie von einer anderen App belegt. Du kannst stattdessen Fotos aus deiner Galerie wählen.',
             },
             bothDenied: {
                 title: 'Kein Zugriff auf Kamera und Fotos',
-                hint: 'Um Fotos hinzuzufügen, erlaube Tapcrib in den Einstellungen deines Handys die Kamera oder die Galerie.',
+                hint: 'Erlaube Tapcrib in den Einstellungen deines Handys den Zugriff auf Kamera oder Galerie.',
             },
         },
     },

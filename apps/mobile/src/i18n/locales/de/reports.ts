@@ -8,7 +8,7 @@ export const reports: typeof english = {
         activity: 'Aktivität',
     },
     dueDate: 'Frist',
-    anyDueDate: 'Jede Frist',
+    anyDueDate: 'Alle Fristen',
     totals: {
         assignments_one: 'Ausgabe',
         assignments_other: 'Ausgaben',
@@ -47,7 +47,7 @@ export const reports: typeof english = {
     },
     showMore: 'Mehr anzeigen',
     emptyTitles: {
-        assignments: 'Keine Ausgaben',
+        assignments: 'Keine Geräte ausgegeben',
         returns: 'Keine Rückgaben',
         overdue: 'Nichts ist überfällig',
         activity: 'Keine Aktivität',
@@ -55,5 +55,5 @@ export const reports: typeof english = {
     emptyHint:
         'Der Bericht füllt sich, sobald dein Team Geräte ausgibt und zurücknimmt.',
     filteredHint:
-        'Nichts passt zu diesen Filtern. Wähle einen anderen Zeitraum oder Standort.',
+        'Keine Treffer für diese Filter. Wähle einen anderen Zeitraum oder Standort.',
 }

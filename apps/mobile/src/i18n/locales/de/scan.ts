@@ -3,9 +3,9 @@ import type { scan as english } from '../en/scan'
 export const scan: typeof english = {
     tapTag: 'Tag scannen',
     holdHint: 'Halte die Handy-Rückseite an den Sticker',
-    pressHint: 'Tippe und halte dann dein Handy an den Sticker',
+    pressHint: 'Erst tippen, dann Handy an den Sticker halten',
     alreadyListening:
-        'Bereit. Halte dein Handy an den Sticker, Tippen ist nicht nötig.',
+        'Bereit. Halte dein Handy einfach an den Sticker, ohne zu tippen.',
     systemPrompt: 'Halte die Oberkante deines iPhones an den Sticker.',
     recent: 'Zuletzt gescannt',
     overdue_one: '{{count}} Gerät ist überfällig',
@@ -25,7 +25,7 @@ export const scan: typeof english = {
     },
     not_registered: {
         title: 'Tag nicht registriert',
-        text: 'Bitte einen Admin, ihn zu registrieren, oder suche das Gerät über den Namen.',
+        text: 'Lass ihn von einem Admin registrieren oder suche nach dem Gerätenamen.',
     },
     not_cached: {
         title: 'Tag noch nicht auf diesem Handy',
@@ -45,11 +45,11 @@ export const scan: typeof english = {
             text: 'Halte das Handy ruhig und versuche es erneut. Auf Metall brauchst du einen On-Metal-Sticker.',
         },
         random_uid: {
-            title: 'Dieser Tag kann kein Gerät kennzeichnen',
+            title: 'Dieser NFC-Tag ist nicht geeignet',
             text: 'Seine Nummer ändert sich bei jedem Lesen, wie bei Bankkarten oder Handys. Nimm einen NFC-Sticker.',
         },
         timeout: {
-            title: 'Kein Tag gefunden',
+            title: 'Kein Sticker erkannt',
             text: 'Versuche es erneut und führe das Handy langsam über den Sticker.',
         },
         failed: {
@@ -61,5 +61,5 @@ export const scan: typeof english = {
         title: 'Gerät ohne Scan finden',
         hint: 'Suche nach Name, Kategorie, Seriennummer oder Person.',
     },
-    noResultsHint: 'Prüfe die Schreibweise oder nimm weniger Wörter.',
+    noResultsHint: 'Prüfe die Schreibweise oder kürze die Suche.',
 }

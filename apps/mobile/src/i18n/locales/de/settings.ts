@@ -42,14 +42,14 @@ export const settings: typeof english = {
         action: 'Konto löschen',
         title: 'Dein Konto löschen?',
         message:
-            'Das löscht {{email}}, beendet eine bestehende Mitgliedschaft und meldet dich auf allen Handys ab. Es lässt sich nicht rückgängig machen.\n\nIm Protokoll bleibt dein Name bei deinen Einträgen stehen, und deine Geräte bleiben ausgegeben.',
+            'Tapcrib löscht deine Adresse {{email}}, beendet eine bestehende Mitgliedschaft und meldet dich auf allen Handys ab. Das lässt sich nicht rückgängig machen.\n\nIm Protokoll bleibt dein Name bei deinen Einträgen stehen, und deine Geräte bleiben ausgegeben.',
         unsent_one: '{{count}} ungesendete Änderung geht verloren.',
         unsent_other:
             '{{count, number}} ungesendete Änderungen gehen verloren.',
         confirm: 'Löschen',
         done: 'Dein Konto wurde gelöscht.',
         lastOwner:
-            'Eine Organisation braucht einen Inhaber. Bevor du dein Konto löschst, gib einem anderen Mitglied die Rolle Inhaber oder lösche die Organisation.',
+            'Eine Organisation braucht einen Inhaber. Bevor du dein Konto löschst, gib einem anderen Mitglied die Rolle „Inhaber“ oder lösche die Organisation.',
         chooseOwner: 'Anderen Inhaber wählen',
     },
     deleteOrganisation: {

@@ -2,7 +2,7 @@ import type { sites as english } from '../en/sites'
 
 export const sites: typeof english = {
     title: 'Standorte',
-    add: 'Standort hinzufügen',
+    add: 'Standort anlegen',
     new: 'Neuer Standort',
     name: 'Name des Standorts',
     rename: 'Umbenennen',
@@ -21,7 +21,7 @@ export const sites: typeof english = {
         action: 'Standort archivieren',
         title: '{{name}} archivieren?',
         message:
-            'Der Standort nimmt keine Geräte mehr auf, und seine offenen Einladungen werden widerrufen. Der Verlauf bleibt, und du kannst ihn wiederherstellen.',
+            'Der Standort nimmt keine Geräte mehr auf, und seine offenen Einladungen werden widerrufen. Er bleibt im Verlauf und lässt sich wiederherstellen.',
         confirm: 'Archivieren',
         done: '{{name}} archiviert.',
     },

@@ -12,21 +12,21 @@ export const stocktake: typeof english = {
     introTitle: 'Scanne alles, was am Standort ist',
     introText:
         'Du siehst laufend, was noch fehlt. Das geht ohne Empfang, und du kannst jederzeit unterbrechen.',
-    progress: '{{foundCount, number}} von {{expectedCount, number}} erfasst',
+    progress: '{{foundCount, number}} von {{expectedCount, number}} gefunden',
     notFound: 'Fehlt',
-    fromElsewhere: 'Fremd',
+    fromElsewhere: 'Von woanders',
     groups: {
         notFound: 'Noch offen',
         found: 'Gefunden',
-        elsewhere: 'Fremd',
-        unregistered: 'Unbekannt',
+        elsewhere: 'Von woanders',
+        unregistered: 'Nicht registriert',
         assigned: 'Vergeben',
     },
     emptyGroups: {
         notFound: 'Alles, was hier sein sollte, wurde gefunden.',
         found: 'Noch nichts gefunden. Scanne den ersten Sticker.',
         elsewhere: 'Bisher kein Gerät von einem anderen Standort.',
-        unregistered: 'Bisher kein unbekannter Tag.',
+        unregistered: 'Bisher war jeder Sticker registriert.',
         assigned: 'Kein Gerät dieses Standorts ist ausgegeben.',
     },
     check: '{{item}} als gefunden zählen',
@@ -34,8 +34,9 @@ export const stocktake: typeof english = {
     discard: 'Inventur verwerfen',
     discardTitle: 'Inventur verwerfen?',
     discardMessage:
-        'Die bisherige Zählung wird gelöscht. Kein Gerät ändert sich.',
-    andMore: '{{names}} und {{count, number}} weitere',
+        'Die bisherige Zählung wird gelöscht. An den Geräten ändert sich nichts.',
+    andMore_one: '{{names}} und {{count}} weiteres',
+    andMore_other: '{{names}} und {{count, number}} weitere',
     missingConsequence:
         'Ein vermisstes Gerät kann erst wieder ausgegeben oder umgelagert werden, wenn es als gefunden gemeldet ist.',
     assignedApart_one: '{{count}} ausgegebenes Gerät zählt nicht mit.',

@@ -8,13 +8,13 @@ export const sync: typeof english = {
         'Pausiert: {{loadedCount, number}} von {{totalCount, number}} Geräten gespeichert',
     notRefreshed: 'Nicht aktualisiert. Zuletzt geladen: {{time}}',
     storedItems_one:
-        '{{count}} Gerät ist auf diesem Handy gespeichert und ohne Empfang nutzbar.',
+        '{{count}} Gerät ist auf diesem Handy gespeichert und ohne Empfang abrufbar.',
     storedItems_other:
-        '{{count, number}} Geräte sind auf diesem Handy gespeichert und ohne Empfang nutzbar.',
+        '{{count, number}} Geräte sind auf diesem Handy gespeichert und ohne Empfang abrufbar.',
     status: {
         upToDate: {
             title: 'Alles ist abgeglichen',
-            hint: 'Änderungen werden von selbst abgeglichen, solange die App offen ist.',
+            hint: 'Änderungen werden automatisch abgeglichen, solange die App offen ist.',
         },
         refused: {
             title: 'Nicht alles wurde übernommen',
@@ -38,32 +38,32 @@ export const sync: typeof english = {
         },
         failed: {
             title: 'Abgleich fehlgeschlagen',
-            hint: 'Deine Änderungen sind auf diesem Handy sicher, und die App versucht es weiter.',
+            hint: 'Deine Änderungen bleiben auf diesem Handy, und die App versucht es weiter.',
         },
         storageOff: {
             title: 'Der Offline-Speicher ist aus',
             hint: 'Änderungen gehen direkt an den Server. Zum Scannen, Ausgeben und Zurückgeben brauchst du eine Verbindung.',
         },
     },
-    refusedHeading: 'Nicht übernommen · {{count}}',
+    refusedHeading: 'Abgelehnt · {{count}}',
     waitingHeading: 'Noch zu senden · {{count}}',
     photosHeading: 'Fotos zum Hochladen · {{count}}',
     rejectedPhotosHeading: 'Nicht hochgeladen · {{count}}',
     unknownItem: 'Unbekanntes Gerät',
-    openItem: 'Gerät öffnen',
-    openNamedItem: 'Gerät öffnen: {{item}}',
+    openItem: 'Zum Gerät',
+    openNamedItem: 'Zum Gerät: {{item}}',
     dismiss: 'Entfernen',
     dismissNamed: 'Entfernen: {{item}}',
     dismissAll: 'Alle entfernen',
     discard: {
         title: 'Endgültig verwerfen?',
         message:
-            'Diese Arbeit wurde nicht übernommen. Text und Fotos werden von diesem Handy gelöscht.',
+            'Diese Eingaben wurden nicht übernommen. Text und Fotos werden von diesem Handy gelöscht.',
         confirm: 'Verwerfen',
     },
     unsent: {
         title: 'Nicht gesendet',
-        text: 'Diese Arbeit hat deine frühere Organisation nicht erreicht. Sag dort Bescheid, falls sie noch wichtig ist.',
+        text: 'Diese Änderungen sind bei deiner früheren Organisation nicht angekommen. Sag dort Bescheid, falls sie noch wichtig sind.',
         photos_one: '{{count}} Foto',
         photos_other: '{{count}} Fotos',
         discard: 'Alles verwerfen',
@@ -71,7 +71,7 @@ export const sync: typeof english = {
     storage: {
         title: 'Offline-Speicher',
         onHint: 'Speichert die Geräte auf dem Handy, für die Arbeit ohne Empfang',
-        offHint: 'Alles braucht eine Verbindung',
+        offHint: 'Du brauchst immer eine Verbindung',
         enable: 'Offline-Speicher einschalten',
         disableTitle: 'Offline-Speicher ausschalten?',
         disableMessage:
@@ -85,10 +85,10 @@ export const sync: typeof english = {
         openSync: 'Zum Abgleich',
     },
     actions: {
-        create_item: 'Anlegen am Standort {{target}}',
+        create_item: 'Am Standort {{target}} anlegen',
         edit_item: 'Angaben ändern',
         assign_item: 'An {{target}} ausgeben',
-        return_ok: 'In Ordnung zurückgeben',
+        return_ok: 'Intakt zurückgeben',
         return_damaged: 'Beschädigt zurückgeben',
         transfer_item: 'An {{target}} übergeben',
         extend_assignment: 'Frist ändern',

@@ -2,7 +2,7 @@ export const errors = {
     required: 'Fill in this field',
     tooShort: 'Use at least {{count}} characters',
     tooLong: 'Use at most {{count, number}} characters',
-    badCharacters: 'This text has a character that cannot be saved',
+    badCharacters: 'A character cannot be saved. Type the text again',
     offlineTitle: 'No connection',
     loadTitle: 'Could not load this',
     writeBlocked: 'Offline — enable offline storage in Settings',
@@ -27,7 +27,8 @@ export const errors = {
         forbidden: 'Your role does not allow this.',
         no_membership: 'You are no longer a member of this organisation.',
         not_found: 'This no longer exists.',
-        conflict: 'Someone else changed this in the meantime.',
+        conflict:
+            'Someone else changed this in the meantime. Check it and try again.',
         tag_used: 'Tag already used by {{itemName}}',
         too_large: 'This is too large to send.',
         rate_limited: 'Too many attempts. Try again later.',
@@ -48,12 +49,13 @@ export const errors = {
         not_missing: 'It is not marked as missing.',
         assignment_changed: 'It changed hands in the meantime.',
         same_holder: 'This person already holds it.',
-        holder_inactive: 'This person is no longer a member.',
+        holder_inactive:
+            'This person is no longer a member. Choose someone else.',
         due_date_out_of_range:
             'The due date must be between today and a year from today.',
         site_changed: 'It was moved in the meantime.',
         same_site: 'It is already at this site.',
-        site_unavailable: 'The site has been archived.',
+        site_unavailable: 'The site has been archived. Choose another one.',
         tag_used: 'Tag already used by {{itemName}}',
         photo_used: 'One of the photos belongs to another record.',
         too_many_photos: 'An item can have at most 6 photos.',
@@ -61,7 +63,7 @@ export const errors = {
         report_closed: 'The report is already closed.',
         already_member: 'You already belong to an organisation.',
         invite_not_valid:
-            'This invite code is not valid. It may have expired or been used.',
+            'This invite code is not valid. It may have expired or been used. Check it, or ask for a new one.',
         last_owner:
             'The organisation needs an owner. Make someone else an owner first.',
         site_name_used: 'Another site already has this name.',

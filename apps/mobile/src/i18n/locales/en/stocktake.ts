@@ -9,7 +9,7 @@ export const stocktake = {
     ended: 'Stocktake of {{site}} ended.',
     introTitle: 'Tap everything that is on the site',
     introText:
-        'You see what is still to find as you go. It works without signal, and you can stop and continue later.',
+        'You see what is left to find as you go. It works without signal, and you can stop and continue later.',
     progress: '{{foundCount, number}} of {{expectedCount, number}} found',
     notFound: 'Not found',
     fromElsewhere: 'Elsewhere',
@@ -31,8 +31,9 @@ export const stocktake = {
     uncheck: 'Count {{item}} as not found',
     discard: 'Discard stocktake',
     discardTitle: 'Discard the stocktake?',
-    discardMessage: 'The count so far is deleted. No item changes.',
-    andMore: '{{names}} and {{count, number}} more',
+    discardMessage: 'The count so far is deleted. The items stay as they are.',
+    andMore_one: '{{names}} and {{count}} more',
+    andMore_other: '{{names}} and {{count, number}} more',
     missingConsequence:
         'A missing item cannot be assigned or moved until someone marks it as found.',
     assignedApart_one: '{{count}} assigned item is not part of the count.',

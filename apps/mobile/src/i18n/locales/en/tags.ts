@@ -28,7 +28,8 @@ export const tags = {
         too_small:
             'It has too little memory for the link. It still works when you scan it in the app.',
         cancelled: 'Writing was cancelled.',
-        timeout: 'No tag was found in time.',
+        timeout:
+            'No tag was found. Try again and move the phone slowly over the sticker.',
         failed: 'The connection to the sticker was lost. Hold the phone still and try again.',
     },
 }

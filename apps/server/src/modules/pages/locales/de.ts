@@ -17,7 +17,7 @@ export const de: typeof en = {
         title: 'Dein Tapcrib-Konto löschen',
         consequencesHeading: 'Was gelöscht wird',
         consequences:
-            'Deine E-Mail-Adresse und deine Sitzungen werden sofort gelöscht, und du verlässt deine Organisation. Ihr Protokoll behält deinen Anzeigenamen. Deine Notizen, Meldungen und Fotos bleiben, bis die Organisation gelöscht wird. In Sicherungen des Betreibers können gelöschte Daten länger enthalten sein.',
+            'Deine E-Mail-Adresse und deine Sitzungen werden sofort gelöscht, und du verlässt deine Organisation. Dein Anzeigename bleibt in deren Protokoll stehen. Deine Notizen, Meldungen und Fotos bleiben, bis die Organisation gelöscht wird. In Sicherungen des Betreibers können gelöschte Daten länger enthalten sein.',
         email: {
             text: 'Dafür brauchst du die App nicht. Gib die Adresse ein, mit der du dich anmeldest, und bestätige mit dem Code, den wir dir senden.',
             label: 'E-Mail-Adresse',
@@ -40,11 +40,11 @@ export const de: typeof en = {
             invalid: 'Der Name stimmt nicht überein.',
         },
         restart: 'Von vorn beginnen',
-        rateLimited: 'Zu viele Versuche. Versuche es später noch einmal.',
-        unavailable: 'Das hat nicht geklappt. Versuche es gleich noch einmal.',
+        rateLimited: 'Zu viele Versuche. Versuche es später erneut.',
+        unavailable: 'Das hat nicht geklappt. Versuche es gleich erneut.',
         deletedTitle: 'Konto gelöscht',
         formatDeletedText: (email) =>
-            `Das Konto von ${email} ist gelöscht, und seine Sitzungen sind beendet.`,
+            `Das Konto für ${email} wurde gelöscht und auf allen Handys abgemeldet.`,
         unknownTitle: 'Kein Konto gefunden',
         formatUnknownText: (email) =>
             `Auf diesem Server gibt es kein Konto für ${email}.`,
