@@ -117,3 +117,21 @@ export async function addMember(
     )
     return { ...client, ...member }
 }
+
+/** Resolves to the media key, which is the request's idempotency key. */
+export async function uploadPhoto(
+    client: ApiClient,
+    jpeg: ArrayBuffer | Buffer,
+    idempotencyKey: string = crypto.randomUUID(),
+): Promise<string> {
+    const file = new Blob([new Uint8Array(jpeg)], { type: 'image/jpeg' })
+    const form = new FormData()
+    form.append('file', file, 'photo.jpg')
+    const { key } = await client.sendRequest<{ key: string }>(
+        'POST',
+        '/media',
+        form,
+        { 'Idempotency-Key': idempotencyKey },
+    )
+    return key
+}

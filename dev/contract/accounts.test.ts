@@ -1,11 +1,8 @@
 import { expect, it } from 'vitest'
 import { createClient, signInUser } from '../api-client'
-import {
-    createEmail,
-    describeContract,
-    getFailure,
-    listRows,
-} from './test/servers'
+import { createEmail } from '../test/organisationFixture'
+import { getFailure, listRows } from '../test/requests'
+import { describeContract } from './test/describeContract'
 
 /** Returns the code that was sent and a function that submits a code for the same address. */
 async function requestCode(server, email = createEmail()) {

@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest'
 import { createDemoOrganisation } from '../demo/createDemoOrganisation'
 import { createMemoryServer } from '../memory-server'
-import { NOW, startRealServer } from './test/servers'
+import { NOW } from '../test/organisationFixture'
+import { startRealServer } from '../test/startRealServer'
 
 const PATHS = [
     '/me',

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { disableOfflineStorage } from '@tapcrib/mobile/store/thunks/offlineStorage'
 import { afterAll, beforeAll, describe, expect, it } from 'vitest'
-import { SimulatedPhone } from '../sync-simulation/test/SimulatedPhone'
 import {
+    buildAction,
     createOrganisationFixture,
     NOW,
-    startRealServer,
     TODAY,
-} from './test/servers'
+} from '../test/organisationFixture'
+import { SimulatedPhone } from '../test/SimulatedPhone'
+import { startRealServer } from '../test/startRealServer'
 
 const TAG_UID = '04A23F1B6C8091'
 const NEXT_DAY = '2027-01-09T09:00:00.000Z'
@@ -76,17 +77,6 @@ async function createRepository({ email }, kind) {
 async function listNames(repository, query) {
     const { rows } = await repository.listItems(query)
     return rows.map(({ name }) => name)
-}
-
-function buildAction(type, item, payload) {
-    return {
-        id: randomUUID(),
-        type,
-        itemId: item.id,
-        at: NEXT_DAY,
-        deviceId: 'phone',
-        payload,
-    }
 }
 
 describe.each(['remote', 'cached'])('the %s ItemRepository', (kind) => {

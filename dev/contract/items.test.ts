@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { expect, it } from 'vitest'
-import {
-    createOrganisationFixture,
-    describeContract,
-    getFailure,
-    listRows,
-} from './test/servers'
+import { createOrganisationFixture } from '../test/organisationFixture'
+import { getFailure, listRows } from '../test/requests'
+import { describeContract } from './test/describeContract'
 
 const TAG_UID = '04A23F1B6C8091'
 

@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import sharp from 'sharp'
 import { expect, it } from 'vitest'
-import { describeContract, getFailure, NOW } from './test/servers'
+import { uploadPhoto } from '../api-client'
+import { buildAction } from '../test/organisationFixture'
+import { getFailure } from '../test/requests'
+import { describeContract } from './test/describeContract'
 
-async function uploadPhoto(client, key) {
-    const create = { width: 8, height: 8, channels: 3, background: 'blue' }
-    const jpeg = await sharp({ create }).jpeg().toBuffer()
-    const form = new FormData()
-    form.append('file', new Blob([jpeg], { type: 'image/jpeg' }), 'photo.jpg')
-    return client.sendRequest('POST', '/media', form, {
-        'Idempotency-Key': key,
-    })
-}
+const JPEG = await sharp({
+    create: { width: 8, height: 8, channels: 3, background: 'blue' },
+})
+    .jpeg()
+    .toBuffer()
 
 function downloadPhoto(client, key) {
     return client.sendRequest('GET', `/media/${key}`)
@@ -20,12 +19,12 @@ function downloadPhoto(client, key) {
 describeContract('media', () => {
     it('returns the same key for a retried upload', async ({ owner }) => {
         const key = randomUUID()
-        await uploadPhoto(owner, key)
+        await uploadPhoto(owner, JPEG, key)
 
-        expect(await uploadPhoto(owner, key)).toEqual({ key })
+        expect(await uploadPhoto(owner, JPEG, key)).toBe(key)
     })
 
-    it('answers 404 for a listed key until its upload arrives', async ({
+    it('returns 404 for a listed key until its upload arrives', async ({
         owner,
         addItem,
         inviteMember,
@@ -37,7 +36,7 @@ describeContract('media', () => {
             status: 404,
         })
 
-        await uploadPhoto(owner, key)
+        await uploadPhoto(owner, JPEG, key)
 
         expect((await downloadPhoto(worker, key)).type).toBe('image/jpeg')
     })
@@ -48,7 +47,7 @@ describeContract('media', () => {
         addSite,
         inviteMember,
     }) => {
-        const { key } = await uploadPhoto(owner, randomUUID())
+        const key = await uploadPhoto(owner, JPEG)
         await addItem({ photoKeys: [key], siteId: (await addSite()).id })
 
         const request = downloadPhoto(await inviteMember('site'), key)
@@ -61,28 +60,21 @@ describeContract('media', () => {
         inviteMember,
     }) => {
         const worker = await inviteMember('site')
-        const { key } = await uploadPhoto(worker, randomUUID())
-        const action = {
-            id: randomUUID(),
-            type: 'open_maintenance_report',
-            itemId: randomUUID(),
-            at: NOW,
-            deviceId: 'phone-1',
-            payload: {
-                type: 'fault',
-                description: 'Cracked',
-                photoKeys: [key],
-            },
-        }
+        const key = await uploadPhoto(worker, JPEG)
+        const action = buildAction(
+            'open_maintenance_report',
+            { id: randomUUID() },
+            { type: 'fault', description: 'Cracked', photoKeys: [key] },
+        )
         await worker.sendRequest('POST', '/sync', { actions: [action] })
 
         expect((await downloadPhoto(owner, key)).type).toBe('image/jpeg')
     })
 
     it('refuses the key of another member', async ({ owner, inviteMember }) => {
-        const { key } = await uploadPhoto(owner, randomUUID())
+        const key = await uploadPhoto(owner, JPEG)
 
-        const request = uploadPhoto(await inviteMember('site'), key)
+        const request = uploadPhoto(await inviteMember('site'), JPEG, key)
 
         expect(await getFailure(request)).toMatchObject({
             status: 409,

@@ -1,11 +1,8 @@
 import { expect, it } from 'vitest'
 import { signInUser } from '../api-client'
-import {
-    createEmail,
-    describeContract,
-    getFailure,
-    listRows,
-} from './test/servers'
+import { createEmail } from '../test/organisationFixture'
+import { getFailure, listRows } from '../test/requests'
+import { describeContract } from './test/describeContract'
 
 function createInvite(inviter, role = 'office') {
     return inviter.sendRequest('POST', '/invites', { role })

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest'
-import { describeContract, getFailure, listRows } from './test/servers'
+import { getFailure, listRows } from '../test/requests'
+import { describeContract } from './test/describeContract'
 
 function archiveSite(client, siteId) {
     return client.sendRequest('PATCH', `/sites/${siteId}`, { archived: true })

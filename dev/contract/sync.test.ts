@@ -1,23 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { expect, it } from 'vitest'
-import {
-    describeContract,
-    getFailure,
-    listRows,
-    NOW,
-    TODAY,
-} from './test/servers'
-
-function buildAction(type, item, payload = {}, at = NOW) {
-    return {
-        id: randomUUID(),
-        type,
-        itemId: item.id,
-        at,
-        deviceId: 'phone',
-        payload,
-    }
-}
+import { buildAction, NOW, TODAY } from '../test/organisationFixture'
+import { getFailure, listRows } from '../test/requests'
+import { describeContract } from './test/describeContract'
 
 async function pushActions(client, actions) {
     return (await client.sendRequest('POST', '/sync', { actions })).results

@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto'
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
+import { buildAction, NOW } from '../test/organisationFixture'
 import { createMemoryServer } from './index'
-
-const NOW = '2027-01-08T09:00:00.000Z'
 
 let server
 let owner
@@ -83,14 +81,7 @@ describe('switches', () => {
 
     it('stores a queued action as a conflict while a conflict is set', async () => {
         server.setConflict('already_assigned')
-        const action = {
-            id: randomUUID(),
-            type: 'retire_item',
-            itemId: server.addItem(owner).id,
-            at: NOW,
-            deviceId: 'phone',
-            payload: {},
-        }
+        const action = buildAction('retire_item', server.addItem(owner))
 
         await sendRequest('POST', '/sync', { actions: [action] })
 

@@ -1,6 +1,6 @@
 import { ACTION_TYPES } from '@tapcrib/domain'
 import { afterAll, beforeAll, expect, it, vi } from 'vitest'
-import { startRealServer } from '../contract/test/servers'
+import { startRealServer } from '../test/startRealServer'
 import {
     assertCacheEqualsServer,
     assertItemMatchesEvents,

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto'
 import { MAX_PAGE_SIZE } from '@tapcrib/domain'
 import { outbox } from '@tapcrib/mobile/db/schema'
 import { expect, it } from 'vitest'
-import { createOrganisationFixture, NOW } from '../contract/test/servers'
+import { createOrganisationFixture, NOW } from '../test/organisationFixture'
+import { SimulatedPhone } from '../test/SimulatedPhone'
 import { assertCacheEqualsServer, listAllRows } from './test/invariants'
-import { SimulatedPhone } from './test/SimulatedPhone'
 import { startRestorableServer } from './test/startRestorableServer'
 
 const getNow = () => new Date(NOW)

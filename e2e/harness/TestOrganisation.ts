@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { uploadPhoto } from '@tapcrib/dev/api-client'
 import { createSamplePhotoUri, createTagUid } from '@tapcrib/dev/stand-ins'
 import {
     addCalendarDays,
@@ -173,16 +174,9 @@ export class TestOrganisation {
     }
 
     /** Resolves to the media key. */
-    async uploadPhoto(uploader = this.owner): Promise<string> {
+    async uploadPhoto(): Promise<string> {
         const photo = await fetch(createSamplePhotoUri())
-        const form = new FormData()
-        form.append('file', await photo.blob(), 'photo.jpg')
-        const { key } = await uploader.api.sendRequest<{ key: string }>(
-            'POST',
-            '/media',
-            form,
-        )
-        return key
+        return uploadPhoto(this.owner.api, await photo.arrayBuffer())
     }
 
     fetchItemDetail(item: Pick<Item, 'id'>): Promise<ItemDetail> {

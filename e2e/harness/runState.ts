@@ -5,7 +5,6 @@ export interface RunState {
     previewUrl: string
     apiUrl: string
     sinkUrl: string
-    databaseUrl: string
     demoSessions: Session[]
 }
 

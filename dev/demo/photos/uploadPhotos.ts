@@ -1,6 +1,6 @@
-import type { ApiClient } from '../../api-client'
+import { uploadPhoto } from '../../api-client'
 import type { PlannedAction } from '../ItemTimeline'
-import { renderPhoto, type PhotoScene } from './renderPhoto'
+import { renderPhoto } from './renderPhoto'
 
 const WORKER_COUNT = 4
 
@@ -16,19 +16,8 @@ export async function uploadPhotos(
     // The workers share one iterator, so each photo is taken once.
     async function runWorker(): Promise<void> {
         for (const { actor, key, scene } of queue) {
-            await uploadPhoto(actor, key, scene)
+            await uploadPhoto(actor, await renderPhoto(scene), key)
         }
     }
     await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker))
-}
-
-async function uploadPhoto(
-    client: ApiClient,
-    key: string,
-    scene: PhotoScene,
-): Promise<void> {
-    const bytes = new Uint8Array(await renderPhoto(scene))
-    const form = new FormData()
-    form.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg')
-    await client.sendRequest('POST', '/media', form, { 'Idempotency-Key': key })
 }

@@ -2,7 +2,7 @@ import { MAX_PAGE_SIZE } from '@tapcrib/domain'
 import { outbox } from '@tapcrib/mobile/db/schema'
 import { countSnapshots } from '@tapcrib/mobile/db/snapshots'
 import { expect } from 'vitest'
-import { listRows } from '../../contract/test/servers'
+import { listRows } from '../../test/requests'
 
 /** Each applied action logs exactly one event other than `assignment_closed`. */
 const EVENT_TYPE_BY_ACTION_TYPE = {

@@ -1,7 +1,7 @@
 import { SimpleFaker } from '@faker-js/faker'
 import { MAX_PAGE_SIZE } from '@tapcrib/domain'
-import { createOrganisationFixture } from '../../contract/test/servers'
-import { SimulatedPhone } from './SimulatedPhone'
+import { createOrganisationFixture } from '../../test/organisationFixture'
+import { SimulatedPhone } from '../../test/SimulatedPhone'
 import { WEIGHTED_STEPS } from './steps'
 
 const HOUR_MS = 60 * 60 * 1000

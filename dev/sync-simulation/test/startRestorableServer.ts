@@ -1,7 +1,7 @@
 import { onTestFinished } from 'vitest'
 import { queryDatabase } from '../../database'
 import { startInProcessServer } from '../../in-process-server'
-import { createTemporaryStorage } from '../../test/storage'
+import { createTemporaryStorage } from '../../temporary-storage'
 
 /** Starts the real server for the current test. Its backup is a template copy, which needs no client tools. */
 export async function startRestorableServer(getNow) {

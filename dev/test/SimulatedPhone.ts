@@ -6,8 +6,8 @@ import {
     verifySignInCode,
 } from '@tapcrib/mobile/store/thunks/session'
 import { syncItems } from '@tapcrib/mobile/store/thunks/sync'
-import { createClient } from '../../api-client'
-import { createStandIns } from '../../stand-ins'
+import { createClient } from '../api-client'
+import { createStandIns } from '../stand-ins'
 
 /**
  * The app's store and sync code on SQLite. A sync stops before each request and each
