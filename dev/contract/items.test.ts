@@ -57,11 +57,11 @@ describeContract('items', () => {
     it('does not let an office worker create an item', async ({
         inviteMember,
     }) => {
-        const clerk = await inviteMember('office')
+        const officeWorker = await inviteMember('office')
 
-        const request = clerk.sendRequest('POST', '/items', {
+        const request = officeWorker.sendRequest('POST', '/items', {
             name: 'Drill A',
-            siteId: clerk.homeSiteId,
+            siteId: officeWorker.homeSiteId,
         })
 
         expect(await getFailure(request)).toMatchObject({
@@ -70,7 +70,7 @@ describeContract('items', () => {
         })
     })
 
-    it('answers a second assignment with 409', async ({
+    it('returns 409 for a second assignment', async ({
         owner,
         addItem,
         assignItem,
@@ -166,10 +166,12 @@ describeContract('items', () => {
         addItem,
     }) => {
         const item = await addItem()
-        const { owner: outsider } = await createOrganisationFixture(server)
+        const { owner: otherOwner } = await createOrganisationFixture(server)
 
         expect(
-            await getFailure(outsider.sendRequest('GET', `/items/${item.id}`)),
+            await getFailure(
+                otherOwner.sendRequest('GET', `/items/${item.id}`),
+            ),
         ).toMatchObject({ status: 404 })
     })
 

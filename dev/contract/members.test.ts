@@ -14,14 +14,14 @@ async function redeemAsNewUser(server, { code }) {
 }
 
 describeContract('invites', () => {
-    const notValid = { status: 404, reason: 'invite_not_valid' }
+    const expectedFailure = { status: 404, reason: 'invite_not_valid' }
 
     it('accepts a code only once', async ({ server, owner }) => {
         const invite = await createInvite(owner)
         await redeemAsNewUser(server, invite)
 
         expect(await getFailure(redeemAsNewUser(server, invite))).toMatchObject(
-            notValid,
+            expectedFailure,
         )
     })
 
@@ -34,7 +34,7 @@ describeContract('invites', () => {
         setTime('2027-01-15T09:00:01.000Z')
 
         expect(await getFailure(redeemAsNewUser(server, invite))).toMatchObject(
-            notValid,
+            expectedFailure,
         )
     })
 
@@ -70,7 +70,7 @@ describeContract('invites', () => {
         await owner.sendRequest('DELETE', `/invites/${invite.id}`)
 
         expect(await getFailure(redeemAsNewUser(server, invite))).toMatchObject(
-            notValid,
+            expectedFailure,
         )
     })
 
@@ -158,12 +158,12 @@ describeContract('members', () => {
         owner,
         inviteMember,
     }) => {
-        const successor = await inviteMember('owner')
+        const secondOwner = await inviteMember('owner')
 
-        await successor.sendRequest('DELETE', `/members/${owner.id}`)
+        await secondOwner.sendRequest('DELETE', `/members/${owner.id}`)
 
-        const { organisation } = await successor.sendRequest('GET', '/me')
-        expect(organisation.ownerId).toBe(successor.id)
+        const { organisation } = await secondOwner.sendRequest('GET', '/me')
+        expect(organisation.ownerId).toBe(secondOwner.id)
     })
 
     it('ends the access of a removed member', async ({

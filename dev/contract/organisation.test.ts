@@ -17,7 +17,7 @@ describeContract('organisation', () => {
         )
     })
 
-    it('names an unknown time zone', async ({ owner }) => {
+    it('refuses an unknown time zone', async ({ owner }) => {
         const request = owner.sendRequest('PATCH', `/orgs/${owner.orgId}`, {
             timeZone: 'Europe/Atlantis',
         })

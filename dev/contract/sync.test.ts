@@ -4,6 +4,19 @@ import { buildAction, NOW, TODAY } from '../test/organisationFixture'
 import { getFailure, listRows } from '../test/requests'
 import { describeContract } from './test/describeContract'
 
+/** Returns a return, followed by the earlier assignment that it needs. */
+function buildReversedActions(item, holder) {
+    return [
+        buildAction('return_item', item, { condition: 'ok' }),
+        buildAction(
+            'assign_item',
+            item,
+            { holderId: holder.id, dueAt: TODAY },
+            `${TODAY}T08:00:00.000Z`,
+        ),
+    ]
+}
+
 async function pushActions(client, actions) {
     return (await client.sendRequest('POST', '/sync', { actions })).results
 }
@@ -13,23 +26,20 @@ function pullChanges(client, query = {}) {
 }
 
 describeContract('POST /sync', () => {
-    it('applies in timestamp order and answers in request order', async ({
-        owner,
-        addItem,
-    }) => {
-        const item = await addItem()
-        const actions = [
-            buildAction('return_item', item, { condition: 'ok' }),
-            buildAction(
-                'assign_item',
-                item,
-                { holderId: owner.id, dueAt: TODAY },
-                `${TODAY}T08:00:00.000Z`,
-            ),
-        ]
+    it('applies actions in timestamp order', async ({ owner, addItem }) => {
+        const actions = buildReversedActions(await addItem(), owner)
+
+        expect(await pushActions(owner, actions)).toMatchObject([
+            { status: 'applied' },
+            { status: 'applied' },
+        ])
+    })
+
+    it('returns results in request order', async ({ owner, addItem }) => {
+        const actions = buildReversedActions(await addItem(), owner)
 
         expect(await pushActions(owner, actions)).toMatchObject(
-            actions.map(({ id }) => ({ id, status: 'applied' })),
+            actions.map(({ id }) => ({ id })),
         )
     })
 
@@ -128,7 +138,7 @@ describeContract('GET /sync', () => {
         expect((await pullChanges(owner, { cursor })).sites).toHaveLength(2)
     })
 
-    it('removes an item that left the home site, and names no other', async ({
+    it('removes an item that left the home site', async ({
         owner,
         addItem,
         addSite,
@@ -138,7 +148,6 @@ describeContract('GET /sync', () => {
         const item = await addItem()
         const { id: siteId } = await addSite()
         const { cursor } = await pullChanges(worker)
-        await addItem({ siteId })
 
         await pushActions(owner, [
             buildAction('move_item', item, { toSiteId: siteId }),
@@ -147,6 +156,23 @@ describeContract('GET /sync', () => {
         expect(await pullChanges(worker, { cursor })).toMatchObject({
             items: [],
             removedItemIds: [item.id],
+        })
+    })
+
+    it('omits an item that the member could never read', async ({
+        addItem,
+        addSite,
+        inviteMember,
+    }) => {
+        const worker = await inviteMember('site')
+        const { id: siteId } = await addSite()
+        const { cursor } = await pullChanges(worker)
+
+        await addItem({ siteId })
+
+        expect(await pullChanges(worker, { cursor })).toMatchObject({
+            items: [],
+            removedItemIds: [],
         })
     })
 

@@ -34,7 +34,7 @@ describe('createDatabaseIfMissing', () => {
         expect((await queryDatabase(database.url, 'select')).rowCount).toBe(1)
     })
 
-    it('says what to set when PostgreSQL does not answer', async () => {
+    it('names DATABASE_URL when the connection fails', async () => {
         const server = createServer((socket) => socket.destroy())
         await once(server.listen(0, '127.0.0.1').unref(), 'listening')
         const url = `postgres://127.0.0.1:${server.address().port}/tapcrib`

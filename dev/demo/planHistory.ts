@@ -12,10 +12,10 @@ import {
     type PlannedAction,
 } from './ItemTimeline'
 import { attachPhotos } from './photos/attachPhotos'
-import { planRoutine } from './routine'
-import { LOAN_SCENARIOS } from './scenarios/loans'
+import { planRandomAssignments } from './planRandomAssignments'
+import { ASSIGNMENT_SCENARIOS } from './scenarios/assignments'
 import { MAINTENANCE_SCENARIOS } from './scenarios/maintenance'
-import { LAST_LOAN_DAY_BEFORE_SCENARIO } from './scenarios/scenario'
+import { LAST_ASSIGNMENT_DAY_BEFORE_SCENARIO } from './scenarios/scenario'
 import type { Team } from './team'
 
 const RANDOM_SEED = 1
@@ -45,7 +45,7 @@ function planItem(
     name: ItemName,
 ): PlannedAction[] {
     const { team, calendar, random } = context
-    const scenario = LOAN_SCENARIOS[name] ?? MAINTENANCE_SCENARIOS[name]
+    const scenario = ASSIGNMENT_SCENARIOS[name] ?? MAINTENANCE_SCENARIOS[name]
     const site =
         scenario?.site ?? random.helpers.weightedArrayElement(SITE_WEIGHTS)
     const firstDay = NEW_ITEM_NAMES.includes(name) ? NEW_ITEM_DAY : FIRST_DAY
@@ -59,11 +59,11 @@ function planItem(
             ? null
             : createTagUid(random),
     })
-    planRoutine(context, timeline, {
+    planRandomAssignments(context, timeline, {
         site,
         firstDay,
         canMove: !scenario,
-        lastLoanDay: scenario ? LAST_LOAN_DAY_BEFORE_SCENARIO : 0,
+        lastAssignmentDay: scenario ? LAST_ASSIGNMENT_DAY_BEFORE_SCENARIO : 0,
     })
     scenario?.planActions(timeline, calendar)
     return timeline.plannedActions.map((plannedAction) =>

@@ -62,7 +62,7 @@ describe('switches', () => {
         await expect(response).rejects.toMatchObject({ name: 'AbortError' })
     })
 
-    it('answers a direct action with 409 while a conflict is set', async () => {
+    it('returns 409 for a direct action while a conflict is set', async () => {
         server.setConflict('already_assigned')
         const item = server.addItem(owner)
 
@@ -100,7 +100,7 @@ describe('interceptors', () => {
         expect(await response.json()).toEqual({ type: 'overdue' })
     })
 
-    it('fails only the next count requests', async () => {
+    it('fails no more requests than options.count', async () => {
         server.failRequests(
             'POST /sites',
             { code: 'unavailable' },
@@ -181,7 +181,7 @@ describe('fixtures', () => {
         expect(() => server.addItem(worker)).toThrow('forbidden')
     })
 
-    it('answers 401 after a session expires', async () => {
+    it('returns 401 after a session expires', async () => {
         server.expireSession(owner.token)
 
         expect((await sendRequest('GET', '/me')).status).toBe(401)

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '@tapcrib/mobile/services/system'
 
 const START_EVENT = 'previewphonestart'
 
-/** What the preview's controls and the end-to-end tests operate. */
+/** The interface of the simulated phone for the preview's controls and the end-to-end tests. */
 export interface PreviewPhone extends StandIns {
     /** Differs for each start of the app. */
     startId: string
@@ -21,7 +21,7 @@ declare global {
     }
 }
 
-/** Hands `phone` to the outer window. Outside a frame, `parent` is the window itself. */
+/** Exposes `phone` on the outer window. Outside a frame, `parent` is the window itself. */
 export function publishPhone(phone: PreviewPhone): void {
     window.parent.previewPhone = phone
     window.parent.dispatchEvent(new Event(START_EVENT))

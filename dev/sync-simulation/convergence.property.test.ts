@@ -54,7 +54,7 @@ it.each(SEEDS)(
     },
 )
 
-it('the simulation produces conflicts, and applies every action type', async () => {
+it('the simulation covers every action type and a conflict', async () => {
     const unseenOutcomes = new Set([...ACTION_TYPES, 'conflict'])
 
     for (

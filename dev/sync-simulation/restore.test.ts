@@ -66,7 +66,7 @@ it("detects the restore after new writes have passed the phone's revision", asyn
     ])
 })
 
-it('applies queued work to an item that the backup has', async () => {
+it('applies a queued action to an item that the backup has', async () => {
     const { server, owner, phone, keptItem } = await createSyncedPhoneFixture()
     await queueRename(phone, keptItem, 'Renamed')
     await server.restoreBackup()
@@ -79,7 +79,7 @@ it('applies queued work to an item that the backup has', async () => {
     await assertCacheEqualsServer(phone)
 })
 
-it('keeps queued work on a lost item as a conflict', async () => {
+it('keeps a queued action on an item that the backup lacks as a conflict', async () => {
     const { server, owner, phone, lostItem } = await createSyncedPhoneFixture()
     const id = await queueRename(phone, lostItem, 'Renamed')
     await server.restoreBackup()
@@ -94,7 +94,7 @@ it('keeps queued work on a lost item as a conflict', async () => {
     ])
 })
 
-it('sends queued work after sign-in if the backup lacks the session', async () => {
+it('sends the queue after sign-in if the backup lacks the session', async () => {
     const { server, owner, phone, keptItem } = await createSyncedPhoneFixture()
     await phone.signIn()
     await queueRename(phone, keptItem, 'Renamed')

@@ -15,5 +15,5 @@ interface Scenario {
 
 export type Scenarios = Partial<Record<ItemName, Scenario>>
 
-/** A routine loan that starts by this day ends before day -15. */
-export const LAST_LOAN_DAY_BEFORE_SCENARIO = -23
+/** A random assignment that starts by this day ends before day -15. */
+export const LAST_ASSIGNMENT_DAY_BEFORE_SCENARIO = -23

@@ -27,14 +27,14 @@ export function TagSection({ phone, onTap }: TagSectionProps): ReactNode {
         ? 'Press “Tap tag” in the app.'
         : 'Open the Scan tab.'
 
-    function sendTag(tagUid: string, defect?: TagDefect): void {
+    function tapTag(tagUid: string, defect?: TagDefect): void {
         phone.controls.tapTag(tagUid, defect)
         onTap?.()
     }
 
-    function tapSticker(tagUid: string): void {
+    function tapReadableTag(tagUid: string): void {
         recordTap(tagUid)
-        sendTag(tagUid, isLocked ? 'locked' : undefined)
+        tapTag(tagUid, isLocked ? 'locked' : undefined)
     }
 
     return (
@@ -49,7 +49,7 @@ export function TagSection({ phone, onTap }: TagSectionProps): ReactNode {
                     <button
                         className="primary"
                         onClick={() => {
-                            tapSticker(createTagUid())
+                            tapReadableTag(createTagUid())
                         }}
                     >
                         <Icon name="plus" />
@@ -57,7 +57,7 @@ export function TagSection({ phone, onTap }: TagSectionProps): ReactNode {
                     </button>
                     <button
                         onClick={() => {
-                            sendTag(createTagUid(), 'unreadable')
+                            tapTag(createTagUid(), 'unreadable')
                         }}
                     >
                         Unreadable
@@ -65,7 +65,7 @@ export function TagSection({ phone, onTap }: TagSectionProps): ReactNode {
                     <button
                         title="Has a random UID"
                         onClick={() => {
-                            sendTag(RANDOM_TAG_UID)
+                            tapTag(RANDOM_TAG_UID)
                         }}
                     >
                         Bank card
@@ -93,7 +93,7 @@ export function TagSection({ phone, onTap }: TagSectionProps): ReactNode {
                         <button
                             key={tagUid}
                             onClick={() => {
-                                tapSticker(tagUid)
+                                tapReadableTag(tagUid)
                             }}
                         >
                             <span>{item?.name ?? formatTagUid(tagUid)}</span>

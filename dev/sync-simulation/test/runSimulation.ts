@@ -9,7 +9,7 @@ const FIRST_START_MS = Date.parse('2027-01-08T09:00:00Z')
 const INITIAL_ITEM_COUNT = 5
 const PHONE_ROLES = ['admin', 'office', 'site']
 
-/** Runs `stepCount` random steps on three phones in a new organisation, then lets them sync undisturbed. */
+/** Runs `stepCount` random steps on three phones in a new organisation, then syncs them without failures. */
 export async function runSimulation({ server, clock }, seed, stepCount) {
     // An hour for each seed keeps a long run below the rate limit of sign-ins.
     clock.nowMs = FIRST_START_MS + seed * HOUR_MS

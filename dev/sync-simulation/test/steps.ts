@@ -2,18 +2,18 @@ import { lookUpTag } from '@tapcrib/mobile/store/thunks/items'
 import { createRandomDraft, TAG_UIDS } from './createRandomDraft'
 
 const OFFLINE_ACTION_COUNT = 8
-const MAX_CLOCK_ERROR_MS = 3 * 24 * 60 * 60 * 1000
+const MAX_CLOCK_OFFSET_MS = 3 * 24 * 60 * 60 * 1000
 
 /** Each `value` takes the simulation and one of its phones. */
 export const WEIGHTED_STEPS = [
     { value: submitAction, weight: 22 },
-    { value: workOffline, weight: 3 },
+    { value: queueOfflineActions, weight: 3 },
     { value: advanceSync, weight: 45 },
     { value: finishSync, weight: 6 },
     { value: dropConnection, weight: 6 },
     { value: deliverLateRequest, weight: 2 },
     { value: restartApp, weight: 3 },
-    { value: setWrongClock, weight: 4 },
+    { value: setClockOffset, weight: 4 },
     { value: tapTag, weight: 4 },
     { value: changeRole, weight: 2 },
     { value: changeHomeSite, weight: 2 },
@@ -28,10 +28,10 @@ async function submitAction(simulation, phone) {
 }
 
 /** Builds a longer queue, with a change of the clock in its middle. */
-async function workOffline(simulation, phone) {
+async function queueOfflineActions(simulation, phone) {
     for (let index = 0; index < OFFLINE_ACTION_COUNT; index += 1) {
         if (index === OFFLINE_ACTION_COUNT / 2) {
-            setWrongClock(simulation, phone)
+            setClockOffset(simulation, phone)
         }
         await submitAction(simulation, phone)
     }
@@ -64,10 +64,10 @@ function restartApp(_simulation, phone) {
     return phone.restartApp()
 }
 
-function setWrongClock({ random }, phone) {
+function setClockOffset({ random }, phone) {
     phone.clockOffsetMs = random.number.int({
-        min: -MAX_CLOCK_ERROR_MS,
-        max: MAX_CLOCK_ERROR_MS,
+        min: -MAX_CLOCK_OFFSET_MS,
+        max: MAX_CLOCK_OFFSET_MS,
     })
 }
 

@@ -1,6 +1,6 @@
 import type { Scenarios } from './scenario'
 
-export const LOAN_SCENARIOS: Scenarios = {
+export const ASSIGNMENT_SCENARIOS: Scenarios = {
     'Laser distance meter': {
         site: 'harbourStreet',
         planActions: (timeline, { today }) => {
