@@ -29,11 +29,8 @@ export interface SmtpSink {
     close: () => Promise<void>
 }
 
-/** Starts an SMTP server that keeps messages in memory. An omitted port is a free one. */
-export async function startSmtpSink({
-    smtpPort = 0,
-    httpPort = 0,
-} = {}): Promise<SmtpSink> {
+/** Starts an SMTP server that keeps messages in memory. SMTP uses a free port, and so does HTTP without `httpPort`. */
+export async function startSmtpSink({ httpPort = 0 } = {}): Promise<SmtpSink> {
     const messages: SinkMessage[] = []
 
     function findLatestMessage(to?: string): SinkMessage | undefined {
@@ -49,7 +46,7 @@ export async function startSmtpSink({
         port: httpPort,
     })
     const smtpServer = buildSmtpServer(messages)
-    await once(smtpServer.listen(smtpPort, LOOPBACK_HOST), 'listening')
+    await once(smtpServer.listen(0, LOOPBACK_HOST), 'listening')
     const { port } = smtpServer.server.address() as AddressInfo
 
     return {

@@ -25,9 +25,8 @@ export interface DeviceSettings {
     /** If true, the camera view reports an error instead of becoming ready. */
     isCameraBroken: boolean
     libraryPermission: PermissionAnswer
+    /** A request changes `undetermined` to `granted`. */
     notificationPermission: PermissionStatus
-    /** The answer to a request while `notificationPermission` is undetermined. */
-    notificationAnswer: PermissionAnswer
 }
 
 /** The outputs of the app. Logs are in chronological order. */
@@ -56,7 +55,6 @@ const DEFAULT_SETTINGS: DeviceSettings = {
     isCameraBroken: false,
     libraryPermission: 'granted',
     notificationPermission: 'undetermined',
-    notificationAnswer: 'granted',
 }
 
 const EMPTY_RECORDS: DeviceRecords = {

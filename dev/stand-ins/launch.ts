@@ -31,12 +31,9 @@ export function createLaunch({ settings, records }: DeviceState): {
         notifications: {
             getPermission,
             requestPermission: () => {
-                const { notificationPermission, notificationAnswer } =
-                    settings.getState()
+                const { notificationPermission } = settings.getState()
                 if (notificationPermission === 'undetermined') {
-                    settings.updateState({
-                        notificationPermission: notificationAnswer,
-                    })
+                    settings.updateState({ notificationPermission: 'granted' })
                 }
                 return getPermission()
             },
