@@ -3,6 +3,7 @@ import { defaultExclude, defineConfig } from 'vitest/config'
 const RELEASE_TESTS = 'src/test/release/*.test.ts'
 
 const sharedOptions = {
+    setupFiles: '../../dev/console-warnings/vitestSetup.ts',
     // Each file has its own app and database, and no module keeps state.
     isolate: false,
     testTimeout: 60_000,

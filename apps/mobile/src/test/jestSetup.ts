@@ -1,4 +1,4 @@
-import { format } from 'node:util'
+import { recordConsoleWarnings } from '@tapcrib/dev/console-warnings'
 import { Platform, ReactNativeVersion } from 'react-native'
 import 'react-native-gesture-handler/jestSetup'
 
@@ -49,23 +49,6 @@ Object.assign(Platform.constants.reactNativeVersion, {
     minor: ReactNativeVersion.minor,
 })
 
-const consoleMessages: string[] = []
-
-// Messages are collected because the code under test could catch an error thrown here.
-function recordConsoleMessage(...values: unknown[]) {
-    consoleMessages.push(format(...values))
-}
-
-function assertNoConsoleMessages() {
-    const messages = consoleMessages.splice(0)
-    if (messages.length > 0) {
-        throw new Error(
-            `Unexpected console.warn or console.error:\n${messages.join('\n\n')}`,
-        )
-    }
-}
-
-console.warn = recordConsoleMessage
-console.error = recordConsoleMessage
-afterEach(assertNoConsoleMessages)
-afterAll(assertNoConsoleMessages)
+const assertNoConsoleWarnings = recordConsoleWarnings()
+afterEach(assertNoConsoleWarnings)
+afterAll(assertNoConsoleWarnings)
