@@ -5,12 +5,13 @@ import { getRunState } from './runState'
 /** A method and a path prefix such as `GET /items`, or a pattern for that text. */
 type RequestPattern = string | RegExp
 
-type Restore = () => void
+type RemoveInterceptor = () => void
 
 /** Intercepts the API requests of one phone. */
 export class PhoneNetwork {
     readonly #page: Page
     readonly #activeRequests = new Set<Request>()
+    readonly #simulatedFailureUrls = new Set<string>()
 
     constructor(page: Page) {
         this.#page = page
@@ -30,9 +31,9 @@ export class PhoneNetwork {
     }
 
     /** Delays matching requests until the returned function is called. The app's timeout still applies. */
-    async holdRequests(pattern: RequestPattern): Promise<Restore> {
+    async holdRequests(pattern: RequestPattern): Promise<RemoveInterceptor> {
         const pendingReleases: (() => void)[] = []
-        const stopIntercepting = await this.#interceptRequests(
+        const removeInterceptor = await this.#interceptRequests(
             pattern,
             async (route) => {
                 this.#activeRequests.delete(route.request())
@@ -43,7 +44,7 @@ export class PhoneNetwork {
             },
         )
         return () => {
-            stopIntercepting()
+            removeInterceptor()
             for (const releaseRequest of pendingReleases) {
                 releaseRequest()
             }
@@ -54,21 +55,28 @@ export class PhoneNetwork {
     failRequests(
         pattern: RequestPattern,
         error: Omit<ErrorBody, 'message'> = { code: 'internal_error' },
-    ): Promise<Restore> {
-        return this.#interceptRequests(pattern, (route) =>
-            route.fulfill({
+    ): Promise<RemoveInterceptor> {
+        return this.#interceptRequests(pattern, (route) => {
+            this.#simulatedFailureUrls.add(route.request().url())
+            return route.fulfill({
                 status: STATUS_BY_ERROR_CODE[error.code],
                 json: { message: 'Simulated failure', ...error },
-            }),
-        )
+            })
+        })
     }
 
     /** Lets the server handle matching requests, but drops its responses. */
-    dropResponses(pattern: RequestPattern): Promise<Restore> {
+    dropResponses(pattern: RequestPattern): Promise<RemoveInterceptor> {
         return this.#interceptRequests(pattern, async (route) => {
+            this.#simulatedFailureUrls.add(route.request().url())
             await route.fetch()
             await route.abort()
         })
+    }
+
+    /** Returns true if `failRequests` or `dropResponses` has failed a request to `url`. */
+    hasSimulatedFailure(url: string): boolean {
+        return this.#simulatedFailureUrls.has(url)
     }
 
     /** Waits until every request has a response, except those that are held. */
@@ -83,7 +91,7 @@ export class PhoneNetwork {
     async #interceptRequests(
         pattern: RequestPattern,
         handleRoute: (route: Route) => Promise<void>,
-    ): Promise<Restore> {
+    ): Promise<RemoveInterceptor> {
         let isActive = true
         await this.#page.route(
             `${getRunState().apiUrl}/**`,

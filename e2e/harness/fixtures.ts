@@ -75,10 +75,10 @@ export const test = baseTest.extend<Fixtures>({
                 reducedMotion: 'reduce',
             })
             contexts.push(context)
-            const page = await context.newPage()
-            collectPageProblems(page, problems)
-            await injectPreviewConfig(page, session, options)
-            return new Phone(page)
+            const phone = new Phone(await context.newPage())
+            collectPageProblems(phone, problems)
+            await injectPreviewConfig(phone.page, session, options)
+            return phone
         })
 
         await Promise.all(contexts.map((context) => context.close()))
