@@ -129,17 +129,4 @@ export class Phone {
         await codeField.waitFor()
         await codeField.fill(await fetchSignInCode(email))
     }
-
-    /** Returns the number of presses that the page receives during `runSteps`. */
-    async countPresses(runSteps: () => Promise<void>): Promise<number> {
-        const counter = await this.page.evaluateHandle(() => {
-            const state = { pressCount: 0 }
-            window.addEventListener('pointerdown', () => state.pressCount++, {
-                capture: true,
-            })
-            return state
-        })
-        await runSteps()
-        return counter.evaluate(({ pressCount }) => pressCount)
-    }
 }

@@ -6,8 +6,14 @@ test('acceptance 6: a move raises the count of the destination', async ({
 }) => {
     const destination = await organisation.addSite('Site 2')
     await organisation.addItem({ name: 'Ladder', siteId: destination.id })
+    await organisation.addItem({ name: 'Saw' })
     const drill = await organisation.addItem()
     const phone = await startPhone(await organisation.addMember('admin'))
+    await phone.pressTab('Inventory')
+    await phone.pressButton('Site: All sites')
+    await selectOption(phone, 'Site 2')
+    await expect(phone.getByRole('button', 'Available: 1')).toBeVisible()
+    await phone.pressTab('Scan')
 
     await phone.tapTag(drill.tagUid)
     await pressMenuItem(phone, 'Move')
@@ -16,8 +22,6 @@ test('acceptance 6: a move raises the count of the destination', async ({
 
     await phone.pressButton('Back')
     await phone.pressTab('Inventory')
-    await phone.pressButton('Site: All sites')
-    await selectOption(phone, 'Site 2')
     await expect(phone.getByRole('button', 'Available: 2')).toBeVisible()
     await expect
         .poll(async () => (await organisation.fetchItemDetail(drill)).events[0])

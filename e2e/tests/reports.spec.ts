@@ -1,3 +1,4 @@
+import { parseIsoDate } from '@tapcrib/domain'
 import { expect, test } from '../harness'
 
 const DANGER_COLOR = 'rgb(169, 21, 22)'
@@ -23,7 +24,9 @@ test('acceptance 5: an item due yesterday is red and in the overdue report', asy
     await phone.pressButton(/^Drill A · Sam Porter/)
 
     await expect(phone.getByRole('heading', 'Drill A')).toBeVisible()
-    await expect(phone.getByText(/1 day late/)).toHaveCSS('color', DANGER_COLOR)
+    const dueDay = parseIsoDate(organisation.getDate(-1)).getDate()
+    const dueDate = phone.getByText(new RegExp(`${dueDay}.*1 day late`))
+    await expect(dueDate).toHaveCSS('color', DANGER_COLOR)
 })
 
 test('picked dates limit a report', async ({ organisation, startPhone }) => {
