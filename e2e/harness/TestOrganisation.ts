@@ -179,6 +179,17 @@ export class TestOrganisation {
         return uploadPhoto(this.owner.api, await photo.arrayBuffer())
     }
 
+    /** Resolves to the first page of the list at `path`, as the owner reads it. */
+    async fetchRows<Row>(path: string): Promise<Row[]> {
+        return (await this.owner.api.sendRequest<Page<Row>>('GET', path)).rows
+    }
+
+    /** Resolves to the types of the latest events of `item`, oldest first. */
+    async fetchEventTypes(item: Pick<Item, 'id'>): Promise<string[]> {
+        const { events } = await this.fetchItemDetail(item)
+        return events.map(({ type }) => type).reverse()
+    }
+
     fetchItemDetail(item: Pick<Item, 'id'>): Promise<ItemDetail> {
         return this.owner.api.sendRequest('GET', `/items/${item.id}`)
     }

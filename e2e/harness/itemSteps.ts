@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test'
 import type { Item } from '@tapcrib/domain'
 import type { TestMember } from './accounts'
 import type { Phone } from './Phone'
@@ -30,4 +31,18 @@ export async function fetchTaggedItems(
         `/items?${queryString}`,
     )
     return rows.filter(({ tagUid }) => tagUid !== null)
+}
+
+/** Starts and ends on Item detail. */
+export async function assignOpenItem(phone: Phone, holderName: string) {
+    await phone.pressButton('Assign')
+    await selectOption(phone, holderName)
+    await phone.pressButton(`Assign to ${holderName}`)
+    await expect(phone.getByRole('button', 'Return')).toBeVisible()
+}
+
+export async function confirmReturn(phone: Phone) {
+    await expect(phone.getByText('Return?')).toBeVisible()
+    await phone.pressButton('Return')
+    await expect(phone.getByText('Return?')).toBeHidden()
 }

@@ -33,13 +33,8 @@ export function createRemoteControls(page: Page): RemoteControls {
                         undefined,
                         call.parameters,
                     ),
-                { name, parameters: parameters.map(toSerialisable) },
+                { name, parameters },
             ),
     ])
     return Object.fromEntries(entries)
-}
-
-/** Playwright transfers a plain `Uint8Array`, but not a `Buffer`. */
-function toSerialisable(value: unknown): unknown {
-    return Buffer.isBuffer(value) ? new Uint8Array(value) : value
 }

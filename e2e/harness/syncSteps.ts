@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test'
-import { selectOption } from './itemSteps'
 import type { Phone } from './Phone'
 
 export async function waitUntilSynced(phone: Phone) {
@@ -24,18 +23,4 @@ export async function disableOfflineStorage(phone: Phone) {
     await pressStorageSwitch(phone)
     await phone.pressButton('Turn off')
     await phone.pressButton('Back')
-}
-
-/** Starts and ends on Item detail. */
-export async function assignOpenItem(phone: Phone, holderName: string) {
-    await phone.pressButton('Assign')
-    await selectOption(phone, holderName)
-    await phone.pressButton(`Assign to ${holderName}`)
-    await expect(phone.getByRole('button', 'Return')).toBeVisible()
-}
-
-export async function confirmReturn(phone: Phone) {
-    await expect(phone.getByText('Return?')).toBeVisible()
-    await phone.pressButton('Return')
-    await expect(phone.getByText('Return?')).toBeHidden()
 }

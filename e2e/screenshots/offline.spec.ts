@@ -1,6 +1,11 @@
-import { captureScreen, createTagUid, expect, test } from '../harness'
 import {
     assignOpenItem,
+    captureScreen,
+    createTagUid,
+    expect,
+    test,
+} from '../harness'
+import {
     disableOfflineStorage,
     disconnectAfterSync,
     pressStorageSwitch,

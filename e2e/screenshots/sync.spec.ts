@@ -1,10 +1,12 @@
-import { captureScreen, expect, test } from '../harness'
-import { takePhotos } from '../harness/photos'
 import {
     assignOpenItem,
+    captureScreen,
     confirmReturn,
-    disconnectAfterSync,
-} from '../harness/syncSteps'
+    expect,
+    test,
+} from '../harness'
+import { takePhotos } from '../harness/photos'
+import { disconnectAfterSync } from '../harness/syncSteps'
 
 const LONG_NAME =
     'Self-levelling rotary laser with tripod, receiver and staff in a case'

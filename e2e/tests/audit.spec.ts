@@ -32,7 +32,7 @@ const TEXT_BY_EVENT_TYPE = {
     site_restored: 'Site Mill Lane restored',
 }
 
-test('the audit log words every event type', async ({
+test('the audit log has a text for every event type', async ({
     organisation,
     startPhone,
 }) => {

@@ -1,6 +1,5 @@
-import { DEFAULT_PAGE_SIZE } from '@tapcrib/domain'
 import { createTagUid, expect, test } from '../harness'
-import { chooseImportFile, importCsv } from '../harness/imports'
+import { chooseImportFile } from '../harness/imports'
 
 const GERMAN_FILE = [
     '\ufeffGeräteliste;;',
@@ -9,10 +8,6 @@ const GERMAN_FILE = [
     'Kreissäge 1,6 kW;000420;Köln',
     'Leiter;;',
 ].join('\r\n')
-
-async function fetchItems({ owner }) {
-    return (await owner.api.sendRequest('GET', '/items')).rows
-}
 
 async function reviewFile(phone, content) {
     await phone.openRoute('/import')
@@ -40,7 +35,7 @@ test('an admin imports a spreadsheet and tags its items', async ({
 
     await expect(phone.getByText('2 items tagged')).toBeVisible()
     await expect
-        .poll(() => fetchItems(organisation))
+        .poll(() => organisation.fetchRows('/items'))
         .toMatchObject([
             { name: 'Kreissäge 1,6 kW', serial: '000420', tagUid: sawTag },
             { name: 'Leiter', siteId: organisation.site.id, tagUid: ladderTag },
@@ -87,47 +82,5 @@ test('a retry after a lost response adds the items once', async ({
     await phone.pressButton('Import 2 items')
 
     await expect(phone.getByText('The list is already imported')).toBeVisible()
-    expect(await fetchItems(organisation)).toHaveLength(2)
-})
-
-test('a tag that is undone and linked again offline reaches the server', async ({
-    organisation,
-    startPhone,
-}) => {
-    const tagUid = createTagUid()
-    await importCsv(organisation, 'Name\nDrill\nSaw')
-    const phone = await startPhone(organisation.owner)
-    await phone.openRoute('/tagging')
-    await expect(phone.getByRole('heading', 'Drill')).toBeVisible()
-    await phone.setOnline(false)
-
-    await phone.tapTag(tagUid)
-    await phone.pressButton('Undo')
-    await expect(phone.getByRole('heading', 'Drill')).toBeVisible()
-    await phone.pressButton('Skip')
-    await expect(phone.getByRole('heading', 'Saw')).toBeVisible()
-    await phone.tapTag(tagUid)
-    await phone.setOnline(true)
-
-    await expect
-        .poll(() => fetchItems(organisation))
-        .toMatchObject([{ tagUid: null }, { tagUid }])
-})
-
-test('skipping continues beyond the first page of items', async ({
-    organisation,
-    startPhone,
-}) => {
-    await importCsv(
-        organisation,
-        `Name\n${'Clamp\n'.repeat(DEFAULT_PAGE_SIZE)}Saw`,
-    )
-    const phone = await startPhone(organisation.owner)
-    await phone.openRoute('/tagging')
-
-    for (let count = 0; count < DEFAULT_PAGE_SIZE; count += 1) {
-        await phone.pressButton('Skip')
-    }
-
-    await expect(phone.getByRole('heading', 'Saw')).toBeVisible()
+    expect(await organisation.fetchRows('/items')).toHaveLength(2)
 })

@@ -64,7 +64,7 @@ test('acceptance 11: a tag that is in use is refused with its item’s name', as
     await expect(phone.getByText('Tag already used by Drill A')).toBeVisible()
 })
 
-test('an office worker hands an item over', async ({
+test('an office worker transfers an item', async ({
     organisation,
     startPhone,
 }) => {
@@ -106,7 +106,7 @@ test('an office worker extends an assignment', async ({
         .toMatchObject({ item: { dueAt: organisation.getDate(20) } })
 })
 
-test('a holder marks a tool as missing, and a tap marks it as found', async ({
+test('a holder marks an item as missing', async ({
     organisation,
     startPhone,
 }) => {
@@ -120,21 +120,33 @@ test('a holder marks a tool as missing, and a tap marks it as found', async ({
 
     await pressMenuItem(phone, 'Mark as missing')
     await phone.pressButton('Mark as missing')
-    await phone.pressButton('Back')
-    await expect(phone.getByText('Tap tag')).toBeVisible()
+
+    await expect
+        .poll(() => organisation.fetchEventTypes(drill))
+        .toEqual(['created', 'assigned', 'marked_missing'])
+})
+
+test('a holder marks a scanned missing item as found', async ({
+    organisation,
+    startPhone,
+}) => {
+    const siteWorker = await organisation.addMember('site')
+    const drill = await organisation.assignItem(
+        await organisation.addItem(),
+        siteWorker,
+    )
+    await organisation.applyAction('mark_item_missing', drill, {})
+    const phone = await startPhone(siteWorker)
+
     await phone.tapTag(drill.tagUid)
     await phone.pressButton('Mark as found')
 
     await expect
-        .poll(async () =>
-            (await organisation.fetchItemDetail(drill)).events.map(
-                ({ type }) => type,
-            ),
-        )
-        .toEqual(['marked_found', 'marked_missing', 'assigned', 'created'])
+        .poll(() => organisation.fetchEventTypes(drill))
+        .toEqual(['created', 'assigned', 'marked_missing', 'marked_found'])
 })
 
-test('an admin writes off a missing tool', async ({
+test('an admin writes off a missing item', async ({
     organisation,
     startPhone,
 }) => {

@@ -30,7 +30,7 @@ test('a tag link waits for sign-in', async ({ organisation, createPhone }) => {
     await expect(phone.getByRole('heading', 'Drill A')).toBeVisible()
 })
 
-test('a reminder for a due tool opens My tools', async ({
+test('a reminder for a due item opens My tools', async ({
     organisation,
     startPhone,
 }) => {

@@ -1,5 +1,6 @@
 import { expect, test, type Phone } from '../harness'
 import { countLoadedPhotos, takePhotos } from '../harness/photos'
+import { disconnectAfterSync, waitUntilSynced } from '../harness/syncSteps'
 
 const DESCRIPTION = 'The chuck slips'
 
@@ -23,12 +24,6 @@ async function returnDamaged(phone: Phone, tagUid: string) {
     await phone.getByRole('radio', 'Damaged').click()
     await phone.fillField('Note (optional)', DESCRIPTION)
     await phone.pressButton('Return')
-}
-
-async function waitUntilCached(phone: Phone) {
-    await phone.pressTab('Inventory')
-    await phone.getByText('Drill A').waitFor()
-    await phone.pressTab('Scan')
 }
 
 test('acceptance 4: a damaged return makes the item available and offers a report', async ({
@@ -97,26 +92,33 @@ test('acceptance 10: a fault report is open and shows both photos after a restar
     await expect.poll(() => countLoadedPhotos(phone)).toBe(2)
 })
 
-test('the photos of an offline report survive a restart and reach a second phone', async ({
-    organisation,
-    startPhone,
-}) => {
-    const drill = await organisation.addItem()
-    const phone = await startPhone(await organisation.addMember('site'))
-    await waitUntilCached(phone)
-    await phone.setOnline(false)
-    await reportFaultWithPhotos(phone, drill.tagUid)
+test.describe('after a restart, the photos of an offline report', () => {
+    let phone: Phone
 
-    await phone.restartApp()
-    await expect(phone.getByText('Offline · 3 waiting')).toBeVisible()
-    await openReport(phone)
-    await expect.poll(() => countLoadedPhotos(phone)).toBe(2)
-    await phone.setOnline(true)
-    await expect(phone.getByText('Waiting')).toHaveCount(0)
+    test.beforeEach(async ({ organisation, startPhone }) => {
+        const drill = await organisation.addItem()
+        phone = await startPhone(await organisation.addMember('site'))
+        await disconnectAfterSync(phone)
+        await reportFaultWithPhotos(phone, drill.tagUid)
+        await phone.restartApp()
+        await expect(phone.getByText('Offline · 3 waiting')).toBeVisible()
+    })
 
-    const secondPhone = await startPhone(organisation.owner)
-    await openReport(secondPhone)
-    await expect.poll(() => countLoadedPhotos(secondPhone)).toBe(2)
+    test('load without a connection', async () => {
+        await openReport(phone)
+
+        await expect.poll(() => countLoadedPhotos(phone)).toBe(2)
+    })
+
+    test('reach a second phone', async ({ organisation, startPhone }) => {
+        await phone.setOnline(true)
+        await waitUntilSynced(phone)
+
+        const secondPhone = await startPhone(organisation.owner)
+        await openReport(secondPhone)
+
+        await expect.poll(() => countLoadedPhotos(secondPhone)).toBe(2)
+    })
 })
 
 test('photos appear on an open report when their uploads arrive', async ({

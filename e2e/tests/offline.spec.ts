@@ -1,16 +1,9 @@
-import { expect, test } from '../harness'
+import { assignOpenItem, confirmReturn, expect, test } from '../harness'
 import {
-    assignOpenItem,
-    confirmReturn,
     disableOfflineStorage,
     disconnectAfterSync,
     waitUntilSynced,
 } from '../harness/syncSteps'
-
-async function fetchEventTypes(organisation, item) {
-    const { events } = await organisation.fetchItemDetail(item)
-    return events.map(({ type }) => type).reverse()
-}
 
 test('acceptance 8: an offline return survives a restart and reaches the server after reconnecting', async ({
     organisation,
@@ -32,7 +25,7 @@ test('acceptance 8: an offline return survives a restart and reaches the server 
 
     await expect(phone.getByText('Returned OK')).toBeVisible()
     await expect(phone.getByText('Waiting').first()).toBeVisible()
-    expect(await fetchEventTypes(organisation, drill)).toEqual([
+    expect(await organisation.fetchEventTypes(drill)).toEqual([
         'created',
         'assigned',
     ])
@@ -50,7 +43,7 @@ test('acceptance 8: an offline return survives a restart and reaches the server 
     })
 })
 
-test('acceptance 9: with storage off and no connection, Assign is disabled and says why', async ({
+test('acceptance 9: with storage off and no connection, Assign is disabled with the offline message', async ({
     organisation,
     startPhone,
 }) => {
@@ -68,7 +61,7 @@ test('acceptance 9: with storage off and no connection, Assign is disabled and s
     ).toBeVisible()
 })
 
-test('of two offline assignments the first to arrive stands, and an admin reviews the other', async ({
+test('of two offline assignments, the second to arrive becomes a conflict', async ({
     organisation,
     startPhone,
 }) => {
@@ -89,18 +82,33 @@ test('of two offline assignments the first to arrive stands, and an admin review
     await expect(officePhone.getByText('Assigned to Fiona Marsh')).toBeVisible()
     await expect(adminPhone.getByText('Assigned to Fiona Marsh')).toBeVisible()
     await expect(adminPhone.getByText('Assigned to Adam Keller')).toBeHidden()
-    expect(await fetchEventTypes(organisation, drill)).toEqual([
+    expect(await organisation.fetchEventTypes(drill)).toEqual([
         'created',
         'assigned',
     ])
-
     await adminPhone.pressButton('Back')
     await adminPhone.pressButton('Menu')
-    await adminPhone.pressButton('Conflicts 1')
-    await expect(adminPhone.getByText('Assign to Adam Keller')).toBeVisible()
-    await adminPhone.pressButton('Mark reviewed: Drill A')
+    await expect(adminPhone.getByRole('button', 'Conflicts 1')).toBeVisible()
+})
 
-    await expect(adminPhone.getByText('Nothing to review')).toBeVisible()
+test('an admin reviews a conflict', async ({ organisation, startPhone }) => {
+    const admin = await organisation.addMember('admin')
+    const drill = await organisation.assignItem(
+        await organisation.addItem(),
+        organisation.owner,
+    )
+    await organisation.pushAction('assign_item', drill, {
+        holderId: admin.id,
+        dueAt: organisation.getDate(1),
+    })
+    const phone = await startPhone(admin)
+    await phone.pressButton('Menu')
+    await phone.pressButton('Conflicts 1')
+    await expect(phone.getByText('Assign to Adam Keller')).toBeVisible()
+
+    await phone.pressButton('Mark reviewed: Drill A')
+
+    await expect(phone.getByText('Nothing to review')).toBeVisible()
 })
 
 test('scan, search, assign and return work after a cold start offline', async ({
@@ -127,9 +135,9 @@ test('scan, search, assign and return work after a cold start offline', async ({
     await phone.setOnline(true)
 
     await expect
-        .poll(() => fetchEventTypes(organisation, ladder))
+        .poll(() => organisation.fetchEventTypes(ladder))
         .toEqual(['created', 'assigned', 'returned'])
-    expect(await fetchEventTypes(organisation, drill)).toEqual([
+    expect(await organisation.fetchEventTypes(drill)).toEqual([
         'created',
         'assigned',
     ])
@@ -156,7 +164,7 @@ test('a tap, an assignment and a return need no response', async ({
     await confirmReturn(phone)
 
     await expect(phone.getByText('Returned OK')).toBeVisible()
-    expect(await fetchEventTypes(organisation, drill)).toEqual(['created'])
+    expect(await organisation.fetchEventTypes(drill)).toEqual(['created'])
     // No step waited for the timeout of a request of its own.
     expect([...requestedPaths].filter((path) => path !== '/sync')).toEqual([])
 })

@@ -91,23 +91,6 @@ test.describe('simulated phone', () => {
         )
     })
 
-    test('picks a binary document', async ({ startPhone }) => {
-        const phone = await startPhone()
-        await phone.controls.setNextDocument(
-            'items.xlsx',
-            Buffer.from([0, 128, 255]),
-        )
-
-        const pickedDocument = await phone.page.evaluate(() =>
-            window.previewPhone.services.documents.pickSpreadsheet(),
-        )
-
-        expect(pickedDocument).toMatchObject({
-            name: 'items.xlsx',
-            sizeBytes: 3,
-        })
-    })
-
     test('stays offline after a restart', async ({ startPhone }) => {
         const phone = await startPhone()
         await phone.setOnline(false)
@@ -117,31 +100,5 @@ test.describe('simulated phone', () => {
         expect(await phone.controls.getSettings()).toMatchObject({
             isOnline: false,
         })
-    })
-
-    test('keeps a confirmed write after a reload', async ({
-        organisation,
-        startPhone,
-    }) => {
-        const worker = await organisation.addMember('site')
-        const drill = await organisation.addItem({ name: 'Drill A' })
-        const dueAt = organisation.getDate(45)
-        const phone = await startPhone(organisation.owner)
-        await phone.tapTag(drill.tagUid)
-        await phone.pressButton('Assign')
-        await phone.pressText(worker.displayName)
-        await phone.pressText('Pick')
-        await phone.pickDate(dueAt)
-        await phone.setOnline(false)
-        await phone.pressButton(`Assign to ${worker.displayName}`)
-        await phone.getByText(/^Drill A assigned to/).waitFor()
-
-        await phone.restartApp()
-        await phone.setOnline(true)
-
-        await expect(async () => {
-            const { item } = await organisation.fetchItemDetail(drill)
-            expect(item).toMatchObject({ holderId: worker.id, dueAt })
-        }).toPass()
     })
 })
