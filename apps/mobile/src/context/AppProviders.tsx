@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { createI18n, getSystemLanguage } from '../i18n/i18n'
+import { useLanguagePreference } from '../i18n/useLanguage'
 import type { Services } from '../services/services'
 import { AppThemeProvider } from './AppThemeProvider'
 import { ServicesContext } from './ServicesContext'
@@ -27,11 +28,20 @@ export function AppProviders({
                 <GestureHandlerRootView>
                     <KeyboardProvider>
                         <AppThemeProvider>
-                            <StoreProvider>{children}</StoreProvider>
+                            <StoreProvider>
+                                <LanguagePreference />
+                                {children}
+                            </StoreProvider>
                         </AppThemeProvider>
                     </KeyboardProvider>
                 </GestureHandlerRootView>
             </I18nextProvider>
         </ServicesContext>
     )
+}
+
+/** Stays outside the router's error boundary, so that the crash screen is in the chosen language too. */
+function LanguagePreference(): ReactNode {
+    useLanguagePreference()
+    return null
 }

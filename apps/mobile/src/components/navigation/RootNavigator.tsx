@@ -1,6 +1,5 @@
 import { SplashScreen, Stack } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
-import { useLanguagePreference } from '../../i18n/useLanguage'
 import { useReminderCleanup } from '../../screens/reminders/useReminderSchedule'
 import { useAppSelector } from '../../store/hooks'
 import { selectMembership, selectToken } from '../../store/slices/session'
@@ -9,7 +8,6 @@ import { selectMembership, selectToken } from '../../store/slices/session'
 export function RootNavigator(): ReactNode {
     const isSignedIn = useAppSelector((state) => selectToken(state) !== null)
     const isMember = useAppSelector((state) => selectMembership(state) !== null)
-    useLanguagePreference()
     useReminderCleanup(isMember)
 
     useEffect(() => {
