@@ -48,11 +48,15 @@ export function HolderSheet({
 }: HolderSheetProps): ReactNode {
     const dispatch = useAppDispatch()
     const submit = useActionSubmit()
-    const { today } = useMembership()
+    const { members, today } = useMembership()
     // The search results need the space above the keyboard. Choosing a member closes it.
     const isSearching = useIsKeyboardVisible()
     const lastDayCount = useAppSelector((state) => state.recents.dueDayCount)
-    const [holder, setHolder] = useState<Member>()
+    const candidates = members.filter(
+        ({ id, active }) => active && id !== items[0]?.holderId,
+    )
+    const [selectedMember, setSelectedMember] = useState<Member>()
+    const holder = candidates.length === 1 ? candidates[0] : selectedMember
     const [dueAt, setDueAt] = useState(addCalendarDays(today, lastDayCount))
 
     async function submitChoice({ id, displayName }: Member): Promise<void> {
@@ -92,10 +96,10 @@ export function HolderSheet({
         >
             <MemberPicker
                 siteId={items[0]?.siteId ?? ''}
-                excludedMemberId={items[0]?.holderId}
+                candidates={candidates}
                 selectedMemberId={holder?.id}
                 header={<>{notice}</>}
-                onSelect={setHolder}
+                onSelect={setSelectedMember}
             />
             {!isSearching && (
                 <>

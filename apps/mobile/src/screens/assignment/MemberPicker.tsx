@@ -16,7 +16,7 @@ import { useListHoldersQuery } from '../../store/endpoints/itemApi'
 interface MemberPickerProps {
     /** The members with this home site are listed first. */
     readonly siteId: string
-    readonly excludedMemberId?: string | null
+    readonly candidates: Member[]
     readonly selectedMemberId: string | undefined
     /** Scrolls with the rows. */
     readonly header?: ReactElement
@@ -25,7 +25,7 @@ interface MemberPickerProps {
 
 export function MemberPicker({
     siteId,
-    excludedMemberId,
+    candidates,
     selectedMemberId,
     header,
     onSelect,
@@ -35,13 +35,10 @@ export function MemberPicker({
     const { data: holdings } = useListHoldersQuery(undefined)
     const [search, setSearch] = useState('')
 
-    const candidates = members.filter(
-        ({ id, active, displayName }) =>
-            active &&
-            id !== excludedMemberId &&
-            isSearchMatch(displayName, search),
+    const matches = candidates.filter(({ displayName }) =>
+        isSearchMatch(displayName, search),
     )
-    const siteMembers = candidates.filter(
+    const siteMembers = matches.filter(
         ({ homeSiteId }) => homeSiteId === siteId,
     )
     const sections = [
@@ -52,19 +49,21 @@ export function MemberPicker({
                     ? 'assignment.otherMembers'
                     : 'assignment.members',
             ),
-            data: candidates.filter(({ homeSiteId }) => homeSiteId !== siteId),
+            data: matches.filter(({ homeSiteId }) => homeSiteId !== siteId),
         },
     ].filter(({ data }) => data.length > 0)
 
     return (
         <>
-            <PageBlock style={styles.search}>
-                <SearchField
-                    placeholder={t('assignment.searchMembers')}
-                    value={search}
-                    onChange={setSearch}
-                />
-            </PageBlock>
+            {candidates.length > 1 && (
+                <PageBlock style={styles.search}>
+                    <SearchField
+                        placeholder={t('assignment.searchMembers')}
+                        value={search}
+                        onChange={setSearch}
+                    />
+                </PageBlock>
+            )}
             <SectionList
                 sections={sections}
                 stickySectionHeadersEnabled={false}

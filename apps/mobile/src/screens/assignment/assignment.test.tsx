@@ -42,6 +42,28 @@ describe('Assign', () => {
         expect(screen.getAllByRole('radio')).toHaveLength(3)
     })
 
+    it('selects no member if there are several', async () => {
+        await openAssignSheet(createTeam())
+
+        expect(screen.queryByRole('radio', { checked: true })).toBeNull()
+    })
+
+    it('selects the only member', async () => {
+        const { server } = createTeam()
+        const { owner } = server.createOrganisation()
+
+        await renderApp(
+            { server },
+            { member: owner, url: `/items/${server.addItem(owner).id}/assign` },
+        )
+
+        expect(
+            screen.getByRole('button', {
+                name: `Assign to ${owner.displayName}`,
+            }),
+        ).toBeEnabled()
+    })
+
     it('filters the members by name', async () => {
         const team = createTeam()
         const app = await openAssignSheet(team)
