@@ -7,6 +7,7 @@ import {
 } from '@tapcrib/domain'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
 import { SubmitBar } from '../../components/controls/SubmitBar'
 import { ItemActionGate } from '../../components/items/ItemActionGate'
 import { ItemRow } from '../../components/items/ItemRow'
@@ -77,8 +78,10 @@ function ExtendForm({ item, assignment }: ExtendFormProps): ReactNode {
                 />
             }
         >
-            <ItemRow item={item} badge={null} />
-            <DueDateField dueAt={dueAt} onChange={setDueAt} />
+            <ScrollView>
+                <ItemRow item={item} badge={null} />
+                <DueDateField dueAt={dueAt} onChange={setDueAt} />
+            </ScrollView>
         </RouteSheet>
     )
 }
