@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { RADIUS, TOUCH_TARGET, useAppTheme } from '../../theme/theme'
 import { AppIcon, type IconName } from '../AppIcon'
 import { AppText, getTextColor, type TextTone } from '../AppText'
+import { OptionalPressable } from './OptionalPressable'
 
 const CHIP_HEIGHT = 36
 export const CHIP_HIT_SLOP = (TOUCH_TARGET - CHIP_HEIGHT) / 2
@@ -44,9 +44,7 @@ export function FilterChip({
         : { borderColor: outlineVariant }
 
     return (
-        <TouchableRipple
-            borderless
-            role={onPress && 'button'}
+        <OptionalPressable
             aria-label={accessibilityLabel}
             aria-selected={isSelected}
             hitSlop={{ top: CHIP_HIT_SLOP, bottom: CHIP_HIT_SLOP }}
@@ -74,7 +72,7 @@ export function FilterChip({
                     <AppIcon name="menu-down" size={18} color={color} />
                 )}
             </View>
-        </TouchableRipple>
+        </OptionalPressable>
     )
 }
 

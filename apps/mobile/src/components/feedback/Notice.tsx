@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { RADIUS, useAppTheme, type Tone } from '../../theme/theme'
 import { AppIcon, type IconName } from '../AppIcon'
 import { AppText } from '../AppText'
+import { OptionalPressable } from '../controls/OptionalPressable'
 import { TextButton } from '../controls/TextButton'
 
 interface NoticeProps {
@@ -27,58 +27,58 @@ export function Notice({
     action,
 }: NoticeProps): ReactNode {
     const { foreground, container } = useAppTheme().tones[tone]
-    const style = [styles.notice, { backgroundColor: container }]
     const isProblem = tone === 'danger' || tone === 'warning'
 
     useAnnouncement(isProblem && !onPress ? title : null)
 
-    const content = (
-        <>
-            <AppIcon name={icon} color={foreground} />
-            <View style={styles.texts}>
-                <AppText variant="titleSmall" tone={tone}>
-                    {title}
-                </AppText>
-                {text !== undefined && (
-                    <AppText variant="bodyMedium" tone={tone}>
-                        {text}
+    return (
+        <View
+            role={onPress ? undefined : 'alert'}
+            aria-live={onPress ? undefined : 'polite'}
+            style={[styles.notice, { backgroundColor: container }]}
+        >
+            <OptionalPressable
+                onPress={onPress}
+                style={[styles.message, action && styles.beforeAction]}
+            >
+                <AppIcon name={icon} color={foreground} />
+                <View style={styles.texts}>
+                    <AppText variant="titleSmall" tone={tone}>
+                        {title}
                     </AppText>
-                )}
-            </View>
-            {onPress && <AppIcon name="chevron-right" color={foreground} />}
+                    {text !== undefined && (
+                        <AppText variant="bodyMedium" tone={tone}>
+                            {text}
+                        </AppText>
+                    )}
+                </View>
+                {onPress && <AppIcon name="chevron-right" color={foreground} />}
+            </OptionalPressable>
             {action && (
                 <View style={styles.action}>
                     <TextButton {...action} tone={tone} />
                 </View>
             )}
-        </>
-    )
-
-    return onPress ? (
-        <TouchableRipple
-            borderless
-            role="button"
-            onPress={onPress}
-            style={style}
-        >
-            {content}
-        </TouchableRipple>
-    ) : (
-        <View role="alert" aria-live="polite" style={style}>
-            {content}
         </View>
     )
 }
 
 const styles = StyleSheet.create({
     notice: {
+        borderRadius: RADIUS.card,
+        overflow: 'hidden',
+        flexDirection: 'row',
+        alignItems: 'center',
+    },
+    message: {
+        flex: 1,
         minHeight: 52,
         paddingHorizontal: 16,
-        borderRadius: RADIUS.card,
         flexDirection: 'row',
         alignItems: 'center',
         gap: 12,
     },
+    beforeAction: { paddingRight: 0 },
     texts: { flex: 1, paddingVertical: 12 },
-    action: { marginHorizontal: -12 },
+    action: { paddingRight: 4 },
 })

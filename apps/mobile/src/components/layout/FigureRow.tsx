@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { useLanguage } from '../../i18n/useLanguage'
 import { RADIUS, useAppTheme, type Tone } from '../../theme/theme'
 import { AppText } from '../AppText'
+import { OptionalPressable } from '../controls/OptionalPressable'
 
 interface Figure {
     label: string
@@ -40,8 +40,16 @@ function FigureCell({
     const language = useLanguage()
     const valueText = value?.toLocaleString(language) ?? '–'
 
-    const content = (
-        <>
+    return (
+        <OptionalPressable
+            aria-label={`${label}: ${valueText}`}
+            aria-selected={isSelected}
+            onPress={onPress}
+            style={[
+                styles.cell,
+                isSelected && { backgroundColor: colors.secondaryContainer },
+            ]}
+        >
             <AppText variant="labelMedium" tone="muted">
                 {label}
             </AppText>
@@ -52,31 +60,7 @@ function FigureCell({
             >
                 {valueText}
             </AppText>
-        </>
-    )
-
-    return onPress ? (
-        <TouchableRipple
-            borderless
-            role="button"
-            aria-label={`${label}: ${valueText}`}
-            aria-selected={isSelected}
-            onPress={onPress}
-            style={[
-                styles.cell,
-                isSelected && { backgroundColor: colors.secondaryContainer },
-            ]}
-        >
-            {content}
-        </TouchableRipple>
-    ) : (
-        <View
-            accessible
-            aria-label={`${label}: ${valueText}`}
-            style={styles.cell}
-        >
-            {content}
-        </View>
+        </OptionalPressable>
     )
 }
 

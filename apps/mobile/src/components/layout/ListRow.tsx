@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { PAGE_MARGIN, useAppTheme } from '../../theme/theme'
 import { AppText, type TextTone } from '../AppText'
+import { OptionalPressable } from '../controls/OptionalPressable'
 
 /** The line limit of a title or subtitle at the default text size. */
 const MAX_LINE_COUNT = 3
@@ -47,39 +47,6 @@ export function ListRow({
     )
     const isHighlighted = isChecked && role !== 'switch'
 
-    const content = (
-        <View
-            style={[
-                styles.content,
-                isSpacious && styles.spacious,
-                action ? styles.beforeAction : null,
-            ]}
-        >
-            {leading}
-            <View style={styles.texts}>
-                <AppText
-                    variant={titleVariant}
-                    tone={titleTone}
-                    numberOfLines={maxLineCount}
-                    style={styles.title}
-                >
-                    {title}
-                </AppText>
-                {subtitle ? (
-                    <AppText
-                        variant="bodyMedium"
-                        tone="muted"
-                        numberOfLines={maxLineCount}
-                    >
-                        {subtitle}
-                    </AppText>
-                ) : null}
-                {detail}
-            </View>
-            {trailing}
-        </View>
-    )
-
     return (
         <View
             style={[
@@ -87,21 +54,44 @@ export function ListRow({
                 isHighlighted && { backgroundColor: colors.secondaryContainer },
             ]}
         >
-            {onPress ? (
-                <TouchableRipple
-                    role={role}
-                    aria-checked={isChecked}
-                    onPress={onPress}
-                    onLongPress={onLongPress}
-                    style={styles.main}
+            <OptionalPressable
+                role={role}
+                aria-checked={isChecked}
+                onPress={onPress}
+                onLongPress={onLongPress}
+                style={styles.main}
+            >
+                <View
+                    style={[
+                        styles.content,
+                        isSpacious && styles.spacious,
+                        action ? styles.beforeAction : null,
+                    ]}
                 >
-                    {content}
-                </TouchableRipple>
-            ) : (
-                <View accessible style={styles.main}>
-                    {content}
+                    {leading}
+                    <View style={styles.texts}>
+                        <AppText
+                            variant={titleVariant}
+                            tone={titleTone}
+                            numberOfLines={maxLineCount}
+                            style={styles.title}
+                        >
+                            {title}
+                        </AppText>
+                        {subtitle ? (
+                            <AppText
+                                variant="bodyMedium"
+                                tone="muted"
+                                numberOfLines={maxLineCount}
+                            >
+                                {subtitle}
+                            </AppText>
+                        ) : null}
+                        {detail}
+                    </View>
+                    {trailing}
                 </View>
-            )}
+            </OptionalPressable>
             {action && <View style={styles.action}>{action}</View>}
         </View>
     )

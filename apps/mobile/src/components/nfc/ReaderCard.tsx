@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { useServices } from '../../context/ServicesContext'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import type { TagReader } from '../../hooks/useTagReader'
 import { RADIUS, useAppTheme } from '../../theme/theme'
 import { AppIcon } from '../AppIcon'
 import { AppText } from '../AppText'
+import { OptionalPressable } from '../controls/OptionalPressable'
 import { ReadProblemNotice } from './ReadProblemNotice'
 
 interface ReaderCardProps {
@@ -37,33 +37,29 @@ export function ReaderCard({ headline, reader }: ReaderCardProps): ReactNode {
 
     return (
         <>
-            <TouchableRipple
-                borderless
-                role={onPress && 'button'}
+            <OptionalPressable
                 aria-live="polite"
                 onPress={onPress}
                 style={[styles.card, { backgroundColor }]}
             >
-                <>
-                    <AppIcon
-                        name={
-                            state === 'listening' || state === 'paused'
-                                ? 'cellphone-nfc'
-                                : 'cellphone-nfc-off'
-                        }
-                        size={44}
-                        color={color}
-                    />
-                    <View style={styles.texts}>
-                        <AppText variant="headlineSmall" style={{ color }}>
-                            {headline}
-                        </AppText>
-                        <AppText variant="bodyMedium" style={{ color }}>
-                            {t(`scan.readerStates.${state}`)}
-                        </AppText>
-                    </View>
-                </>
-            </TouchableRipple>
+                <AppIcon
+                    name={
+                        state === 'listening' || state === 'paused'
+                            ? 'cellphone-nfc'
+                            : 'cellphone-nfc-off'
+                    }
+                    size={44}
+                    color={color}
+                />
+                <View style={styles.texts}>
+                    <AppText variant="headlineSmall" style={{ color }}>
+                        {headline}
+                    </AppText>
+                    <AppText variant="bodyMedium" style={{ color }}>
+                        {t(`scan.readerStates.${state}`)}
+                    </AppText>
+                </View>
+            </OptionalPressable>
             {/* iOS ends every session after a minute, which the card shows as paused. */}
             {reader.problem !== 'timeout' && (
                 <ReadProblemNotice problem={reader.problem} />

@@ -9,9 +9,9 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { AppIcon, type IconName } from '../../components/AppIcon'
 import { AppText, type TextTone } from '../../components/AppText'
+import { OptionalPressable } from '../../components/controls/OptionalPressable'
 import { TonalCard } from '../../components/layout/TonalCard'
 import { useMembership } from '../../context/MemberContext'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
@@ -113,10 +113,13 @@ interface FactProps {
 
 function Fact({ icon, label, value, tone, onPress }: FactProps): ReactNode {
     const { colors } = useAppTheme()
-    const style = [styles.fact, useIsNarrow() && styles.fullWidth]
+    const isNarrow = useIsNarrow()
 
-    const content = (
-        <>
+    return (
+        <OptionalPressable
+            onPress={onPress}
+            style={[styles.fact, isNarrow && styles.fullWidth]}
+        >
             <AppIcon name={icon} color={colors.onSurfaceVariant} />
             <View style={styles.texts}>
                 <AppText variant="bodySmall" tone="muted">
@@ -130,22 +133,7 @@ function Fact({ icon, label, value, tone, onPress }: FactProps): ReactNode {
                     {value}
                 </AppText>
             </View>
-        </>
-    )
-
-    return onPress ? (
-        <TouchableRipple
-            borderless
-            role="button"
-            onPress={onPress}
-            style={style}
-        >
-            {content}
-        </TouchableRipple>
-    ) : (
-        <View accessible style={style}>
-            {content}
-        </View>
+        </OptionalPressable>
     )
 }
 
