@@ -52,6 +52,14 @@ describe('a dialog', () => {
         expect(screen.queryByRole('button', { name: 'Save' })).toBeNull()
     })
 
+    it('labels its backdrop with a translated text', async () => {
+        await openDiscardDialog()
+
+        expect(screen.getByTestId('modal-backdrop')).toHaveAccessibleName(
+            'Close',
+        )
+    })
+
     it('exposes the screen again when it closes', async () => {
         const app = await openDiscardDialog()
 
@@ -59,4 +67,12 @@ describe('a dialog', () => {
 
         expect(screen.getByRole('button', { name: 'Save' })).toBeVisible()
     })
+})
+
+it('does not report a listening reader as disabled', async () => {
+    const team = createTeam()
+
+    await renderApp(team, { member: team.admin, url: '/batch' })
+
+    expect(screen.getByText('0 scanned')).toBeEnabled()
 })

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
-import { Dialog } from 'react-native-paper'
 import { AppText } from '../AppText'
 import { TextButton } from '../controls/TextButton'
-import { DialogPortal } from './DialogHost'
-
-const MAX_HEIGHT_RATIO = 0.85
+import { DialogFrame } from './DialogFrame'
 
 interface ConfirmDialogProps {
     readonly title: string
@@ -34,20 +30,13 @@ export function ConfirmDialog({
     children,
 }: ConfirmDialogProps): ReactNode {
     const { t } = useTranslation()
-    // On iOS, Paper resolves a percentage against the dialog's own height.
-    const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO
 
     return (
-        <DialogPortal>
-            <Dialog visible onDismiss={onCancel} style={{ maxHeight }}>
-                <Dialog.Title maxFontSizeMultiplier={1.3}>{title}</Dialog.Title>
-                <ScrollView contentContainerStyle={styles.content}>
-                    <AppText variant="bodyMedium" tone="muted">
-                        {message}
-                    </AppText>
-                    {children}
-                </ScrollView>
-                <Dialog.Actions style={styles.actions}>
+        <DialogFrame
+            title={title}
+            onDismiss={onCancel}
+            buttons={
+                <>
                     <TextButton
                         label={cancelLabel ?? t('common.cancel')}
                         onPress={onCancel}
@@ -58,18 +47,13 @@ export function ConfirmDialog({
                         isBusy={isBusy}
                         onPress={onConfirm}
                     />
-                </Dialog.Actions>
-            </Dialog>
-        </DialogPortal>
+                </>
+            }
+        >
+            <AppText variant="bodyMedium" tone="muted">
+                {message}
+            </AppText>
+            {children}
+        </DialogFrame>
     )
 }
-
-const styles = StyleSheet.create({
-    content: { paddingHorizontal: 24, paddingBottom: 16, gap: 12 },
-    actions: {
-        flexWrap: 'wrap',
-        columnGap: 8,
-        paddingHorizontal: 16,
-        paddingBottom: 16,
-    },
-})

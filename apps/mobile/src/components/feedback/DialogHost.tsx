@@ -37,7 +37,7 @@ export function DialogHost({ children }: ChildrenProps): ReactNode {
     )
 }
 
-/** Renders a Paper `Dialog` in the nearest `DialogHost`, and closes the keyboard that would cover it. */
+/** Renders a dialog in the nearest `DialogHost`, and closes the keyboard that would cover it. */
 export function DialogPortal({ children }: ChildrenProps): ReactNode {
     const setDialogCount = use(DialogCountContext)
 
