@@ -18,7 +18,7 @@ interface CategoryFieldProps {
 
 /** A text field with chips for the most used categories. */
 export function CategoryField({
-    form: { control, setValue },
+    form: { control, setValue, setFocus },
 }: CategoryFieldProps): ReactNode {
     const { t } = useTranslation()
     const value = useWatch({ control, name: 'category' })
@@ -43,6 +43,11 @@ export function CategoryField({
                 name="category"
                 label={t('items.fields.category')}
                 maxLength={MAX_NAME_LENGTH}
+                enterKeyHint="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => {
+                    setFocus('serial')
+                }}
             />
             {suggestions.length > 0 && (
                 <View style={styles.suggestions}>

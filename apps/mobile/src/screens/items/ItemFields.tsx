@@ -34,7 +34,7 @@ export function ItemFields({
 }: ItemFieldsProps): ReactNode {
     const { t } = useTranslation()
     const { member, sites } = useMembership()
-    const { control } = form
+    const { control, setFocus } = form
     const tag = useController({ control, name: 'tagUid' })
     const site = useController({ control, name: 'siteId' })
     const photos = useController({ control, name: 'photoKeys' })
@@ -56,6 +56,11 @@ export function ItemFields({
                 maxLength={MAX_ITEM_NAME_LENGTH}
                 invalidMessage={t('items.nameRequired')}
                 autoFocus={itemId === undefined}
+                enterKeyHint="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => {
+                    setFocus('category')
+                }}
             />
             <CategoryField form={form} />
             <FormTextField
@@ -65,6 +70,7 @@ export function ItemFields({
                 maxLength={MAX_SERIAL_LENGTH}
                 autoCapitalize="characters"
                 autoCorrect={false}
+                enterKeyHint="done"
             />
             <SelectField
                 label={t('items.fields.site')}
