@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible'
 import { useIsShort } from '../../hooks/useIsShort'
 import type { Tone } from '../../theme/theme'
 import type { IconName } from '../AppIcon'
@@ -24,6 +25,8 @@ export function MessageState({
     children,
 }: MessageStateProps): ReactNode {
     const iconSize = useIsShort() ? 64 : 96
+    // Above the keyboard, the icon would push the title out of view.
+    const isIconHidden = useIsKeyboardVisible()
 
     return (
         <ScrollView
@@ -31,7 +34,9 @@ export function MessageState({
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
         >
-            <IconCircle icon={icon} tone={tone} size={iconSize} />
+            {!isIconHidden && (
+                <IconCircle icon={icon} tone={tone} size={iconSize} />
+            )}
             <AppText variant="titleMedium" role="heading" style={styles.title}>
                 {title}
             </AppText>

@@ -5,7 +5,6 @@ import {
 } from 'expo-router/react-navigation'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard } from 'react-native'
 import { ConfirmDialog } from '../feedback/ConfirmDialog'
 
 interface DiscardGuardProps {
@@ -23,7 +22,6 @@ export function DiscardGuard({
     )
 
     usePreventRemove(hasUnsavedChanges, ({ data }) => {
-        Keyboard.dismiss()
         setBlockedAction(data.action)
     })
 

@@ -1,6 +1,7 @@
 import { use, type ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PAGE_MARGIN } from '../../theme/theme'
 import { FooterHeightContext } from '../layout/Screen'
 
@@ -19,6 +20,7 @@ export function FormScrollView({
     children,
 }: FormScrollViewProps): ReactNode {
     const footerHeight = use(FooterHeightContext)
+    const insets = useSafeAreaInsets()
     const scrollProps = {
         keyboardShouldPersistTaps: 'handled',
         contentContainerStyle: styles.content,
@@ -31,6 +33,8 @@ export function FormScrollView({
         <KeyboardAwareScrollView
             {...scrollProps}
             bottomOffset={footerHeight + FIELD_CLEARANCE}
+            // The scroll view already ends above the bottom inset.
+            extraKeyboardSpace={-insets.bottom}
         />
     )
 }

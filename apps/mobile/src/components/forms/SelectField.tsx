@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Keyboard, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { RADIUS, useAppTheme } from '../../theme/theme'
@@ -39,10 +39,7 @@ export function SelectField<Value extends string | null | undefined>({
                 role="button"
                 aria-label={valueLabel ? `${label}: ${valueLabel}` : label}
                 disabled={isReadOnly}
-                onPress={() => {
-                    Keyboard.dismiss()
-                    sheet.onOpen()
-                }}
+                onPress={sheet.onOpen}
                 style={[
                     styles.field,
                     hasFloatingLabel && styles.belowLabel,
@@ -71,7 +68,6 @@ export function SelectField<Value extends string | null | undefined>({
                     variant="bodySmall"
                     tone="muted"
                     aria-hidden
-
                     style={[styles.label, { backgroundColor }]}
                 >
                     {label}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react'
-import { Modal } from 'react-native'
+import { useEffect, type ReactNode } from 'react'
+import { Keyboard, Modal } from 'react-native'
 import { SheetFrame, type SheetContentProps } from './SheetFrame'
 
 interface ModalSheetProps extends SheetContentProps {
@@ -8,6 +8,11 @@ interface ModalSheetProps extends SheetContentProps {
 
 /** A sheet that belongs to the current screen, and is open while it is mounted. */
 export function ModalSheet(props: ModalSheetProps): ReactNode {
+    // The keyboard belongs to a field that the sheet covers.
+    useEffect(() => {
+        Keyboard.dismiss()
+    }, [])
+
     return (
         <Modal
             transparent

@@ -1,6 +1,9 @@
 import { createContext, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import {
+    KeyboardAvoidingView,
+    KeyboardStickyView,
+} from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAppTheme } from '../../theme/theme'
 import { BottomOverlay } from './BottomOverlay'
@@ -14,6 +17,8 @@ interface ScreenProps {
     /** An `ActionBar`, which stays above the keyboard. */
     readonly footer?: ReactNode
     readonly isFooterTinted?: boolean
+    /** Shrinks `children` to the space above the keyboard. A `FormScrollView` scrolls instead. */
+    readonly hasSearch?: boolean
     readonly children: ReactNode
 }
 
@@ -22,6 +27,7 @@ export function Screen({
     header,
     footer,
     isFooterTinted = true,
+    hasSearch = false,
     children,
 }: ScreenProps): ReactNode {
     const { colors } = useAppTheme()
@@ -29,25 +35,35 @@ export function Screen({
     const [footerHeight, setFooterHeight] = useState(0)
     const footerColor =
         footer && isFooterTinted ? colors.elevation.level2 : colors.background
+    // The keyboard covers the bottom inset.
+    const stickyOffset = { opened: insets.bottom }
 
     return (
-        <KeyboardAvoidingView
-            behavior="padding"
-            // The keyboard covers the bottom inset.
-            keyboardVerticalOffset={-insets.bottom}
+        <View
             style={[
                 styles.fill,
                 { backgroundColor: colors.background, paddingTop: insets.top },
             ]}
         >
             {header}
-            <View style={styles.fill}>
+            <KeyboardAvoidingView
+                enabled={hasSearch}
+                behavior="padding"
+                keyboardVerticalOffset={footerHeight}
+                style={styles.fill}
+            >
                 <FooterHeightContext value={footerHeight}>
                     {children}
                 </FooterHeightContext>
-                <BottomOverlay />
-            </View>
-            <View
+                <KeyboardStickyView
+                    offset={stickyOffset}
+                    style={styles.overlay}
+                >
+                    <BottomOverlay />
+                </KeyboardStickyView>
+            </KeyboardAvoidingView>
+            <KeyboardStickyView
+                offset={stickyOffset}
                 style={{
                     backgroundColor: footerColor,
                     paddingBottom: insets.bottom,
@@ -60,11 +76,12 @@ export function Screen({
                 >
                     {footer}
                 </View>
-            </View>
-        </KeyboardAvoidingView>
+            </KeyboardStickyView>
+        </View>
     )
 }
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 })

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAppTheme } from '../../theme/theme'
 import { FirstSyncNotice } from '../sync/FirstSyncNotice'
@@ -32,10 +33,10 @@ export function TabScreen({
         >
             {header}
             <FirstSyncNotice />
-            <View style={styles.fill}>
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 {children}
                 <BottomOverlay floatingButton={floatingButton} />
-            </View>
+            </KeyboardAvoidingView>
             <View style={{ backgroundColor: colors.elevation.level2 }}>
                 {footer}
             </View>

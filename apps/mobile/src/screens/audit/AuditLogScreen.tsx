@@ -93,6 +93,7 @@ export function AuditLogScreen(): ReactNode {
 
     return (
         <Screen
+            hasSearch
             header={
                 <ScreenHeader title={t('navigation.auditLog')}>
                     <IconAction

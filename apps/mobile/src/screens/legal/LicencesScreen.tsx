@@ -1,7 +1,6 @@
 import { isSearchMatch } from '@tapcrib/domain'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { FormScrollView } from '../../components/forms/FormScrollView'
 import { Chevron } from '../../components/layout/IconRow'
@@ -20,7 +19,10 @@ export function LicencesScreen(): ReactNode {
     const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null)
 
     return (
-        <Screen header={<ScreenHeader title={t('navigation.licences')} />}>
+        <Screen
+            hasSearch
+            header={<ScreenHeader title={t('navigation.licences')} />}
+        >
             <SearchableList
                 intro={t('legal.intro', { count: packages.length })}
                 placeholder={t('legal.search')}
@@ -35,7 +37,6 @@ export function LicencesScreen(): ReactNode {
                         subtitle={row.licence}
                         trailing={<Chevron />}
                         onPress={() => {
-                            Keyboard.dismiss()
                             setOpenPackage(row)
                         }}
                     />

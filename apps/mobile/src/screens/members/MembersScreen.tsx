@@ -38,6 +38,7 @@ export function MembersScreen(): ReactNode {
 
     return (
         <Screen
+            hasSearch
             header={<ScreenHeader title={t('members.title')} />}
             footer={
                 isListLoaded &&

@@ -9,7 +9,7 @@ export function SearchScreen(): ReactNode {
     const { t } = useTranslation()
 
     return (
-        <Screen header={<ScreenHeader title={t('common.search')} />}>
+        <Screen hasSearch header={<ScreenHeader title={t('common.search')} />}>
             <ItemSearch autoFocus>
                 <MessageState
                     icon="magnify"

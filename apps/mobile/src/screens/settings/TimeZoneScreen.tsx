@@ -32,6 +32,7 @@ export function TimeZoneScreen(): ReactNode {
 
     return (
         <Screen
+            hasSearch
             header={<ScreenHeader title={t('settings.timeZone.title')} />}
             footer={
                 <RequestBar
