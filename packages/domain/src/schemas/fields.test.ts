@@ -39,6 +39,21 @@ describe('createObjectSchema', () => {
         expect(parseInput(schema, input).value).toStrictEqual({ isOpen: true })
     })
 
+    it.each([
+        ['concat', schema.concat(createObjectSchema({ isNew: booleanField }))],
+        ['shape', schema.shape({ isNew: booleanField })],
+    ])('keeps a field that %s adds', (_methodName, extendedSchema) => {
+        const input = { isOpen: true, isNew: false }
+
+        expect(parseInput(extendedSchema, input).value).toEqual(input)
+    })
+
+    it('drops a field that omit removes', () => {
+        expect(
+            parseInput(schema.omit(['isOpen']), { isOpen: 7 }).value,
+        ).toEqual({})
+    })
+
     it.each([[null], ['{}'], [[]], [1]])(
         'reports %j as an invalid body',
         (input) => {

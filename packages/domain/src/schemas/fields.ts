@@ -70,11 +70,11 @@ export function createObjectSchema<Shape extends yup.ObjectShape>(
     return yup
         .object(shape)
         .typeError('${path} must be an object')
-        .transform((value: unknown) =>
+        .transform((value: unknown, _originalValue, { fields }) =>
             isRecord(value)
                 ? Object.fromEntries(
                       Object.entries(value).filter(([key]) =>
-                          Object.hasOwn(shape, key),
+                          Object.hasOwn(fields, key),
                       ),
                   )
                 : value,
