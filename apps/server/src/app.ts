@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance } from 'fastify'
 import type { Pool } from 'pg'
 import type { Clock } from './clock'
 import type { AppConfig } from './config'
+import { sendClientError } from './http/clientErrors'
 import type { Mailer } from './mailer'
 import { registerAccountRoutes } from './modules/account/routes'
 import { registerActionRoutes } from './modules/actions/routes'
@@ -56,6 +57,7 @@ export async function buildApp(
         bodyLimit: MAX_BODY_BYTES,
         requestTimeout: REQUEST_TIMEOUT_MS,
         frameworkErrors: sendError,
+        clientErrorHandler: sendClientError,
         // Fastify's own 503 lacks the API's error body, so requests are served until the last connection closes.
         return503OnClosing: false,
     })
