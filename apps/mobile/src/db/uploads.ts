@@ -1,7 +1,17 @@
-import { and, desc, eq, inArray, ne, not, notInArray, sql } from 'drizzle-orm'
+import {
+    and,
+    desc,
+    eq,
+    inArray,
+    ne,
+    not,
+    notExists,
+    notInArray,
+    sql,
+} from 'drizzle-orm'
 import type { Database } from '../services/services'
 import { isAnyOf } from './bulk'
-import { uploads } from './schema'
+import { outbox, uploads } from './schema'
 
 export type Upload = typeof uploads.$inferSelect
 
@@ -28,15 +38,34 @@ export function listUnsentUploads(database: Database, email: string): Upload[] {
         .all()
 }
 
-/** Lists `waiting` oldest first, then `failed` in random order, so that no photo blocks another. */
+/**
+ * Lists `waiting` oldest first, then `failed` in random order, so that no photo blocks another.
+ * Omits the photos of an item with a waiting action, because the server deletes an upload that stays unattached.
+ */
 export function listRetryableUploads(
     database: Database,
     memberId: string,
 ): Upload[] {
+    const waitingActions = database
+        .select()
+        .from(outbox)
+        .where(
+            and(
+                eq(outbox.itemId, uploads.itemId),
+                eq(outbox.memberId, memberId),
+                eq(outbox.status, 'waiting'),
+            ),
+        )
     return database
         .select()
         .from(uploads)
-        .where(and(eq(uploads.memberId, memberId), IS_RETRYABLE))
+        .where(
+            and(
+                eq(uploads.memberId, memberId),
+                IS_RETRYABLE,
+                notExists(waitingActions),
+            ),
+        )
         .orderBy(
             desc(uploads.status),
             sql`iif(${uploads.status} = 'failed', random(), ${uploads.sequence})`,

@@ -54,6 +54,28 @@ describe('while offline', () => {
     })
 })
 
+describe('a photo whose action is unanswered', () => {
+    it('is not uploaded', async () => {
+        const app = await renderItemForm()
+        app.server.failRequests('POST /sync', { code: 'unavailable' })
+
+        await savePhotos(app)
+
+        expect(listSentKeys(app)).toEqual([])
+    })
+
+    it('is uploaded as soon as the answer arrives', async () => {
+        const app = await renderItemForm()
+        const resumeRequests = app.server.pauseRequests('POST /sync')
+        await savePhotos(app)
+
+        resumeRequests()
+        await advanceTime()
+
+        expect(listSentKeys(app)).toHaveLength(1)
+    })
+})
+
 it('sends a later action while an upload is unanswered', async () => {
     const app = await renderItemForm()
     app.server.pauseRequests('POST /media')

@@ -16,7 +16,7 @@ export function addBackgroundLoops(startListening: StartListening): void {
     addLoop(
         startListening,
         syncPhotos,
-        ({ sync }) => sync.requestCount + sync.recoveryCount,
+        ({ sync }) => sync.requestCount + sync.uploadRequestCount,
     )
 }
 

@@ -23,8 +23,8 @@ interface SyncState extends LocalStatus {
     isSyncing: boolean
     /** Incremented to wake the sync loop and the upload loop. */
     requestCount: number
-    /** Incremented when the connection or the server is back, to wake the upload loop. */
-    recoveryCount: number
+    /** Incremented to wake only the upload loop. */
+    uploadRequestCount: number
     /** The failure of the latest sync. */
     failure: Failure | null
 }
@@ -39,7 +39,7 @@ const initialState: SyncState = {
     isOnline: true,
     isSyncing: false,
     requestCount: 0,
-    recoveryCount: 0,
+    uploadRequestCount: 0,
     failure: null,
 }
 
@@ -58,7 +58,7 @@ export const syncSlice = createSlice({
             { payload: isOnline }: PayloadAction<boolean>,
         ) {
             if (isOnline && !state.isOnline) {
-                state.recoveryCount += 1
+                state.uploadRequestCount += 1
             }
             state.isOnline = isOnline
         },
@@ -68,12 +68,15 @@ export const syncSlice = createSlice({
         syncStarted(state) {
             state.isSyncing = true
         },
+        actionsPushed(state) {
+            state.uploadRequestCount += 1
+        },
         syncFinished(
             state,
             { payload: failure }: PayloadAction<Failure | null>,
         ) {
             if (state.failure && !failure) {
-                state.recoveryCount += 1
+                state.uploadRequestCount += 1
             }
             state.isSyncing = false
             state.failure = failure
@@ -102,6 +105,7 @@ export const {
     connectionChanged,
     syncRequested,
     syncStarted,
+    actionsPushed,
     syncFinished,
     localStatusLoaded,
 } = syncSlice.actions

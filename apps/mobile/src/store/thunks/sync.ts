@@ -10,6 +10,7 @@ import type { SyncContext } from '../../sync/SyncContext'
 import { selectLoopKey } from '../selectLoopKey'
 import { membershipUpdated, selectMembership } from '../slices/session'
 import {
+    actionsPushed,
     appStateChanged,
     syncFinished,
     syncRequested,
@@ -98,6 +99,7 @@ export function syncItems(signal?: AbortSignal): AppThunk<Promise<boolean>> {
 function pushOutbox(context: SyncContext): AppThunk<Promise<void>> {
     return (dispatch) =>
         pushActions(context, () => {
+            dispatch(actionsPushed())
             dispatch(loadLocalStatus())
             dispatch(invalidateItemQueries())
             dispatch(invalidateActivityQueries())
