@@ -1,12 +1,8 @@
 import { randomBytes } from 'node:crypto'
-import {
-    SESSION_IDLE_DAYS,
-    type IsoTimestamp,
-    type Member,
-} from '@tapcrib/domain'
-import { addHours } from 'date-fns/addHours'
+import { SESSION_IDLE_DAYS, type Member } from '@tapcrib/domain'
 import { subMinutes } from 'date-fns/subMinutes'
 import { and, eq, gt, lt, sql } from 'drizzle-orm'
+import { addElapsedDays } from '../../clock'
 import type {
     MemberContext,
     TransactionContext,
@@ -66,10 +62,6 @@ const selectMembership = defineStatement((db) =>
         .prepare('select_membership'),
 )
 
-function getSessionExpiry(now: IsoTimestamp): IsoTimestamp {
-    return addHours(now, SESSION_IDLE_DAYS * 24).toISOString()
-}
-
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(
     { db, now }: TransactionContext,
@@ -79,7 +71,7 @@ export async function createSession(
     await db.insert(sessions).values({
         tokenHash: hashText(token),
         userId,
-        expiresAt: getSessionExpiry(now),
+        expiresAt: addElapsedDays(now, SESSION_IDLE_DAYS),
     })
     return token
 }
@@ -89,7 +81,7 @@ export async function resumeSession(
     { db, now }: TransactionContext,
     token: string,
 ): Promise<Omit<UserContext, keyof TransactionContext> | undefined> {
-    const expiresAt = getSessionExpiry(now)
+    const expiresAt = addElapsedDays(now, SESSION_IDLE_DAYS)
     const [session] = await selectSession(db).execute({
         tokenHash: hashText(token),
         now,

@@ -10,8 +10,8 @@ import {
     type IsoTimestamp,
     type OrganisationEventType,
 } from '@tapcrib/domain'
-import { addHours } from 'date-fns/addHours'
 import { and, desc, eq, gt, isNull, type SQL } from 'drizzle-orm'
+import { addElapsedDays } from '../../clock'
 import type { MemberContext, WriteContext } from '../../context'
 import { invites } from '../../db/schema'
 import { ForbiddenError, NotFoundError } from '../../http/errors'
@@ -64,7 +64,7 @@ export async function createInvite(
         role,
         homeSiteId,
         createdBy: member.id,
-        expiresAt: addHours(now, INVITE_VALID_DAYS * 24).toISOString(),
+        expiresAt: addElapsedDays(now, INVITE_VALID_DAYS),
         usedBy: null,
     }
     await db.insert(invites).values(invite)

@@ -1,13 +1,10 @@
-import { randomUUID } from 'node:crypto'
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { isRecord } from '@tapcrib/domain'
 import type { AppConfig } from '../../config'
 import { HttpError, NotFoundError } from '../../http/errors'
-import { getMediaDirectory } from '../organisations/service'
+import { generateStagingPath, getOrganisationDirectory } from './directories'
 import { PHOTO_SIZES, type EncodedPhoto, type PhotoSize } from './encodePhoto'
-
-export const STAGING_DIRECTORY_PREFIX = 'upload-'
 
 export interface PhotoId {
     orgId: string
@@ -23,14 +20,10 @@ export async function runWithStagedPhoto(
     photo: EncodedPhoto,
     work: (publishPhoto: PublishPhoto) => Promise<void>,
 ): Promise<void> {
-    // It is on the same file system as the final paths, so a rename is atomic.
-    const stagingDirectory = join(
-        config.mediaDirectory,
-        STAGING_DIRECTORY_PREFIX + randomUUID(),
-    )
+    const stagingDirectory = generateStagingPath(config)
 
     async function publishPhoto(photoId: PhotoId): Promise<void> {
-        const directory = getMediaDirectory(config, photoId.orgId)
+        const directory = getOrganisationDirectory(config, photoId.orgId)
         await mkdir(directory, { recursive: true })
         for (const size of PHOTO_SIZES) {
             await rename(
@@ -86,7 +79,7 @@ function getPhotoPath(
     { orgId, key }: PhotoId,
     size: PhotoSize,
 ): string {
-    return join(getMediaDirectory(config, orgId), `${key}.${size}.jpg`)
+    return join(getOrganisationDirectory(config, orgId), `${key}.${size}.jpg`)
 }
 
 async function syncDirectory(directory: string): Promise<void> {

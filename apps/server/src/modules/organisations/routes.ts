@@ -5,9 +5,9 @@ import {
 import type { FastifyInstance } from 'fastify'
 import { getDeviceId, getIdParam, validateInput } from '../../http/input'
 import { runAsUser, runLongWrite, writeAsMember } from '../../http/transactions'
+import { deleteOrganisationDirectory } from '../media/directories'
 import {
     createOrganisation,
-    deleteMediaDirectory,
     deleteOrganisation,
     updateOrganisation,
 } from './service'
@@ -43,7 +43,7 @@ export function registerOrganisationRoutes(app: FastifyInstance): void {
             await runLongWrite(request, (context) =>
                 deleteOrganisation(context, getIdParam(request)),
             )
-            await deleteMediaDirectory(request, getIdParam(request))
+            await deleteOrganisationDirectory(request, getIdParam(request))
             return reply.code(204).send()
         },
     )

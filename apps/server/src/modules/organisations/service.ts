@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto'
-import { rm } from 'node:fs/promises'
-import { join } from 'node:path'
 import {
     listFieldChanges,
     type CreateOrganisationInput,
@@ -10,8 +8,6 @@ import {
     type UpdateOrganisationInput,
 } from '@tapcrib/domain'
 import { eq } from 'drizzle-orm'
-import type { FastifyRequest } from 'fastify'
-import type { AppConfig } from '../../config'
 import type { UserContext, WriteContext } from '../../context'
 import { discardCachedPlans } from '../../db/database'
 import { bypassRowSecurity } from '../../db/rowSecurity'
@@ -104,27 +100,6 @@ export async function deleteOrganisation(
     await bypassRowSecurity(context.db)
     await discardCachedPlans(context.db)
     await context.db.delete(organisations).where(eq(organisations.id, orgId))
-}
-
-/** Call this after `deleteOrganisation` has committed, because a rollback could not restore the files. */
-export async function deleteMediaDirectory(
-    { server, log }: FastifyRequest,
-    orgId: string,
-): Promise<void> {
-    const directory = getMediaDirectory(server.dependencies.config, orgId)
-    try {
-        await rm(directory, { recursive: true, force: true })
-    } catch (error) {
-        log.error(
-            { err: error, directory },
-            'Deleting the media directory failed',
-        )
-    }
-}
-
-/** Returns the directory that holds all photo files of the organisation. */
-export function getMediaDirectory(config: AppConfig, orgId: string): string {
-    return join(config.mediaDirectory, orgId)
 }
 
 function assertOwnOrganisation(

@@ -14,7 +14,7 @@ import {
 } from '../account/deleteAccountWithCode'
 import { buildDeletionMail } from '../account/deletionMail'
 import { enforceIpAddressLimit, sendSignInCode } from '../auth/service'
-import { deleteMediaDirectory } from '../organisations/service'
+import { deleteOrganisationDirectory } from '../media/directories'
 import {
     buildCodePage,
     buildEmailPage,
@@ -71,7 +71,7 @@ async function confirmDeletion(request: FastifyRequest): Promise<PageBuilder> {
             typedName,
         )
         if (deletedOrgId) {
-            await deleteMediaDirectory(request, deletedOrgId)
+            await deleteOrganisationDirectory(request, deletedOrgId)
         }
         return ({ texts: { deletion } }) =>
             hasAccount

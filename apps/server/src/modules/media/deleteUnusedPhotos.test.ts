@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { readdir } from 'node:fs/promises'
-import { expect, it } from 'vitest'
+import { describe, expect, it } from 'vitest'
 import { readBody } from '../../test/client'
+import { runWhileLocked, waitUntilBlocked } from '../../test/concurrency'
 import {
     buildAction,
     buildCreateAction,
@@ -11,7 +12,7 @@ import {
     pushActions,
 } from '../../test/fixtures'
 import { createTestServer } from '../../test/testServer'
-import { deleteRemovedPhotos } from './deleteRemovedPhotos'
+import { deleteUnusedPhotos } from './deleteUnusedPhotos'
 import { createJpeg, postPhoto, uploadPhoto } from './test/photos'
 
 const server = await createTestServer()
@@ -22,9 +23,15 @@ async function attachAndRemovePhoto(key) {
     await readBody(owner.post('/items', { id, removedPhotoKeys: [key] }))
 }
 
+function createConflictWithPhoto(key) {
+    return pushActions(owner, [
+        buildCreateAction(owner, { photoKeys: [key], siteId: randomUUID() }),
+    ])
+}
+
 async function runCleanupAfter(duration) {
     server.advanceTime(duration)
-    await deleteRemovedPhotos(server.app.dependencies)
+    await deleteUnusedPhotos(server.app.dependencies)
 }
 
 async function countFiles(key) {
@@ -57,14 +64,6 @@ it('lets a deleted photo be uploaded again', async () => {
     expect(await countFiles(key)).toBe(2)
 })
 
-it('keeps a photo that was never attached', async () => {
-    const key = await uploadPhoto(owner)
-
-    await runCleanupAfter({ years: 1 })
-
-    expect(await countFiles(key)).toBe(2)
-})
-
 it('keeps a photo that its item lists', async () => {
     const key = await uploadPhoto(owner)
     await createItem(owner, { photoKeys: [key] })
@@ -91,12 +90,52 @@ it("keeps the photo of a report, even if the report has its item's id", async ()
 
 it('keeps a removed photo that a conflict lists', async () => {
     const key = await uploadPhoto(owner)
-    await pushActions(owner, [
-        buildCreateAction(owner, { photoKeys: [key], siteId: randomUUID() }),
-    ])
+    await createConflictWithPhoto(key)
     await attachAndRemovePhoto(key)
 
     await runCleanupAfter({ years: 1 })
 
     expect(await countFiles(key)).toBe(2)
+})
+
+describe('an upload that no applied action lists', () => {
+    it.each([
+        { days: 89, fileCount: 2 },
+        { days: 90, fileCount: 0 },
+    ])('has $fileCount files after $days days', async ({ days, fileCount }) => {
+        const key = await uploadPhoto(owner)
+
+        await runCleanupAfter({ days })
+
+        expect(await countFiles(key)).toBe(fileCount)
+    })
+
+    it('is kept if a conflict lists it', async () => {
+        const key = await uploadPhoto(owner)
+        await createConflictWithPhoto(key)
+
+        await runCleanupAfter({ years: 1 })
+
+        expect(await countFiles(key)).toBe(2)
+    })
+
+    it('is kept if an action attaches it during the cleanup', async () => {
+        const key = await uploadPhoto(owner)
+        const pendingOperations = []
+
+        // The action has locked the photo's row when it blocks on the events.
+        await runWhileLocked(
+            server,
+            async () => {
+                pendingOperations.push(createItem(owner, { photoKeys: [key] }))
+                await waitUntilBlocked(server, 1)
+                pendingOperations.push(runCleanupAfter({ years: 1 }))
+                await waitUntilBlocked(server, 2)
+            },
+            'lock events in share mode',
+        )
+        await Promise.all(pendingOperations)
+
+        expect(await countFiles(key)).toBe(2)
+    })
 })
