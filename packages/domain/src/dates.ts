@@ -13,6 +13,12 @@ export type IsoDate = string
 /** A UTC timestamp as `toISOString` formats it. Values compare correctly as strings. */
 export type IsoTimestamp = string
 
+/** Both dates are included. */
+export interface DateRange {
+    fromDate: IsoDate
+    toDate: IsoDate
+}
+
 export function isIsoDate(text: string): boolean {
     return /^[1-9]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text))
 }
@@ -44,6 +50,15 @@ export function countDaysBetween(fromDate: IsoDate, toDate: IsoDate): number {
         parseIsoDate(toDate),
         parseIsoDate(fromDate),
     )
+}
+
+/** Returns the range of `dayCount` days that ends on `today`. */
+export function getLastDays(dayCount: number, today: IsoDate): DateRange {
+    return { fromDate: addCalendarDays(today, 1 - dayCount), toDate: today }
+}
+
+export function countRangeDays({ fromDate, toDate }: DateRange): number {
+    return countDaysBetween(fromDate, toDate) + 1
 }
 
 export function getLatestDueDate(today: IsoDate): IsoDate {

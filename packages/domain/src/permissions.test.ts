@@ -75,7 +75,7 @@ describe('isLastOwner', () => {
         [{ role: 'owner', active: true }, false],
         [{ role: 'owner', active: false }, true],
         [{ role: 'admin', active: true }, true],
-    ])('beside the member %j is %s', (other, expected) => {
+    ])('with the other member %j returns %s', (other, expected) => {
         expect(isLastOwner(owner, [owner, { id: 'b', ...other }])).toBe(
             expected,
         )

@@ -131,7 +131,7 @@ describe('random action sequences', () => {
         })
     })
 
-    it('never date an event later than its receipt', () => {
+    it('never log an event whose at is later than its receivedAt', () => {
         assertInvariant(({ events }) => {
             expect(
                 events.filter(({ at, receivedAt }) => at > receivedAt),

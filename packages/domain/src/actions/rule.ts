@@ -4,7 +4,7 @@ import type { EventDetails, ItemEventType } from '../records/event'
 import type { Assignment, Item, MaintenanceReport } from '../records/item'
 import type { Refusal } from './refusal'
 
-/** The facts outside an item that the item rules depend on. */
+/** The data outside an item that the item rules depend on. */
 export interface ActionContext {
     actor: Actor
     /** The server's time. On the phone, the action's own timestamp. */

@@ -13,7 +13,7 @@ export type ColumnMapping = Record<ImportField, number | null>
 /** The value of `headerRowNumber` for a table whose first row is data. */
 export const NO_HEADER_ROW = 0
 
-/** The form fields beside `file`. The server guesses an omitted sheet, header row or mapping. */
+/** The form fields other than `file`. The server detects an omitted sheet, header row or mapping. */
 export interface ImportOptions {
     sheetName?: string
     headerRowNumber?: number

@@ -1,10 +1,11 @@
-import * as yup from 'yup'
-import { addCalendarDays, countDaysBetween, type IsoDate } from '../dates'
+import type { InferType } from 'yup'
+import type { DateRange, IsoDate } from '../dates'
 import type { AuditEvent } from '../records/event'
 import type { Item } from '../records/item'
 import { createObjectSchema, idField } from '../schemas/fields'
 import {
     dateRangeFields,
+    flagField,
     pageFields,
     type PageRequest,
 } from '../schemas/queries'
@@ -29,9 +30,9 @@ export const reportQuerySchema = createObjectSchema({
     ...dateRangeFields,
     siteId: idField,
     /** Omits the summary, which takes longer to compute than a page. */
-    rowsOnly: yup.boolean(),
+    rowsOnly: flagField,
 })
-export type ReportQuery = yup.InferType<typeof reportQuerySchema>
+export type ReportQuery = InferType<typeof reportQuerySchema>
 export type ReportFilter = Omit<ReportQuery, keyof PageRequest | 'rowsOnly'>
 
 /** An event with its `at` in the organisation's time zone, which a phone cannot compute reliably. */
@@ -58,21 +59,6 @@ export interface OverdueReportRow
 }
 
 export type BucketUnit = 'day' | 'week' | 'month'
-
-/** Both dates are included. */
-export interface DateRange {
-    fromDate: IsoDate
-    toDate: IsoDate
-}
-
-/** Returns the range of `dayCount` days that ends on `today`. */
-export function getLastDays(dayCount: number, today: IsoDate): DateRange {
-    return { fromDate: addCalendarDays(today, 1 - dayCount), toDate: today }
-}
-
-export function countRangeDays({ fromDate, toDate }: DateRange): number {
-    return countDaysBetween(fromDate, toDate) + 1
-}
 
 export interface PeriodBucket extends DateRange {
     count: number

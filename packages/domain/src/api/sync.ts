@@ -9,6 +9,7 @@ import type { Member, Organisation, Site } from '../records/organisation'
 import { createEnumField, createObjectSchema } from '../schemas/fields'
 import type { FieldErrors } from '../schemas/parseInput'
 import { pageFields } from '../schemas/queries'
+import type { Page } from './responses'
 
 /** `parseAction` validates each element, so that a malformed action affects no other. */
 export const pushRequestSchema = createObjectSchema({
@@ -91,8 +92,6 @@ export interface Conflict {
 }
 
 /** `GET /conflicts`, newest first. */
-export interface ConflictPage {
-    rows: Conflict[]
-    nextCursor: string | null
+export interface ConflictPage extends Page<Conflict> {
     openCount: number
 }

@@ -17,7 +17,9 @@ import {
 } from './fields'
 
 /** Accepts the query string values `true`, `false`, `1` and `0`. */
-const flagField = yup.boolean().typeError('${path} must be true or false')
+export const flagField = yup
+    .boolean()
+    .typeError('${path} must be true or false')
 const searchField = createTextField(MAX_SEARCH_LENGTH)
 
 export const pageFields = {

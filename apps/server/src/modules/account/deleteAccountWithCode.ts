@@ -6,7 +6,7 @@ import { users } from '../../db/schema'
 import { runWithSignInCode } from '../auth/service'
 import { findOtherOwner } from '../members/service'
 import { deleteOrganisation } from '../organisations/service'
-import { deleteAccount, lockMembership } from './service'
+import { deleteAccount, lockMembership } from './deleteAccount'
 
 const WEB_DEVICE_ID = 'web'
 

@@ -2,7 +2,8 @@ import { updateProfileSchema } from '@tapcrib/domain'
 import type { FastifyInstance } from 'fastify'
 import { getDeviceId, validateInput } from '../../http/input'
 import { beginWrite, runAsUser } from '../../http/transactions'
-import { deleteAccount, getProfile, updateProfile } from './service'
+import { deleteAccount } from './deleteAccount'
+import { getProfile, updateProfile } from './profile'
 
 export function registerAccountRoutes(app: FastifyInstance): void {
     app.get('/me', { config: { access: 'user' } }, (request) =>

@@ -11,7 +11,7 @@ import { HttpError, UnauthorizedError } from '../../http/errors'
 import { findActiveMemberOfUser, upsertUser } from '../account/queries'
 import {
     consumeRateLimit,
-    refundRateLimitHits,
+    deleteRateLimitHits,
     type RateLimit,
 } from '../rateLimits/service'
 import { createSession } from './sessions'
@@ -71,7 +71,7 @@ export async function sendSignInCode(
         await dependencies.mailer.sendMail(buildMail(email, code, language))
     } catch (cause) {
         await runWithoutSession(dependencies, ({ db }) =>
-            refundRateLimitHits(db, hitIds),
+            deleteRateLimitHits(db, hitIds),
         )
         throw new HttpError(
             {

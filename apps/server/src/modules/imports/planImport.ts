@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { ImportRow, Site } from '@tapcrib/domain'
 import type { MemberContext } from '../../context'
 import { items } from '../../db/schema'
-import { ConflictError } from '../../http/errors'
-import { listSites } from '../sites/queries'
+import { assertSiteAvailable, listSites } from '../sites/queries'
 import { buildMatchKey } from './cellText'
 import { findExistingCandidates } from './matchItems'
 
@@ -24,8 +23,8 @@ export async function planImport(
     fileRows: ImportRow[],
     defaultSiteId: string | null = null,
 ): Promise<ImportPlan> {
+    await assertSiteAvailable(db, defaultSiteId)
     const storedSites = await listSites(db)
-    assertSiteAvailable(storedSites, defaultSiteId)
     const storedItems = await db
         .select({
             name: items.name,
@@ -70,15 +69,6 @@ export async function planImport(
         missingSiteIds.has(id),
     )
     return { rows, newSites }
-}
-
-function assertSiteAvailable(sites: Site[], siteId: string | null): void {
-    if (siteId && !sites.some((site) => site.id === siteId && !site.archived)) {
-        throw new ConflictError(
-            'site_unavailable',
-            `siteId ${siteId} is not an active site`,
-        )
-    }
 }
 
 /** Maps each site name in `rows` to a stored site, or else to an unsaved one with its first spelling. */

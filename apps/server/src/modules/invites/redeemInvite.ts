@@ -13,12 +13,12 @@ import { getOnlyRow } from '../../db/database'
 import { bypassRowSecurity } from '../../db/rowSecurity'
 import { invites, members, organisations } from '../../db/schema'
 import { lockUserWithoutMembership } from '../account/queries'
-import { buildMembership } from '../account/service'
+import { buildMembership } from '../account/profile'
 import { recordOrganisationEvents } from '../events/recordEvents'
 import { lockOrganisation } from '../organisations/lock'
 import {
     consumeRateLimit,
-    refundRateLimitHits,
+    deleteRateLimitHits,
     type RateLimit,
 } from '../rateLimits/service'
 import { buildInviteEvent, matchRedeemableInvites } from './service'
@@ -59,7 +59,7 @@ export async function redeemInvite(
         .update(invites)
         .set({ usedBy: member.id })
         .where(eq(invites.code, code))
-    await refundRateLimitHits(db, [hitId])
+    await deleteRateLimitHits(db, [hitId])
     const context = { db, now, deviceId, member, organisation, ...lock }
     await recordOrganisationEvents(context, [
         { ...buildInviteEvent('member_joined', invite), holderId: member.id },

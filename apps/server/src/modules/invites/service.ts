@@ -19,7 +19,7 @@ import {
     recordOrganisationEvents,
     type OrganisationEventDraft,
 } from '../events/recordEvents'
-import { assertHomeSiteAvailable } from '../sites/queries'
+import { assertSiteAvailable } from '../sites/queries'
 
 export function matchRedeemableInvites(now: IsoTimestamp): SQL | undefined {
     return and(isNull(invites.usedBy), gt(invites.expiresAt, now))
@@ -56,7 +56,7 @@ export async function createInvite(
             `Role ${member.role} cannot invite role ${role}`,
         )
     }
-    await assertHomeSiteAvailable(db, homeSiteId)
+    await assertSiteAvailable(db, homeSiteId)
     const invite: Invite = {
         id: randomUUID(),
         orgId: member.orgId,

@@ -18,7 +18,7 @@ import {
 } from '../../http/errors'
 import { recordOrganisationEvents } from '../events/recordEvents'
 import { revokeInvites } from '../invites/service'
-import { assertHomeSiteAvailable } from '../sites/queries'
+import { assertSiteAvailable } from '../sites/queries'
 
 export async function updateMember(
     context: WriteContext,
@@ -44,7 +44,7 @@ export async function updateMember(
             homeSiteId: 'homeSiteId is required for role site',
         })
     }
-    await assertHomeSiteAvailable(db, homeSiteId)
+    await assertSiteAvailable(db, homeSiteId)
 
     const changes = listFieldChanges(target, { role, homeSiteId }, [
         'role',

@@ -60,7 +60,7 @@ export async function consumeRateLimit(
     ).id
 }
 
-export async function refundRateLimitHits(
+export async function deleteRateLimitHits(
     db: Database,
     hitIds: string[],
 ): Promise<void> {

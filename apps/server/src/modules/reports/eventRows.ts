@@ -1,27 +1,17 @@
 import type {
-    AuditEvent,
-    AuditLogPage,
-    EventQuery,
     EventReportRow,
     EventReportType,
-    LocalEvent,
     Page,
     ReportFilter,
     ReportQuery,
 } from '@tapcrib/domain'
-import { addMinutes } from 'date-fns/addMinutes'
 import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
 import { matchDateRange, matchValue } from '../../db/filters'
 import { events, items } from '../../db/schema'
-import { getUtcOffsetMinutes } from '../../timeZones'
-import {
-    buildEventFilter,
-    listEvents,
-    timestampKeyset,
-    toAuditEvent,
-} from '../events/queries'
+import { timestampKeyset, toAuditEvent } from '../events/queries'
 import { selectItemValue } from '../items/selectItemValue'
+import { toLocalEvent } from './toLocalEvent'
 
 const CONDITION_BY_REPORT_TYPE: Record<EventReportType, SQL> = {
     assignments: eq(events.type, 'assigned'),
@@ -90,29 +80,4 @@ export async function listReportEvents(
             ...item,
         }),
     )
-}
-
-export async function listAuditLog(
-    context: MemberContext,
-    query: EventQuery,
-): Promise<AuditLogPage> {
-    const { db, organisation } = context
-    const { rows, nextCursor } = await listEvents(context, query)
-    return {
-        rows: rows.map((event) => toLocalEvent(event, organisation.timeZone)),
-        nextCursor,
-        totalCount: query.cursor
-            ? undefined
-            : await db.$count(events, await buildEventFilter(context, query)),
-    }
-}
-
-function toLocalEvent(event: AuditEvent, timeZone: string): LocalEvent {
-    const offsetMinutes = getUtcOffsetMinutes(event.at, timeZone)
-    const localTimestamp = addMinutes(event.at, offsetMinutes).toISOString()
-    return {
-        ...event,
-        localDate: localTimestamp.slice(0, 10),
-        localTime: localTimestamp.slice(11, 16),
-    }
 }

@@ -6,7 +6,8 @@ import {
 import type { FastifyInstance } from 'fastify'
 import { validateInput } from '../../http/input'
 import { runAsMember } from '../../http/transactions'
-import { listAuditLog, listReportEvents } from './eventRows'
+import { listAuditLog } from './auditLog'
+import { listReportEvents } from './eventRows'
 import { summariseReportEvents } from './eventSummary'
 import { listOverdueItems, summariseOverdueItems } from './overdue'
 

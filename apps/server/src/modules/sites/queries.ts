@@ -64,19 +64,19 @@ export async function insertSites(
     await writeRows(db.insert(sites).select(selectInputRows(sites)), rows)
 }
 
-/** Throws a 409 unless `homeSiteId` is null or names an active site. */
-export async function assertHomeSiteAvailable(
+/** Throws a 409 unless `siteId` is null or names an active site. */
+export async function assertSiteAvailable(
     db: Database,
-    homeSiteId: string | null,
+    siteId: string | null,
 ): Promise<void> {
-    if (homeSiteId === null) {
+    if (siteId === null) {
         return
     }
-    const site = await findSite(db, homeSiteId)
+    const site = await findSite(db, siteId)
     if (!site || site.archived) {
         throw new ConflictError(
             'site_unavailable',
-            `homeSiteId ${homeSiteId} is not an active site`,
+            `Site ${siteId} does not exist or is archived`,
         )
     }
 }

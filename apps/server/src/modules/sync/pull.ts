@@ -19,7 +19,7 @@ import { getRevisionId, summariseEventsAfter } from './queries'
  * Returns one page of what changed for the member since `query.cursor`.
  *
  * Writes can commit between the statements. The next cursor's values are therefore read
- * before the records, so that such a write is sent twice at worst and never skipped.
+ * before the records, so that such a write can be sent twice but is never skipped.
  */
 export async function pullChanges(
     context: MemberContext,

@@ -17,7 +17,7 @@ import { runWithOrganisationVisibility } from '../../db/rowSecurity'
 import { events, items, revisions } from '../../db/schema'
 import type { SyncCursor } from './cursor'
 
-/** What the organisation's events say about the time since a cursor. */
+/** A summary of the organisation's events after a cursor. */
 interface EventSummary {
     latestEvent: SyncCursor['event']
     isCursorEventStored: boolean

@@ -81,7 +81,7 @@ describe('assign_item', () => {
         expect(getRefusal(buildState(), action)).toBeUndefined()
     })
 
-    it("takes that day from the organisation's time zone", () => {
+    it("validates the due date in the organisation's time zone", () => {
         const refusal = getRefusal(
             buildState(),
             buildAssign({ dueAt: TODAY }),

@@ -37,6 +37,12 @@ describe('move_item', () => {
         expect(refusal).toEqual({ reason: 'site_changed', itemName: 'Drill A' })
     })
 
+    it("refuses the item's current site as the destination", () => {
+        const action = buildAction('move_item', { toSiteId: SITE_ID })
+
+        expect(getRefusal(buildState(), action)?.reason).toBe('same_site')
+    })
+
     it('refuses an archived destination', () => {
         const refusal = getRefusal(buildState(), move, {
             isActiveSite: () => false,

@@ -131,7 +131,7 @@ describe('close_maintenance_report', () => {
         )
     })
 
-    it('keeps the item in maintenance while another such report is open', () => {
+    it('keeps the item in maintenance while another out-of-service report is open', () => {
         const state = applyActions(openState, [
             buildOpen({ outOfService: true }),
             close,

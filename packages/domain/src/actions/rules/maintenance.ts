@@ -30,7 +30,7 @@ export function openMaintenanceReport(
     }
     return (
         checkPhotos(photoKeys, id, context) ??
-        saveReport(state, report, { type: 'maintenance_opened' })
+        buildReportChange(state, report, { type: 'maintenance_opened' })
     )
 }
 
@@ -54,7 +54,10 @@ export function closeMaintenanceReport(
         closedAt: at < report.createdAt ? report.createdAt : at,
         closingNote: note,
     }
-    return saveReport(state, closedReport, { type: 'maintenance_closed', note })
+    return buildReportChange(state, closedReport, {
+        type: 'maintenance_closed',
+        note,
+    })
 }
 
 export function hasOutOfServiceReport(reports: MaintenanceReport[]): boolean {
@@ -77,7 +80,7 @@ export function upsertReport(
     return index === -1 ? [report, ...reports] : reports.with(index, report)
 }
 
-function saveReport(
+function buildReportChange(
     { item, maintenanceReports }: ItemState,
     report: MaintenanceReport,
     event: EventDraft,

@@ -1,12 +1,8 @@
 import sharp from 'sharp'
 import { readBody } from '../../../test/client'
 
-export function createImage({
-    width = 64,
-    height = 48,
-    background = 'red',
-} = {}) {
-    return sharp({ create: { width, height, channels: 3, background } })
+export function createImage({ width = 64, height = 48 } = {}) {
+    return sharp({ create: { width, height, channels: 3, background: 'red' } })
 }
 
 export function createJpeg(options) {

@@ -36,5 +36,5 @@ export async function addAssignment(
     if (results.some(({ status }) => status !== 'applied')) {
         throw new Error(`An action was refused: ${JSON.stringify(results)}`)
     }
-    return { id: itemId, assignmentId: actions[1].id }
+    return { id: itemId }
 }

@@ -1,14 +1,7 @@
-import {
-    listFieldChanges,
-    type Membership,
-    type MeResponse,
-    type UpdateProfileInput,
-} from '@tapcrib/domain'
 import { eq } from 'drizzle-orm'
-import type { MemberContext, UserContext, WriteContext } from '../../context'
+import type { UserContext, WriteContext } from '../../context'
 import { bypassRowSecurity } from '../../db/rowSecurity'
 import { members, organisations, signInCodes, users } from '../../db/schema'
-import { getUtcOffsetMinutes } from '../../timeZones'
 import { reloadMembership } from '../auth/sessions'
 import { recordOrganisationEvents } from '../events/recordEvents'
 import { deactivateMember } from '../members/service'
@@ -16,46 +9,6 @@ import { lockOrganisation } from '../organisations/lock'
 import { lockUser } from './queries'
 
 type AccountContext = Pick<UserContext, 'db' | 'now' | 'user'>
-
-export function buildMembership({
-    member,
-    organisation,
-    now,
-}: Omit<MemberContext, 'db'>): Membership {
-    return {
-        member,
-        organisation,
-        utcOffsetMinutes: getUtcOffsetMinutes(now, organisation.timeZone),
-    }
-}
-
-export function getProfile({
-    member,
-    organisation,
-    now,
-}: UserContext): MeResponse {
-    return member && organisation
-        ? buildMembership({ member, organisation, now })
-        : { member: null, organisation: null }
-}
-
-export async function updateProfile(
-    context: WriteContext,
-    { displayName }: UpdateProfileInput,
-): Promise<Membership> {
-    const { db, member } = context
-    const changes = listFieldChanges(member, { displayName }, ['displayName'])
-    if (changes.length > 0) {
-        await db
-            .update(members)
-            .set({ displayName })
-            .where(eq(members.id, member.id))
-        await recordOrganisationEvents(context, [
-            { type: 'member_edited', holderId: member.id, changes },
-        ])
-    }
-    return buildMembership({ ...context, member: { ...member, displayName } })
-}
 
 /** Erases the email address and the sessions. Member rows keep their display names for the audit log. */
 export async function deleteAccount(
@@ -68,6 +21,7 @@ export async function deleteAccount(
     const context = await lockMembership({ db, now, user }, deviceId)
     if (context) {
         await deactivateMember(context, context.member)
+        // `lockMembership` restricted the transaction to the member.
         await bypassRowSecurity(db)
     }
     await recordAccountDeletion({ db, now, user }, deviceId)
