@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { startSmtpSink } from '@tapcrib/dev/smtp-sink'
-import { expect, it, onTestFinished } from 'vitest'
+import { describe, expect, it, onTestFinished } from 'vitest'
 import { parseConfig } from './config'
 import { startServer } from './server'
 import { createClient, createEmail, readBody, readRows } from './test/client'
@@ -95,18 +95,25 @@ it('refuses to start if DATABASE_URL disables the restricted role', async () => 
     )
 })
 
-it('answers a request in progress before it shuts down', async () => {
-    const { app } = await startOnDatabase(await createOwnedDatabaseUrl())
-    const pendingResponse = fetch(`${app.listeningOrigin}/auth/request`, {
-        method: 'POST',
-        headers: { 'content-type': 'application/json' },
-        body: JSON.stringify({ email: createEmail() }),
+describe('a request in progress at shutdown', () => {
+    async function sendRequestAndShutDown() {
+        const server = await startOnDatabase(await createOwnedDatabaseUrl())
+        const client = createClient({ origin: server.app.listeningOrigin })
+        const pendingResponse = client.post('/auth/request', {
+            email: createEmail(),
+        })
+        await once(server.app.server, 'request')
+        await server.app.close()
+        return pendingResponse
+    }
+
+    it('is completed', async () => {
+        expect((await sendRequestAndShutDown()).status).toBe(204)
     })
-    await once(app.server, 'request')
 
-    await app.close()
-
-    const response = await pendingResponse
-    expect(response.status).toBe(204)
-    expect(response.headers.get('connection')).toBe('close')
+    it('closes its connection', async () => {
+        expect((await sendRequestAndShutDown()).headers.connection).toBe(
+            'close',
+        )
+    })
 })

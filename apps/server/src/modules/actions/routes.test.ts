@@ -35,7 +35,7 @@ function linkTag(item, tagUid) {
 }
 
 describe('assign', () => {
-    it('gives one assignment and nineteen 409s for twenty simultaneous requests', async () => {
+    it('applies one of twenty concurrent requests', async () => {
         const item = await createItem(owner)
 
         const statuses = await readSortedStatuses(
@@ -50,7 +50,7 @@ describe('assign', () => {
         ).toHaveLength(1)
     })
 
-    it('names the reason and the item in a refusal, and stores no conflict', async () => {
+    it('names the reason and the item in a refusal', async () => {
         const response = await assignItem(
             await createAssignedItem(owner, owner),
         )
@@ -60,6 +60,11 @@ describe('assign', () => {
             reason: 'already_assigned',
             itemName: 'Drill A',
         })
+    })
+
+    it('stores no conflict for a refusal', async () => {
+        await assignItem(await createAssignedItem(owner, owner))
+
         expect(await readRows(owner, '/conflicts')).toEqual([])
     })
 
@@ -113,21 +118,24 @@ describe('return', () => {
 
         const detail = await changeItem(worker, item, 'return', {
             condition: 'damaged',
-            note: 'Dropped',
         })
 
         expect(detail).toMatchObject({
             item: { status: 'available' },
             assignment: { returnedAt: NOW, returnCondition: 'damaged' },
         })
-        expect(detail.events[0]).toMatchObject({
-            type: 'returned',
-            condition: 'damaged',
-            note: 'Dropped',
-        })
     })
 
-    it("answers 204 when it ends the site worker's read access", async () => {
+    it('logs the condition and the note', async () => {
+        const item = await createAssignedItem(owner, worker)
+        const payload = { condition: 'damaged', note: 'Dropped' }
+
+        const { events } = await changeItem(worker, item, 'return', payload)
+
+        expect(events[0]).toMatchObject({ type: 'returned', ...payload })
+    })
+
+    it("returns 204 when it ends the site worker's read access", async () => {
         const item = await createAssignedItem(owner, worker, {
             siteId: otherSiteId,
         })
@@ -138,7 +146,7 @@ describe('return', () => {
         ).toBe(204)
     })
 
-    it('lets that site worker still report the damage', async () => {
+    it('allows a damage report after it ended the read access', async () => {
         const item = await createAssignedItem(owner, worker, {
             siteId: otherSiteId,
         })
@@ -153,24 +161,31 @@ describe('return', () => {
             (await readItemDetail(owner, item)).maintenanceReports,
         ).toMatchObject([{ createdBy: worker.member.id }])
     })
+})
 
-    it('puts an item with an out-of-service report into maintenance until the report closes', async () => {
+describe('an out-of-service report on an assigned item', () => {
+    async function returnReportedItem() {
         const item = await createAssignedItem(owner, worker)
         await changeItem(worker, item, 'maintenance', {
             ...FAULT_REPORT,
             outOfService: true,
         })
+        return changeItem(worker, item, 'return', { condition: 'ok' })
+    }
 
-        const returned = await changeItem(worker, item, 'return', {
-            condition: 'ok',
-        })
-        const closed = await changeItem(owner, item, 'maintenance/close', {
-            reportId: returned.maintenanceReports[0].id,
+    it('puts the item into maintenance when it is returned', async () => {
+        expect((await returnReportedItem()).item.status).toBe('maintenance')
+    })
+
+    it('makes the returned item available when it is closed', async () => {
+        const { item, maintenanceReports } = await returnReportedItem()
+
+        const detail = await changeItem(owner, item, 'maintenance/close', {
+            reportId: maintenanceReports[0].id,
             note: 'Fixed',
         })
 
-        expect(returned.item.status).toBe('maintenance')
-        expect(closed).toMatchObject({
+        expect(detail).toMatchObject({
             item: { status: 'available' },
             maintenanceReports: [{ state: 'closed', closingNote: 'Fixed' }],
         })
@@ -200,7 +215,7 @@ describe('tags', () => {
         )
     })
 
-    it('links a tag once when two requests arrive together', async () => {
+    it('links a tag once for two concurrent requests', async () => {
         const [firstItem, secondItem] = [
             await createItem(owner),
             await createItem(owner),

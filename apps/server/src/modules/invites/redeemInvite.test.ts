@@ -93,19 +93,24 @@ it('refuses a revoked invite', async () => {
     )
 })
 
-it('refuses a member and leaves the invite unused', async () => {
-    const invite = await createInvite(owner)
+it('refuses a user who has a membership', async () => {
+    const { code } = await createInvite(owner)
 
-    const response = await redeemCode(await createOwner(server), invite.code)
-
-    expect(response).toMatchObject({
+    expect(await redeemCode(await createOwner(server), code)).toMatchObject({
         status: 409,
         body: { reason: 'already_member' },
     })
+})
+
+it('leaves the invite unused after it refuses a user', async () => {
+    const invite = await createInvite(owner)
+
+    await redeemCode(await createOwner(server), invite.code)
+
     expect(await readRows(owner, '/invites')).toContainEqual(invite)
 })
 
-it('admits one of two users who redeem an invite together', async () => {
+it('accepts one of two concurrent redemptions', async () => {
     const { code } = await createInvite(owner)
     const firstUser = await signInUser(server)
     const secondUser = await signInUser(server)
@@ -140,7 +145,7 @@ it.each([
     },
 )
 
-it('gives a removed member their row and held items back', async () => {
+it('reactivates a removed member with their id and held items', async () => {
     const worker = await addMember(server, owner, 'site')
     const item = await createAssignedItem(owner, worker)
     await owner.delete(`/members/${worker.member.id}`)

@@ -79,7 +79,7 @@ async function findRedeemableInvite(
     return row
 }
 
-/** A removed member gets their row back, and with it the items that they hold. */
+/** Reactivates the row of a removed member, so that they are still the holder of their items. */
 async function upsertMember(
     { db, user }: UserContext,
     { orgId, role, homeSiteId }: Invite,

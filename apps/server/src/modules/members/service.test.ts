@@ -122,7 +122,7 @@ describe('PATCH /members/:id', () => {
         ).toMatchObject(LAST_OWNER_RESPONSE)
     })
 
-    it('passes ownerId on when that owner demotes themselves', async () => {
+    it('transfers ownerId when that owner demotes themselves', async () => {
         const { owner, target } = await createTeam('owner')
 
         await patchMember(owner, owner, { role: 'site' })
@@ -190,17 +190,25 @@ describe('DELETE /members/:id', () => {
         ).toMatchObject([{ holderId: target.member.id }])
     })
 
-    it('leaves their items assigned and returnable', async () => {
+    it('leaves their items assigned', async () => {
         const { owner, target } = await createTeam('site')
         const item = await createAssignedItem(owner, target)
 
         await deleteMember(owner, target)
 
         expect(await readRows(owner, '/items')).toEqual([item])
-        expect(
-            (await changeItem(owner, item, 'return', { condition: 'ok' })).item
-                .status,
-        ).toBe('available')
+    })
+
+    it('leaves their items returnable', async () => {
+        const { owner, target } = await createTeam('site')
+        const item = await createAssignedItem(owner, target)
+        await deleteMember(owner, target)
+
+        const detail = await changeItem(owner, item, 'return', {
+            condition: 'ok',
+        })
+
+        expect(detail.item.status).toBe('available')
     })
 
     it('revokes only their invites', async () => {

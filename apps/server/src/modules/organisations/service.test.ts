@@ -1,8 +1,11 @@
-import { randomUUID } from 'node:crypto'
-import { mkdir, readdir, writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
+import { readdir } from 'node:fs/promises'
 import { describe, expect, it } from 'vitest'
-import { readRows, readSortedStatuses, signInUser } from '../../test/client'
+import {
+    readBody,
+    readRows,
+    readSortedStatuses,
+    signInUser,
+} from '../../test/client'
 import { raceRequests } from '../../test/concurrency'
 import {
     addMember,
@@ -16,11 +19,12 @@ import {
     ORGANISATION_INPUT,
 } from '../../test/fixtures'
 import { createTestServer } from '../../test/testServer'
+import { uploadPhoto } from '../media/test/photos'
 
 const server = await createTestServer()
 
 describe('POST /orgs', () => {
-    it('creates the owner and the first site', async () => {
+    it('makes the user the owner', async () => {
         const owner = await createOwner(server)
 
         expect(owner.member).toMatchObject({
@@ -28,6 +32,11 @@ describe('POST /orgs', () => {
             email: owner.email,
             id: owner.organisation.ownerId,
         })
+    })
+
+    it("creates the first site as the owner's home site", async () => {
+        const owner = await createOwner(server)
+
         expect(await readRows(owner, '/sites')).toMatchObject([
             { id: owner.member.homeSiteId, name: 'Yard' },
         ])
@@ -49,7 +58,7 @@ describe('POST /orgs', () => {
         expect(Object.keys(response.body.fields)).toEqual([field])
     })
 
-    it('gives a user one membership when two requests arrive together', async () => {
+    it('gives a user one membership for two concurrent requests', async () => {
         const user = await signInUser(server)
         const { code } = await createInvite(await createOwner(server))
 
@@ -63,7 +72,7 @@ describe('POST /orgs', () => {
 })
 
 describe('PATCH /orgs/:id', () => {
-    it('changes and logs only the given field', async () => {
+    it('changes only the given field', async () => {
         const owner = await createOwner(server)
 
         await owner.patch(`/orgs/${owner.organisation.id}`, {
@@ -74,6 +83,16 @@ describe('PATCH /orgs/:id', () => {
             ...owner.organisation,
             timeZone: 'Asia/Kolkata',
         })
+    })
+
+    it('logs only the changed field', async () => {
+        const owner = await createOwner(server)
+
+        await owner.patch(`/orgs/${owner.organisation.id}`, {
+            name: owner.organisation.name,
+            timeZone: 'Asia/Kolkata',
+        })
+
         expect(
             await readRows(owner, '/events', { type: 'organisation_edited' }),
         ).toMatchObject([
@@ -91,35 +110,55 @@ describe('PATCH /orgs/:id', () => {
 })
 
 describe('DELETE /orgs/:id', () => {
-    it("deletes all of its rows and none of another organisation's", async () => {
-        const otherItem = await createItem(await createOwner(server))
+    async function createOwnerWithRecords() {
         const owner = await createOwner(server)
         const item = await createAssignedItem(
             owner,
             await addMember(server, owner, 'site'),
-            { photoKeys: [randomUUID()] },
+            { photoKeys: [await uploadPhoto(owner)] },
         )
         await changeItem(owner, item, 'maintenance', FAULT_REPORT)
         await createConflict(owner)
+        return owner
+    }
 
-        await owner.delete(`/orgs/${owner.organisation.id}`)
+    function deleteOrganisation(owner) {
+        return readBody(owner.delete(`/orgs/${owner.organisation.id}`))
+    }
 
-        const dump = await server.dumpTables()
-        expect(dump).toContain(otherItem.id)
-        expect(dump).not.toContain(owner.organisation.id)
+    it('deletes all of its rows', async () => {
+        const owner = await createOwnerWithRecords()
+
+        await deleteOrganisation(owner)
+
+        expect(await server.dumpTables()).not.toContain(owner.organisation.id)
     })
 
-    it("deletes its photo files and no other organisation's", async () => {
-        const owner = await createOwner(server)
-        const otherOrgId = randomUUID()
-        for (const orgId of [owner.organisation.id, otherOrgId]) {
-            await mkdir(join(server.mediaDirectory, orgId))
-            await writeFile(join(server.mediaDirectory, orgId, 'photo.jpg'), '')
-        }
+    it('deletes its photo files', async () => {
+        const owner = await createOwnerWithRecords()
 
-        await owner.delete(`/orgs/${owner.organisation.id}`)
+        await deleteOrganisation(owner)
 
-        expect(await readdir(server.mediaDirectory)).toEqual([otherOrgId])
+        expect(await readdir(server.mediaDirectory)).not.toContain(
+            owner.organisation.id,
+        )
+    })
+
+    it("keeps another organisation's rows", async () => {
+        const otherItem = await createItem(await createOwner(server))
+
+        await deleteOrganisation(await createOwner(server))
+
+        expect(await server.dumpTables()).toContain(otherItem.id)
+    })
+
+    it("keeps another organisation's photo files", async () => {
+        const otherOwner = await createOwner(server)
+        const key = await uploadPhoto(otherOwner)
+
+        await deleteOrganisation(await createOwner(server))
+
+        expect((await otherOwner.get(`/media/${key}`)).status).toBe(200)
     })
 
     it('refuses a write that was waiting for the lock', async () => {

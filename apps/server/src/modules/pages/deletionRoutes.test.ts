@@ -152,9 +152,8 @@ describe('the last owner', () => {
         expect((await owner.get('/sites')).status).toBe(200)
     })
 
-    it('deletes the account, the organisation and its photos with the same code', async () => {
+    it('deletes the account and the organisation with the same code', async () => {
         const owner = await createOwner(server)
-        await uploadPhoto(owner)
         const fields = await requestDeletion(owner)
         await submitForm(fields)
 
@@ -163,6 +162,15 @@ describe('the last owner', () => {
         const tables = await server.dumpTables()
         expect(tables).not.toContain(owner.email)
         expect(tables).not.toContain(owner.organisation.id)
+    })
+
+    it("deletes the organisation's photo files", async () => {
+        const owner = await createOwner(server)
+        await uploadPhoto(owner)
+        const fields = await requestDeletion(owner)
+
+        await submitForm({ ...fields, organisationName: 'Brandt Bau' })
+
         expect(await readdir(server.mediaDirectory)).not.toContain(
             owner.organisation.id,
         )

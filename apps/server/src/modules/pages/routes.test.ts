@@ -65,7 +65,7 @@ it.each([
     ['en', 'de', 'en'],
     ['fr', 'de', 'de'],
 ])(
-    'answers lang=%j with Accept-Language %j in language %s',
+    'for lang=%j and Accept-Language %j uses the language %s',
     async (lang, acceptLanguage, expected) => {
         const page = await readPage(`/privacy?lang=${lang}`, {
             'accept-language': acceptLanguage,

@@ -117,7 +117,7 @@ describe('paging', () => {
         )
     })
 
-    it('removes an item that moves away between pages', async () => {
+    it('removes an item that moves to another site between pages', async () => {
         const { owner, worker, otherSiteId } = await createTeam()
         const { items, cursor } = await pullFirstOfThreeItems(worker, owner)
 
@@ -132,14 +132,11 @@ describe('paging', () => {
 })
 
 describe('a delta', () => {
-    it('is empty and takes five statements when nothing changed', async () => {
+    it('is empty when nothing changed', async () => {
         const { owner, worker } = await createTeam()
         await createItem(owner)
         const { cursor } = await pullPage(worker)
 
-        expect(await countStatements(() => pullPage(worker, { cursor }))).toBe(
-            5,
-        )
         expect(await pullPage(worker, { cursor })).toEqual({
             items: [],
             removedItemIds: [],
@@ -148,6 +145,15 @@ describe('a delta', () => {
             isResetRequired: false,
             utcOffsetMinutes: 60,
         })
+    })
+
+    it('runs five statements when nothing changed', async () => {
+        const { worker } = await createTeam()
+        const { cursor } = await pullPage(worker)
+
+        expect(await countStatements(() => pullPage(worker, { cursor }))).toBe(
+            5,
+        )
     })
 
     it("has only the changed item, at the revision of the action's result", async () => {
@@ -162,6 +168,13 @@ describe('a delta', () => {
         const page = await pullPage(owner, { cursor })
 
         expect(page.items).toMatchObject([{ item: { id: item.id }, revision }])
+    })
+
+    it('omits the members when only an item changed', async () => {
+        const owner = await createOwner(server)
+
+        const page = await pullAfter(owner, () => createItem(owner))
+
         expect(page).not.toHaveProperty('members')
     })
 
@@ -226,7 +239,7 @@ describe('a delta', () => {
         })
     })
 
-    it('does not mention an item that the site worker never could read', async () => {
+    it('omits the id of an item that the site worker could never read', async () => {
         const { owner, worker, otherSiteId } = await createTeam()
         const item = await createAssignedItem(owner, owner, {
             siteId: otherSiteId,
