@@ -12,6 +12,7 @@ export interface NotificationService {
     getPermission: () => Promise<PermissionStatus>
     /** `channelName` labels the notifications in Android's settings. */
     requestPermission: (channelName: string) => Promise<PermissionStatus>
+    /** Never rejects. The next call replaces whatever a failure left. */
     replaceSchedule: (
         notifications: ScheduledNotification[],
         channelName: string,
@@ -27,6 +28,7 @@ export interface LauncherShortcut {
 }
 
 export interface ShortcutService {
+    /** Never rejects. Each start of the app sets them again. */
     setShortcuts: (shortcuts: LauncherShortcut[]) => Promise<void>
     /** Also reports, once, the shortcut that launched the app. */
     onOpen: (listener: (href: string) => void) => Unsubscribe

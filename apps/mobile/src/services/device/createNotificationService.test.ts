@@ -14,8 +14,9 @@ jest.mock('expo-notifications', () => ({
     }),
     setNotificationChannelAsync: async (id, { name }) =>
         mockSystem.channels.set(id, name),
-    scheduleNotificationAsync: async (request) =>
+    scheduleNotificationAsync: jest.fn(async (request) =>
         mockSystem.requests.push(request),
+    ),
     cancelAllScheduledNotificationsAsync: async () =>
         mockSystem.requests.splice(0),
     getLastNotificationResponse: () => mockSystem.lastResponse,
@@ -134,6 +135,37 @@ describe('replaceSchedule', () => {
         ])
 
         expect(getScheduledTitles()).toEqual(['Day 3'])
+    })
+
+    describe('after the system rejects a notification', () => {
+        const error = new Error('Failed to schedule the notification')
+
+        async function createFailedService() {
+            const service = createNotificationService()
+            jest.mocked(
+                Notifications.scheduleNotificationAsync,
+            ).mockRejectedValueOnce(error)
+            jest.spyOn(console, 'warn').mockImplementationOnce(jest.fn())
+            await service.replaceSchedule([buildNotification(1)], 'Reminders')
+            return service
+        }
+
+        it('logs the error instead of rejecting', async () => {
+            await createFailedService()
+
+            expect(console.warn).toHaveBeenCalledWith(
+                'replaceSchedule failed',
+                error,
+            )
+        })
+
+        it('applies the next schedule', async () => {
+            const service = await createFailedService()
+
+            await service.replaceSchedule([buildNotification(2)], 'Reminders')
+
+            expect(getScheduledTitles()).toEqual(['Day 2'])
+        })
     })
 })
 

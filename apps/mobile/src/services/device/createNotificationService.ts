@@ -48,7 +48,11 @@ export function createNotificationService(): NotificationService {
         },
 
         replaceSchedule: (notifications, channelName) =>
-            enqueueTask(() => replaceSchedule(notifications, channelName)),
+            enqueueTask(() =>
+                replaceSchedule(notifications, channelName),
+            ).catch((error: unknown) => {
+                console.warn('replaceSchedule failed', error)
+            }),
 
         onOpen(listener) {
             function handleResponse(

@@ -4,7 +4,7 @@ import { createShortcutService } from './createShortcutService'
 
 jest.mock('expo-quick-actions', () => ({
     initial: { id: 'scan', title: 'Scan', params: { href: '/scan' } },
-    setItems: jest.fn(),
+    setItems: jest.fn().mockResolvedValue(undefined),
     addListener: jest.fn(() => ({ remove: jest.fn() })),
 }))
 
@@ -22,6 +22,16 @@ it('uses the Android icons that the app config declares', async () => {
 
     const [actions] = jest.mocked(setItems).mock.lastCall
     expect(actions.map(({ icon }) => icon)).toEqual(Object.keys(androidIcons))
+})
+
+it('logs a failure of the launcher instead of rejecting', async () => {
+    const error = new Error('The user is locked')
+    jest.mocked(setItems).mockRejectedValueOnce(error)
+    const warn = jest.spyOn(console, 'warn').mockImplementationOnce(jest.fn())
+
+    await createShortcutService().setShortcuts(SHORTCUTS)
+
+    expect(warn).toHaveBeenCalledWith('setShortcuts failed', error)
 })
 
 it('reports the launch shortcut once', () => {

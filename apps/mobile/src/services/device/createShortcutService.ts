@@ -26,10 +26,12 @@ export function createShortcutService(): ShortcutService {
                     icon: Platform.select(ICONS_BY_SHORTCUT_ID[id]),
                     params: { href },
                 })),
-            ),
+            ).catch((error: unknown) => {
+                console.warn('setShortcuts failed', error)
+            }),
 
         onOpen(listener) {
-            function handleAction(action: QuickActions.Action): void {
+            function reportShortcut(action: QuickActions.Action): void {
                 launchAction = undefined
                 const href = action.params?.href
                 if (typeof href === 'string') {
@@ -38,9 +40,9 @@ export function createShortcutService(): ShortcutService {
             }
 
             if (launchAction) {
-                handleAction(launchAction)
+                reportShortcut(launchAction)
             }
-            const subscription = QuickActions.addListener(handleAction)
+            const subscription = QuickActions.addListener(reportShortcut)
             return () => {
                 subscription.remove()
             }
