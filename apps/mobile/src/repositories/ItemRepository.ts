@@ -3,6 +3,7 @@ import type {
     AuditEvent,
     CategoryCount,
     HolderCount,
+    IsoTimestamp,
     Item,
     ItemCounts,
     ItemCountsQuery,
@@ -29,6 +30,12 @@ export type TagLookup =
     /** The tag is not in the cache, and the server could not be asked. */
     | { status: 'not_cached' }
 
+/** The event of an action that waits in the outbox. */
+export interface PendingEvent extends AuditEvent {
+    /** `updatedAt` of the item's snapshot, in the server's time. Undefined if the item has none. */
+    snapshotUpdatedAt: IsoTimestamp | undefined
+}
+
 /** `itemName` labels the outbox entry if the item is not cached. */
 export type SubmittedAction = Action & { itemName?: string }
 
@@ -53,7 +60,7 @@ export interface ItemRepository {
         query: MaintenanceFilter & PageRequest,
     ) => Promise<Page<MaintenanceReportSummary>>
     /** Returns the events of the actions that wait in the outbox, newest first. */
-    listPendingEvents: () => Promise<AuditEvent[]>
+    listPendingEvents: () => Promise<PendingEvent[]>
     /** Takes validated actions and returns one result for each. An accepted action is durable. */
     submitActions: (actions: SubmittedAction[]) => Promise<SubmitResult[]>
 }

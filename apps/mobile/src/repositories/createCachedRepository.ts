@@ -1,7 +1,6 @@
 import {
     getDateAtOffset,
     toErrorBody,
-    type AuditEvent,
     type IsoDate,
     type Refusal,
 } from '@tapcrib/domain'
@@ -15,6 +14,7 @@ import {
 } from '../db/itemQueries'
 import { listEntryItemIds } from '../db/outbox'
 import { listMaintenanceReports } from '../db/reportQueries'
+import { listSnapshots } from '../db/snapshots'
 import { queueActions } from '../sync/queueActions'
 import { replayItems } from '../sync/replay'
 import {
@@ -25,6 +25,7 @@ import {
 } from './cacheLookups'
 import type {
     ItemRepository,
+    PendingEvent,
     SubmitResult,
     SubmittedAction,
 } from './ItemRepository'
@@ -61,14 +62,25 @@ export function createCachedRepository(context: CacheContext): ItemRepository {
     }
 }
 
-function listPendingEvents({ database, getOwner }: CacheContext): AuditEvent[] {
+function listPendingEvents({
+    database,
+    getOwner,
+}: CacheContext): PendingEvent[] {
     const owner = getOwner()
-    return replayItems(
-        database,
-        owner,
-        listEntryItemIds(database, owner.email, 'waiting'),
+    const itemIds = listEntryItemIds(database, owner.email, 'waiting')
+    const snapshots = listSnapshots(database, itemIds)
+    const updatedAtByItemId = new Map(
+        snapshots.map(({ item }) => [item.id, item.updatedAt]),
     )
-        .flatMap(({ events }) => events.filter((event) => event.pendingSync))
+    return replayItems(database, owner, itemIds, snapshots)
+        .flatMap(({ item, events }) =>
+            events
+                .filter((event) => event.pendingSync)
+                .map((event) => ({
+                    ...event,
+                    snapshotUpdatedAt: updatedAtByItemId.get(item.id),
+                })),
+        )
         .sort((first, second) => Date.parse(second.at) - Date.parse(first.at))
 }
 

@@ -26,7 +26,8 @@ export function getDateInDays(dayCount: number) {
 
 /** Creates an in-memory server with one site and a member of each role. */
 export function createTeam() {
-    const server = createMemoryServer({ getNow: () => NOW })
+    let serverTime = NOW
+    const server = createMemoryServer({ getNow: () => serverTime })
     const { organisation, site, owner } = server.createOrganisation()
     const addMember = (role: Role) => server.addMember(owner, { role })
 
@@ -58,6 +59,9 @@ export function createTeam() {
         siteWorker: addMember('site'),
         addItem: (payload = {}) => server.addItem(owner, payload),
         addAssignedItem,
+        advanceServerTime(durationMs: number) {
+            serverTime = new Date(serverTime.getTime() + durationMs)
+        },
         getItemDetail: (itemId: string) => server.getItemDetail(owner, itemId),
     }
 }

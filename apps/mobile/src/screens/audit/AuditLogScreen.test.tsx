@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import { advanceTime, createTeam, renderApp } from '../../test/renderApp'
 
 const SEARCH_DELAY_MS = 250
+const MINUTE_MS = 60_000
 
 function openLog(team, options = {}) {
     return renderApp(team, {
@@ -23,9 +24,16 @@ async function returnItemAndOpenLog(team, options = {}) {
         url: `/items/${item.id}/return`,
         ...options,
     })
+    team.advanceServerTime(1000)
     await app.pressButton('Return')
     await app.runControl(() => router.navigate('/audit-log'))
     return app
+}
+
+async function renameItem(app, name) {
+    await app.pressButton('Edit')
+    await app.fillField('Name', name)
+    await app.pressButton('Save')
 }
 
 describe('filters', () => {
@@ -107,17 +115,32 @@ describe('a waiting event', () => {
         )
     })
 
-    it('is listed once if the server applied it and the response was lost', async () => {
+    it.each([-MINUTE_MS, MINUTE_MS])(
+        'is listed once after a lost response, with a clock offset of %i ms',
+        async (clockOffsetMs) => {
+            const team = createTeam()
+            team.server.failRequests('POST /sync', 'lost_response')
+
+            await returnItemAndOpenLog(team, { settings: { clockOffsetMs } })
+
+            expect(screen.getByText('Drill A created')).toBeVisible()
+            expect(screen.getAllByText('Drill A returned OK')).toHaveLength(1)
+        },
+    )
+
+    it('is listed beside an earlier event of its type from a clock that is ahead', async () => {
         const team = createTeam()
-        team.server.failRequests('POST /sync', 'lost_response')
-
-        // The server would replace a time that is ahead of its own.
-        await returnItemAndOpenLog(team, {
-            settings: { clockOffsetMs: -60_000 },
+        const app = await openLog(team, {
+            url: `/items/${team.addItem().id}`,
+            settings: { clockOffsetMs: MINUTE_MS },
         })
+        await renameItem(app, 'Drill B')
+        team.server.pauseRequests('POST /sync')
+        await renameItem(app, 'Drill C')
 
-        expect(screen.getByText('Drill A created')).toBeVisible()
-        expect(screen.getAllByText('Drill A returned OK')).toHaveLength(1)
+        await app.runControl(() => router.navigate('/audit-log'))
+
+        expect(screen.getAllByText(/^Drill . edited$/)).toHaveLength(2)
     })
 })
 

@@ -5,10 +5,11 @@ import {
     type EventFilter,
 } from '@tapcrib/domain'
 import type { MemberContextValue } from '../../context/MemberContext'
+import type { PendingEvent } from '../../repositories/ItemRepository'
 
 /** Puts the events that wait in the outbox and match `filter` before the server's events. */
 export function mergeWaitingEvents(
-    waitingEvents: AuditEvent[],
+    waitingEvents: PendingEvent[],
     serverEvents: AuditEvent[],
     filter: EventFilter,
     membership: MemberContextValue,
@@ -22,13 +23,31 @@ export function mergeWaitingEvents(
 }
 
 /** After a lost response, an action waits although the server has its event under another id. */
-function isSameEvent(first: AuditEvent, second: AuditEvent): boolean {
+function isSameEvent(
+    waitingEvent: PendingEvent,
+    serverEvent: AuditEvent,
+): boolean {
     return (
-        first.at === second.at &&
-        first.itemId === second.itemId &&
-        first.type === second.type &&
-        first.deviceId === second.deviceId
+        serverEvent.itemId === waitingEvent.itemId &&
+        serverEvent.type === waitingEvent.type &&
+        serverEvent.deviceId === waitingEvent.deviceId &&
+        (serverEvent.at === waitingEvent.at ||
+            hasClampedTimestamp(waitingEvent, serverEvent))
     )
+}
+
+/**
+ * The server clamps an `at` in its future to `receivedAt`.
+ * A clamped event that the snapshot already includes belongs to an earlier action.
+ */
+function hasClampedTimestamp(
+    waitingEvent: PendingEvent,
+    { at, receivedAt }: AuditEvent,
+): boolean {
+    const { snapshotUpdatedAt } = waitingEvent
+    const isInSnapshot =
+        snapshotUpdatedAt !== undefined && receivedAt <= snapshotUpdatedAt
+    return at === receivedAt && at < waitingEvent.at && !isInSnapshot
 }
 
 function isFilterMatch(

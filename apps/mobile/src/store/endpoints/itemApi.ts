@@ -1,7 +1,6 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react'
 import {
     MAX_PAGE_SIZE,
-    type AuditEvent,
     type CategoryCount,
     type HolderCount,
     type Item,
@@ -17,6 +16,7 @@ import type { Failure } from '../../api/ApiError'
 import type {
     Directory,
     ItemRepository,
+    PendingEvent,
 } from '../../repositories/ItemRepository'
 import { createQueryFn, CURSOR_PAGING } from './createQueryFn'
 
@@ -98,7 +98,7 @@ export const itemApi = createApi({
             ),
             providesTags: ['ItemList'],
         }),
-        listPendingEvents: build.query<AuditEvent[], undefined>({
+        listPendingEvents: build.query<PendingEvent[], undefined>({
             queryFn: createQueryFn(({ getRepository }) =>
                 getRepository().listPendingEvents(),
             ),
