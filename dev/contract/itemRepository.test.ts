@@ -190,6 +190,21 @@ describe.each(['remote', 'cached'])('the %s ItemRepository', (kind) => {
         ).toEqual(['Ω meter', 'Ángle grinder'])
     })
 
+    it('sorts maintenance reports with equal createdAt like the server', async () => {
+        const { owner, drill } = await createInventory()
+        for (let index = 0; index < 8; index += 1) {
+            await owner.sendRequest('POST', `/items/${drill.id}/maintenance`, {
+                type: 'inspection',
+                description: `Inspection ${index}`,
+            })
+        }
+        const ownerRepository = await createRepository(owner, kind)
+
+        expect(await ownerRepository.listMaintenanceReports({})).toEqual(
+            await owner.sendRequest('GET', '/maintenance-reports'),
+        )
+    })
+
     it('finds an item by its tag', async () => {
         expect(await repository.findItemByTag(TAG_UID)).toMatchObject({
             status: 'found',

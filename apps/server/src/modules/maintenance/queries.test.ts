@@ -18,6 +18,7 @@ const saw = await createItem(owner, {
 })
 
 async function openReport(item, description) {
+    server.advanceTime({ seconds: 1 })
     const detail = await changeItem(owner, item, 'maintenance', {
         type: 'fault',
         description,

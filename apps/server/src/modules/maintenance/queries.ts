@@ -1,4 +1,5 @@
 import {
+    idField,
     timestampField,
     type MaintenanceQuery,
     type MaintenanceReportSummary,
@@ -8,21 +9,17 @@ import { and, eq, getTableColumns } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
 import { matchValue } from '../../db/filters'
 import { items, maintenanceReports } from '../../db/schema'
-import {
-    defineKeyset,
-    ordinalField,
-    revisionField,
-} from '../../http/pagination'
+import { defineKeyset } from '../../http/pagination'
 import { matchReadableRows, matchRowsOfItems } from '../items/readableItems'
 import { selectItemValue } from '../items/selectItemValue'
 
 const itemName = selectItemValue<string>(maintenanceReports, items.name)
 const siteId = selectItemValue<string>(maintenanceReports, items.siteId)
 
+/** The phone's cache sorts by the same columns. */
 const keyset = defineKeyset('desc', {
     createdAt: [maintenanceReports.createdAt, timestampField.required()],
-    revision: [maintenanceReports.revision, revisionField],
-    ordinal: [maintenanceReports.ordinal, ordinalField],
+    id: [maintenanceReports.id, idField.required()],
 })
 
 export async function listMaintenanceReports(
