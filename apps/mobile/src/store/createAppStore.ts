@@ -9,6 +9,7 @@ import { deleteUnusedPhotoFiles } from '../sync/uploadPhotos'
 import { createDependencies } from './createDependencies'
 import type { Dependencies } from './Dependencies'
 import { itemApi } from './endpoints/itemApi'
+import { itemDetailApi } from './endpoints/itemDetailApi'
 import { serverApi } from './endpoints/serverApi'
 import { addBackgroundLoops } from './listeners/backgroundLoops'
 import { addMembershipListeners } from './listeners/membership'
@@ -44,7 +45,11 @@ export async function createAppStore(services: Services): Promise<AppStore> {
                 serializableCheck: false,
             })
                 .prepend(listeners.middleware)
-                .concat(itemApi.middleware, serverApi.middleware),
+                .concat(
+                    itemApi.middleware,
+                    itemDetailApi.middleware,
+                    serverApi.middleware,
+                ),
         // The default waits for an animation frame, which delays the result of a local read.
         enhancers: (getDefaultEnhancers) =>
             getDefaultEnhancers({ autoBatch: { type: 'tick' } }),

@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit'
 import { itemApi } from './endpoints/itemApi'
+import { itemDetailApi } from './endpoints/itemDetailApi'
 import { serverApi } from './endpoints/serverApi'
 import { batchSlice } from './slices/batch'
 import { preferencesSlice } from './slices/preferences'
@@ -20,5 +21,6 @@ export const rootReducer = combineSlices(
     stocktakeSlice,
     tagLinkSlice,
     itemApi,
+    itemDetailApi,
     serverApi,
 )

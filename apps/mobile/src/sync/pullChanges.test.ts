@@ -1,6 +1,6 @@
 import { itemApi } from '../store/endpoints/itemApi'
 import { lookUpTag } from '../store/thunks/items'
-import { createTeam, OTHER_TAG_UID, TAG_UID } from '../test/renderApp'
+import { createTeam, TAG_UID } from '../test/renderApp'
 import {
     buildFaultReport,
     buildRename,
@@ -11,12 +11,7 @@ import {
     startPhone,
 } from '../test/startPhone'
 
-async function listItemNames(phone) {
-    const { rows } = await phone.getRepository().listItems({})
-    return rows.map(({ name }) => name)
-}
-
-/** Lets `pageCount` pull requests through and fails the later ones. Returns a function that ends the failures. */
+/** Answers `pageCount` pull requests and fails the later ones. Returns a function that ends the failures. */
 function failLaterPulls(server, member, pageCount = 1) {
     let answerCount = 0
     const restoreRequests = server.failRequests('GET /sync', 'offline')
@@ -40,7 +35,7 @@ it('keeps showing an applied action until the pull delivers it', async () => {
 
     await phone.submitAction(buildRename(item, 'Drill B'))
 
-    expect(await listItemNames(phone)).toEqual(['Drill B'])
+    expect(await phone.listItemNames()).toEqual(['Drill B'])
     expect(phone.getState().sync.waitingItemIds).toEqual([])
 })
 
@@ -136,7 +131,7 @@ describe('a cache reset', () => {
 
         await runTimers(POLL_INTERVAL_MS)
 
-        expect(await listItemNames(phone)).toEqual([])
+        expect(await phone.listItemNames()).toEqual([])
     })
 
     it('keeps an action that was queued meanwhile', async () => {
@@ -176,7 +171,7 @@ describe('a cache reset', () => {
 
         await runTimers(POLL_INTERVAL_MS)
 
-        expect(await listItemNames(phone)).toEqual(['Drill A'])
+        expect(await phone.listItemNames()).toEqual(['Drill A'])
     })
 })
 
@@ -193,7 +188,7 @@ describe('a return by a site worker away from the home site', () => {
     it('removes the item from the phone', async () => {
         const { phone } = await createReturnFixture()
 
-        expect(await listItemNames(phone)).toEqual([])
+        expect(await phone.listItemNames()).toEqual([])
     })
 
     it('still allows the damage report', async () => {
@@ -202,70 +197,5 @@ describe('a return by a site worker away from the home site', () => {
         await phone.submitAction(buildFaultReport(item))
 
         expect(getItemDetail(item.id).maintenanceReports).toHaveLength(1)
-    })
-})
-
-describe('a tag that is not in the cache', () => {
-    it('is not_cached while offline', async () => {
-        const { phone } = await createPhoneFixture({ isOnline: false })
-
-        expect(await phone.dispatch(lookUpTag(OTHER_TAG_UID))).toEqual({
-            status: 'not_cached',
-        })
-    })
-
-    it('is not_cached if the server does not answer', async () => {
-        const { phone, server } = await createPhoneFixture()
-        server.pauseRequests('GET /items/by-tag/:uid')
-
-        const lookup = phone.dispatch(lookUpTag(OTHER_TAG_UID))
-        await runTimers(4000)
-
-        expect(await lookup).toEqual({ status: 'not_cached' })
-    })
-
-    it('is not_registered if the server does not have it', async () => {
-        const { phone } = await createPhoneFixture()
-
-        expect(await phone.dispatch(lookUpTag(OTHER_TAG_UID))).toEqual({
-            status: 'not_registered',
-        })
-    })
-
-    it('is not_registered if a waiting action unlinked it', async () => {
-        const { phone, server, item } = await createPhoneFixture()
-        server.pauseRequests('POST /sync')
-        await phone.submitAction({
-            type: 'edit_item',
-            itemId: item.id,
-            payload: { tagUid: null },
-        })
-
-        expect(await phone.dispatch(lookUpTag(TAG_UID))).toEqual({
-            status: 'not_registered',
-        })
-    })
-
-    it('is fetched, and its item then takes actions offline', async () => {
-        const { phone, addItem } = await createPhoneFixture()
-        const newItem = addItem({ tagUid: OTHER_TAG_UID })
-        await phone.dispatch(lookUpTag(OTHER_TAG_UID))
-        await phone.setOnline(false)
-
-        expect(await phone.submitAction(buildRename(newItem))).toMatchObject({
-            isAccepted: true,
-        })
-    })
-
-    it('is dropped again if the next pull does not deliver its item', async () => {
-        const { phone, server, admin, addItem } = await createPhoneFixture()
-        const page = server.callRoute(admin, 'GET', '/sync')
-        server.answerRequests('GET /sync', () => page)
-        addItem({ name: 'Ladder', tagUid: OTHER_TAG_UID })
-        await phone.dispatch(lookUpTag(OTHER_TAG_UID))
-
-        await runTimers(POLL_INTERVAL_MS)
-
-        expect(await listItemNames(phone)).toEqual(['Drill A'])
     })
 })

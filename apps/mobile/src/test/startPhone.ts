@@ -61,6 +61,10 @@ export async function startPhone({ server }, member, preferences = {}) {
         getRepository: () => getDependencies().getRepository(),
         findItem: async ({ id }) =>
             (await phone.getRepository().findItems([id]))[0],
+        async listItemNames() {
+            const { rows } = await phone.getRepository().listItems({})
+            return rows.map(({ name }) => name)
+        },
         listOutbox: () => listRows(outbox),
         countCacheRows: () =>
             [cacheInfo, snapshots, itemRows, responses].flatMap(listRows)

@@ -6,7 +6,7 @@ import {
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useMembership } from '../../context/MemberContext'
-import { useFindItemQuery } from '../../store/endpoints/itemApi'
+import { useFindItemQuery } from '../../store/endpoints/itemDetailApi'
 import { QueryContent } from '../feedback/QueryContent'
 import { SkeletonRows } from '../feedback/Skeleton'
 import { RouteSheet } from '../layout/RouteSheet'

@@ -6,7 +6,7 @@ import { RadioRow } from '../../components/controls/RadioRow'
 import { ItemSearchSheet } from '../../components/items/ItemSearchSheet'
 import { useMembership } from '../../context/MemberContext'
 import { useDisclosure } from '../../hooks/useDisclosure'
-import { useFindItemQuery } from '../../store/endpoints/itemApi'
+import { useFindItemQuery } from '../../store/endpoints/itemDetailApi'
 import { joinParts } from '../../utils/joinParts'
 
 interface ItemFilterChipProps {

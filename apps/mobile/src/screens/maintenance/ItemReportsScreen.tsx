@@ -20,7 +20,7 @@ import { WriteBlockedNotice } from '../../components/sync/WriteBlockedNotice'
 import { useMembership } from '../../context/MemberContext'
 import { useIsWriteBlocked } from '../../hooks/useIsWriteBlocked'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
-import { useFindItemQuery } from '../../store/endpoints/itemApi'
+import { useFindItemQuery } from '../../store/endpoints/itemDetailApi'
 import { joinParts } from '../../utils/joinParts'
 import { ReportCard } from './ReportCard'
 

@@ -11,7 +11,7 @@ import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
-import { useFindItemQuery } from '../../store/endpoints/itemApi'
+import { useFindItemQuery } from '../../store/endpoints/itemDetailApi'
 import { ReportFields } from './ReportFields'
 
 export function NewReportScreen(): ReactNode {

@@ -26,7 +26,7 @@ import { useMembership } from '../../context/MemberContext'
 import { useIsWriteBlocked } from '../../hooks/useIsWriteBlocked'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useDateFormat } from '../../i18n/useDateFormat'
-import { useFindItemQuery } from '../../store/endpoints/itemApi'
+import { useFindItemQuery } from '../../store/endpoints/itemDetailApi'
 import { openItem } from '../../utils/itemNavigation'
 import { ReportBadges } from './ReportBadges'
 

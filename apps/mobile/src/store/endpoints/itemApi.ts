@@ -21,25 +21,19 @@ import type {
 import { createQueryFn, CURSOR_PAGING } from './createQueryFn'
 
 /**
- * The reads that `ItemRepository` answers. RTK Query delays an invalidation until
+ * The lists that `ItemRepository` answers. RTK Query delays an invalidation until
  * the API's pending queries settle, so network-only reads belong in `serverApi`.
  */
 export const itemApi = createApi({
     reducerPath: 'itemApi',
     baseQuery: fakeBaseQuery<Failure>(),
-    tagTypes: ['Directory', 'Item', 'ItemList'],
+    tagTypes: ['Directory', 'ItemList'],
     endpoints: (build) => ({
         getDirectory: build.query<Directory, undefined>({
             queryFn: createQueryFn(({ getRepository }) =>
                 getRepository().getDirectory(),
             ),
             providesTags: ['Directory'],
-        }),
-        findItem: build.query<ItemDetail | null, string>({
-            queryFn: createQueryFn(({ getRepository }, itemId) =>
-                getRepository().findItem(itemId),
-            ),
-            providesTags: ['Item'],
         }),
         /** Omits the ids of items that the member cannot read. */
         findItems: build.query<ItemDetail[], string[]>({
@@ -109,7 +103,6 @@ export const itemApi = createApi({
 
 export const {
     useGetDirectoryQuery,
-    useFindItemQuery,
     useFindItemsQuery,
     useListItemsInfiniteQuery,
     useListAllItemsQuery,

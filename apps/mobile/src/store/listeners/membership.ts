@@ -3,6 +3,7 @@ import { closeFormerMemberEntries } from '../../db/outbox'
 import { rejectFormerMemberUploads } from '../../db/uploads'
 import { resetCache } from '../../sync/resetCache'
 import { itemApi } from '../endpoints/itemApi'
+import { itemDetailApi } from '../endpoints/itemDetailApi'
 import { serverApi } from '../endpoints/serverApi'
 import { memberChanged } from '../memberChanged'
 import { selectAccount, selectMembership, selectToken } from '../slices/session'
@@ -22,6 +23,7 @@ export function addMembershipListeners(startListening: StartListening): void {
             dispatch(deleteOtherMemberCache())
             dispatch(memberChanged())
             dispatch(itemApi.util.resetApiState())
+            dispatch(itemDetailApi.util.resetApiState())
             dispatch(serverApi.util.resetApiState())
             dispatch(loadLocalStatus())
         },

@@ -1,10 +1,12 @@
 import { itemApi } from '../endpoints/itemApi'
+import { itemDetailApi } from '../endpoints/itemDetailApi'
 import { serverApi } from '../endpoints/serverApi'
 import type { AppThunk } from '../types'
 
 export function invalidateItemQueries(): AppThunk {
     return (dispatch) => {
-        dispatch(itemApi.util.invalidateTags(['Item', 'ItemList']))
+        dispatch(itemApi.util.invalidateTags(['ItemList']))
+        dispatch(itemDetailApi.util.invalidateTags(['Item']))
     }
 }
 
@@ -16,7 +18,8 @@ export function invalidateActivityQueries(): AppThunk {
 
 export function invalidateAllQueries(): AppThunk {
     return (dispatch) => {
-        dispatch(itemApi.util.invalidateTags(['Directory', 'Item', 'ItemList']))
+        dispatch(itemApi.util.invalidateTags(['Directory', 'ItemList']))
+        dispatch(itemDetailApi.util.invalidateTags(['Item']))
         dispatch(serverApi.util.invalidateTags(['Activity', 'Team']))
     }
 }

@@ -11,6 +11,7 @@ import type {
     TagLookup,
 } from '../../repositories/ItemRepository'
 import { itemApi } from '../endpoints/itemApi'
+import { itemDetailApi } from '../endpoints/itemDetailApi'
 import { syncRequested } from '../slices/sync'
 import type { AppThunk } from '../types'
 import { loadLocalStatus } from './localStatus'
@@ -54,13 +55,11 @@ export function submitActions(
                 dispatch(cancelObsoleteUploads(action, result))
             }
         })
+        dispatch(itemApi.util.invalidateTags(['ItemList']))
         // A refusal means that the displayed item is out of date.
-        const isAllAccepted = results.every((result) => result.isAccepted)
-        dispatch(
-            itemApi.util.invalidateTags(
-                isAllAccepted ? ['ItemList'] : ['Item', 'ItemList'],
-            ),
-        )
+        if (results.some((result) => !result.isAccepted)) {
+            dispatch(itemDetailApi.util.invalidateTags(['Item']))
+        }
         dispatch(loadLocalStatus())
         dispatch(syncRequested())
         return results
@@ -71,7 +70,7 @@ export function submitActions(
 function storeItemDetail(itemId: string, detail: ItemDetail | null): AppThunk {
     return (dispatch) => {
         dispatch(
-            itemApi.util.upsertQueryEntries([
+            itemDetailApi.util.upsertQueryEntries([
                 { endpointName: 'findItem', arg: itemId, value: detail },
             ]),
         )

@@ -6,7 +6,7 @@ import {
     createPhoneFixture,
     runTimers,
 } from '../../test/startPhone'
-import { itemApi } from '../endpoints/itemApi'
+import { itemDetailApi } from '../endpoints/itemDetailApi'
 import { preferencesSlice } from '../slices/preferences'
 import { lookUpTag } from './items'
 import { disableOfflineStorage, enableOfflineStorage } from './offlineStorage'
@@ -98,7 +98,7 @@ describe('with storage off', () => {
 
     it('reloads the item after a 409 without waiting for a sync', async () => {
         const { phone, server, item, owner, admin } = await createFixture()
-        const { findItem } = itemApi.endpoints
+        const { findItem } = itemDetailApi.endpoints
         await phone.dispatch(findItem.initiate(item.id))
         server.applyAction(owner, buildAssignment(item, owner))
         server.pauseRequests('GET /me')
