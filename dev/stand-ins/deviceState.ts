@@ -40,6 +40,8 @@ export interface DeviceRecords {
     scheduledNotifications: ScheduledNotification[]
     shortcuts: LauncherShortcut[]
     openedSettings: ('app' | 'nfc')[]
+    /** Emptied when the image cache is cleared. */
+    prefetchedImageUris: string[]
     imageCacheClearCount: number
     windowBackground: string | null
 }
@@ -67,6 +69,7 @@ const EMPTY_RECORDS: DeviceRecords = {
     scheduledNotifications: [],
     shortcuts: [],
     openedSettings: [],
+    prefetchedImageUris: [],
     imageCacheClearCount: 0,
     windowBackground: null,
 }

@@ -35,8 +35,18 @@ export function createPhotos(
                 return { status: 'picked', uris: uris.slice(0, maxCount) }
             },
             resizePhoto,
+            // Nothing is downloaded, because only a phone has the disk cache.
+            prefetchImage: ({ uri }) => {
+                records.updateState(({ prefetchedImageUris }) => ({
+                    prefetchedImageUris: [
+                        ...new Set([...prefetchedImageUris, uri]),
+                    ],
+                }))
+                return Promise.resolve()
+            },
             clearImageCache: () => {
                 records.updateState(({ imageCacheClearCount }) => ({
+                    prefetchedImageUris: [],
                     imageCacheClearCount: imageCacheClearCount + 1,
                 }))
                 return Promise.resolve()

@@ -7,6 +7,7 @@ import type {
     MaintenanceState,
     RefusalReason,
 } from '@tapcrib/domain'
+import { sql } from 'drizzle-orm'
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Directory } from '../repositories/ItemRepository'
 
@@ -73,6 +74,9 @@ export const itemRows = sqliteTable(
             table.holderId,
             table.searchText,
         ),
+        index('item_rows_with_photo')
+            .on(table.sortKey, table.siteId)
+            .where(sql`item ->> '$.photoKeys[0]' is not null`),
         index('item_rows_holder').on(table.holderId, table.dueAt),
         index('item_rows_category').on(table.category, table.sortKey, table.id),
     ],

@@ -24,17 +24,25 @@ export type PickPhotosResult =
     /** `uris` is empty if the user cancelled. */
     { status: 'picked'; uris: string[] } | { status: 'denied' }
 
+export interface RemoteImage {
+    /** Also the key in the image cache. */
+    uri: string
+    headers: Record<string, string>
+}
+
 export interface PhotoService {
     pickFromLibrary: (maxCount: number) => Promise<PickPhotosResult>
     /** Replaces the temporary file at `uri` with an upright JPEG within the photo limits, and returns its URI. */
     resizePhoto: (uri: string) => Promise<string>
+    /** Downloads `image` to the disk cache unless it is there. Also resolves if the download fails. */
+    prefetchImage: (image: RemoteImage) => Promise<void>
     /** Deletes the downloaded images from memory and disk. */
     clearImageCache: () => Promise<void>
 }
 
 /** Photo files by media key, in a directory that the system does not purge. */
 export interface PhotoFileService {
-    /** Takes over the temporary file at `sourceUri`. */
+    /** Moves the temporary file at `sourceUri` into the directory. */
     saveFile: (photoKey: string, sourceUri: string) => Promise<void>
     /** Returns null if there is no file. The URI is valid until the app restarts. */
     getFileUri: (photoKey: string) => string | null

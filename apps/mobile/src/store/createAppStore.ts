@@ -17,6 +17,7 @@ import {
     addPersistenceListeners,
     loadPersistedState,
 } from './listeners/persistence'
+import { addThumbnailPrefetch } from './listeners/thumbnailPrefetch'
 import { rootReducer } from './rootReducer'
 import { loadLocalStatus } from './thunks/localStatus'
 import type { AppDispatch, RootState, StoreAccess } from './types'
@@ -58,6 +59,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     addPersistenceListeners(listeners.startListening)
     addMembershipListeners(listeners.startListening)
     addBackgroundLoops(listeners.startListening)
+    addThumbnailPrefetch(listeners.startListening)
     store.dispatch(loadLocalStatus())
     return store
 }

@@ -1,8 +1,9 @@
 import { Image, type ImageProps } from 'expo-image'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
+import type { PhotoSize } from '../../api/buildRemoteImage'
 import { useLoadRetry } from './useLoadRetry'
-import { usePhotoSource, type PhotoSize } from './usePhotoSource'
+import { usePhotoSource } from './usePhotoSource'
 
 interface PhotoImageProps {
     readonly photoKey: string

@@ -1,9 +1,8 @@
 import type { ImageProps } from 'expo-image'
+import { buildRemoteImage, type PhotoSize } from '../../api/buildRemoteImage'
 import { useServices } from '../../context/ServicesContext'
 import { useAppSelector } from '../../store/hooks'
 import { selectToken } from '../../store/slices/session'
-
-export type PhotoSize = 'thumbnail' | 'full'
 
 /** Prefers the file on this phone to the server's copy. */
 export function usePhotoSource(
@@ -20,13 +19,8 @@ export function usePhotoSource(
     if (fileUri !== null || token === null) {
         return { source: fileUri, cachePolicy: 'memory' }
     }
-    const query = size === 'thumbnail' ? '?size=thumbnail' : ''
     return {
-        source: {
-            uri: `${apiUrl}/media/${photoKey}${query}`,
-            headers: { Authorization: `Bearer ${token}` },
-            cacheKey: `${photoKey}-${size}`,
-        },
+        source: buildRemoteImage(apiUrl, token, photoKey, size),
         cachePolicy: isOfflineStorageOn ? 'memory-disk' : 'memory',
     }
 }

@@ -5,7 +5,12 @@ import { photos } from './photos'
 import { createCacheFile } from './test/files'
 
 jest.mock('expo-image', () => ({
-    Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
+    Image: {
+        clearMemoryCache: jest.fn(),
+        clearDiskCache: jest.fn(),
+        getCachePathAsync: jest.fn(),
+        prefetch: jest.fn(),
+    },
 }))
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
 jest.mock('expo-image-manipulator', () => ({
@@ -113,6 +118,30 @@ describe('pickFromLibrary', () => {
         await photos.pickFromLibrary(0)
 
         expect(launchImageLibraryAsync).not.toHaveBeenCalled()
+    })
+})
+
+describe('prefetchImage', () => {
+    const uri = 'https://tools.example.com/media/key-1'
+    const headers = { Authorization: 'Bearer token-1' }
+
+    it('downloads an image to disk with its headers', async () => {
+        jest.mocked(Image.getCachePathAsync).mockResolvedValue(null)
+
+        await photos.prefetchImage({ uri, headers })
+
+        expect(Image.prefetch).toHaveBeenCalledWith(uri, {
+            headers,
+            cachePolicy: 'disk',
+        })
+    })
+
+    it('does not download a cached image', async () => {
+        jest.mocked(Image.getCachePathAsync).mockResolvedValue('/cache/key-1')
+
+        await photos.prefetchImage({ uri, headers })
+
+        expect(Image.prefetch).not.toHaveBeenCalled()
     })
 })
 

@@ -62,6 +62,13 @@ export const photos: PhotoService = {
         }
     },
 
+    async prefetchImage({ uri, headers }) {
+        // On iOS, `prefetch` downloads a cached image again.
+        if ((await Image.getCachePathAsync(uri)) === null) {
+            await Image.prefetch(uri, { headers, cachePolicy: 'disk' })
+        }
+    },
+
     async clearImageCache() {
         await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])
     },

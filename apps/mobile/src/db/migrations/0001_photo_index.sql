@@ -1,0 +1,1 @@
+CREATE INDEX `item_rows_with_photo` ON `item_rows` (`sort_key`,`site_id`) WHERE item ->> '$.photoKeys[0]' is not null;
