@@ -58,6 +58,14 @@ it('deletes the file', async () => {
     expect(sharedFile.exists).toBe(false)
 })
 
+it('deletes earlier exports when the app starts', async () => {
+    const { sharedFile } = await shareCsv('items.csv', ['Name'])
+
+    createSharingService()
+
+    expect(sharedFile.exists).toBe(false)
+})
+
 it('does not reject while another share sheet is open', async () => {
     const csvFile = await sharing.createCsvFile('items.csv')
 

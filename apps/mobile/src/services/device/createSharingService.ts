@@ -10,6 +10,9 @@ const RESERVED_PATH_CHARACTERS = /[\\/:*?"<>|%#[\]]/g
 export function createSharingService(): SharingService {
     // Android rejects a call while another share sheet is open.
     const enqueueTask = createTaskQueue()
+    // A receiver can read a file after the share sheet closes, so exports stay until the next start.
+    const exportsDirectory = new Directory(Paths.cache, 'exports')
+    deleteDirectory(exportsDirectory)
 
     function shareCsvFile(file: File): Promise<void> {
         return Platform.OS === 'android'
@@ -26,11 +29,7 @@ export function createSharingService(): SharingService {
 
         createCsvFile(fileName) {
             // The receiver of an earlier export with this name may still be reading it.
-            const directory = new Directory(
-                Paths.cache,
-                'exports',
-                randomUUID(),
-            )
+            const directory = new Directory(exportsDirectory, randomUUID())
             directory.create({ intermediates: true })
             const file = new File(
                 directory,
@@ -44,12 +43,16 @@ export function createSharingService(): SharingService {
                 },
                 openShareSheet: () => shareCsvFile(file),
                 deleteFile() {
-                    if (directory.exists) {
-                        directory.delete()
-                    }
+                    deleteDirectory(directory)
                     return Promise.resolve()
                 },
             })
         },
+    }
+}
+
+function deleteDirectory(directory: Directory): void {
+    if (directory.exists) {
+        directory.delete()
     }
 }
