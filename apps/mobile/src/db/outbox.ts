@@ -52,10 +52,12 @@ export function listUnsentEntries(
     database: Database,
     email: string,
 ): OutboxEntry[] {
-    return listEntries(
-        database,
-        and(eq(outbox.email, email), ne(outbox.status, 'applied')),
-    )
+    return database
+        .select()
+        .from(outbox)
+        .where(and(eq(outbox.email, email), ne(outbox.status, 'applied')))
+        .orderBy(outbox.sequence)
+        .all()
 }
 
 /** Returns the entries that are replayed over the snapshots of `itemIds`, oldest first. */
@@ -188,18 +190,6 @@ export function deleteRefusedEntries(
 
 export function deleteUserEntries(database: Database, email: string): void {
     database.delete(outbox).where(eq(outbox.email, email)).run()
-}
-
-function listEntries(
-    database: Database,
-    condition: SQL | undefined,
-): OutboxEntry[] {
-    return database
-        .select()
-        .from(outbox)
-        .where(condition)
-        .orderBy(outbox.sequence)
-        .all()
 }
 
 function isPending(memberId: string | Placeholder): SQL | undefined {

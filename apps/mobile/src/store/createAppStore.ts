@@ -5,7 +5,7 @@ import {
 } from '@reduxjs/toolkit'
 import { migrateDatabase } from '../db/migrateDatabase'
 import type { Services } from '../services/services'
-import { deleteUnusedPhotoFiles } from '../sync/uploadPhotos'
+import { deleteUnusedPhotoFiles } from '../sync/deleteUnusedPhotoFiles'
 import { createDependencies } from './createDependencies'
 import type { Dependencies } from './Dependencies'
 import { itemApi } from './endpoints/itemApi'

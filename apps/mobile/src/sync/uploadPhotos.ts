@@ -1,12 +1,11 @@
 import { isRetryableFailure, toFailure } from '../api/ApiError'
 import {
     deleteFinishedUploads,
-    listUploadKeys,
     setUploadStatus,
     type Upload,
 } from '../db/uploads'
 import type { PhotoFileService } from '../services/photos'
-import type { Services } from '../services/services'
+import { deleteUnusedPhotoFiles } from './deleteUnusedPhotoFiles'
 import type { SyncContext } from './SyncContext'
 
 const UPLOAD_TIMEOUT_MS = 120_000
@@ -24,7 +23,7 @@ export async function uploadPhoto(
 ): Promise<Upload['status']> {
     const { database, keptPhotoCount, signal } = context
     const status = await sendPhoto(context, photoKey)
-    // A cancelled attempt says nothing about the photo, and repeating it is idempotent.
+    // A cancelled attempt keeps its status, because repeating it is idempotent.
     if (!signal?.aborted) {
         setUploadStatus(database, photoKey, status)
         await deleteUnusedPhotoFiles(
@@ -33,22 +32,6 @@ export async function uploadPhoto(
         )
     }
     return status
-}
-
-/**
- * Deletes the files of the `photoKeys` that have no upload row.
- * The default includes the unsaved photos of an open form.
- */
-export async function deleteUnusedPhotoFiles(
-    { database, photoFiles }: Pick<Services, 'database' | 'photoFiles'>,
-    photoKeys = photoFiles.listKeys(),
-): Promise<void> {
-    const usedKeys = new Set(listUploadKeys(database))
-    await Promise.all(
-        photoKeys
-            .filter((photoKey) => !usedKeys.has(photoKey))
-            .map((photoKey) => photoFiles.deleteFile(photoKey)),
-    )
 }
 
 async function sendPhoto(

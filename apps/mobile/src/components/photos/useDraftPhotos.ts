@@ -1,6 +1,9 @@
 import { useEffect, useRef } from 'react'
 import { useAppDispatch } from '../../store/hooks'
-import { deleteDraftPhotos, saveDraftPhoto } from '../../store/thunks/photos'
+import {
+    deleteDraftPhotos,
+    saveDraftPhoto,
+} from '../../store/thunks/draftPhotos'
 
 /** Rejects if one of `uris` could not be added. The others are added all the same. */
 export type AddPhotos = (uris: string[]) => Promise<void>

@@ -1,23 +1,19 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react'
-import {
-    MAX_PAGE_SIZE,
-    type CategoryCount,
-    type HolderCount,
-    type Item,
-    type ItemCounts,
-    type ItemCountsQuery,
-    type ItemDetail,
-    type ItemFilter,
-    type MaintenanceFilter,
-    type MaintenanceReportSummary,
-    type Page,
+import type {
+    CategoryCount,
+    HolderCount,
+    Item,
+    ItemCounts,
+    ItemCountsQuery,
+    ItemDetail,
+    ItemFilter,
+    MaintenanceFilter,
+    MaintenanceReportSummary,
+    Page,
 } from '@tapcrib/domain'
 import type { Failure } from '../../api/ApiError'
-import type {
-    Directory,
-    ItemRepository,
-    PendingEvent,
-} from '../../repositories/ItemRepository'
+import type { Directory, PendingEvent } from '../../repositories/ItemRepository'
+import { listAllItems } from '../../repositories/listAllItems'
 import { createQueryFn, CURSOR_PAGING } from './createQueryFn'
 
 /**
@@ -112,21 +108,3 @@ export const {
     useListMaintenanceReportsInfiniteQuery,
     useListPendingEventsQuery,
 } = itemApi
-
-async function listAllItems(
-    repository: ItemRepository,
-    filter: ItemFilter,
-): Promise<Item[]> {
-    const items: Item[] = []
-    let cursor: string | undefined
-    do {
-        const page = await repository.listItems({
-            ...filter,
-            cursor,
-            limit: MAX_PAGE_SIZE,
-        })
-        items.push(...page.rows)
-        cursor = page.nextCursor ?? undefined
-    } while (cursor)
-    return items
-}

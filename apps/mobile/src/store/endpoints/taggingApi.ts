@@ -1,5 +1,5 @@
-import { MAX_PAGE_SIZE, type ItemFilter } from '@tapcrib/domain'
-import type { ItemRepository } from '../../repositories/ItemRepository'
+import type { ItemFilter } from '@tapcrib/domain'
+import { listAllItems } from '../../repositories/listAllItems'
 import { createQueryFn } from './createQueryFn'
 import { itemApi } from './itemApi'
 
@@ -12,28 +12,17 @@ export const { useCountItemsToTagQuery } = itemApi.injectEndpoints({
             queryFn: createQueryFn(async ({ getRepository }, filter) => {
                 const repository = getRepository()
                 const { siteId, category } = filter
+                if (category === undefined) {
+                    return (await repository.countItems({ siteId })).untagged
+                }
                 // `countItems` has no category filter.
-                return category === undefined
-                    ? (await repository.countItems({ siteId })).untagged
-                    : countListedItems(repository, filter)
+                const items = await listAllItems(repository, {
+                    ...filter,
+                    untagged: true,
+                })
+                return items.length
             }),
             keepUnusedDataFor: 0,
         }),
     }),
 })
-
-async function countListedItems(
-    repository: ItemRepository,
-    filter: TaggingFilter,
-    cursor?: string,
-): Promise<number> {
-    const { rows, nextCursor } = await repository.listItems({
-        ...filter,
-        untagged: true,
-        cursor,
-        limit: MAX_PAGE_SIZE,
-    })
-    return nextCursor
-        ? rows.length + (await countListedItems(repository, filter, nextCursor))
-        : rows.length
-}

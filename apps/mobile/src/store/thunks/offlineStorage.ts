@@ -1,7 +1,7 @@
 import { deleteCache } from '../../db/cacheInfo'
 import { deleteAppliedEntries } from '../../db/outbox'
 import { deleteFinishedUploads } from '../../db/uploads'
-import { deleteUnusedPhotoFiles } from '../../sync/uploadPhotos'
+import { deleteUnusedPhotoFiles } from '../../sync/deleteUnusedPhotoFiles'
 import { preferencesChanged } from '../slices/preferences'
 import { selectWaitingCount } from '../slices/sync'
 import type { AppThunk } from '../types'

@@ -7,7 +7,8 @@ import {
     requeueUploads,
 } from '../../db/uploads'
 import type { SubmitResult } from '../../repositories/ItemRepository'
-import { deleteUnusedPhotoFiles, uploadPhoto } from '../../sync/uploadPhotos'
+import { deleteUnusedPhotoFiles } from '../../sync/deleteUnusedPhotoFiles'
+import { uploadPhoto } from '../../sync/uploadPhotos'
 import { selectMembership } from '../slices/session'
 import { syncRequested } from '../slices/sync'
 import type { AppThunk } from '../types'
@@ -16,24 +17,6 @@ import { loadLocalStatus } from './localStatus'
 const KEPT_PHOTO_COUNT = 100
 /** Limits the mobile data that a pass wastes while the server fails every upload. */
 const MAX_FAILURES_PER_PASS = 3
-
-/** Stores a resized copy of the photo at `uri` for a form, and resolves to its new key. */
-export function saveDraftPhoto(uri: string): AppThunk<Promise<string>> {
-    return async (_dispatch, _getState, { services }) => {
-        const photoKey = services.createId()
-        const resizedUri = await services.photos.resizePhoto(uri)
-        await services.photoFiles.saveFile(photoKey, resizedUri)
-        return photoKey
-    }
-}
-
-/** Keeps the files of the photos that the form submitted. */
-export function deleteDraftPhotos(
-    photoKeys: string[],
-): AppThunk<Promise<void>> {
-    return (_dispatch, _getState, { services }) =>
-        deleteUnusedPhotoFiles(services, photoKeys)
-}
 
 /** Queues the photos that `actions` attach. A photo without a file was sent by an earlier attempt. */
 export function queueUploads(actions: Action[]): AppThunk {
