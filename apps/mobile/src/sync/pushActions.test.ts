@@ -59,7 +59,7 @@ describe('the outbox', () => {
         )
     })
 
-    it('refuses at once what the cached state does not allow', async () => {
+    it('does not queue an action that the cached state refuses', async () => {
         const { phone, item, admin } = await createOfflineFixture()
         await phone.submitAction(buildAssignment(item, admin))
 
@@ -146,7 +146,7 @@ describe('an earlier assignment that arrives second', () => {
         return fixture
     }
 
-    it('gives way to the state of the server', async () => {
+    it('is replaced by the state of the server', async () => {
         const { phone, item, owner } = await createConflictFixture()
 
         await phone.setOnline(true)

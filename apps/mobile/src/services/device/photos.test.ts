@@ -59,15 +59,22 @@ describe('resizePhoto', () => {
         async (sourceWidth, sourceHeight, width, height) => {
             const { saveImage } = mockSourceImage(sourceWidth, sourceHeight)
 
-            expect(await photos.resizePhoto('file:///photo.heic')).toBe(
-                'file:///resized.jpg',
-            )
+            await photos.resizePhoto('file:///photo.heic')
+
             expect(saveImage).toHaveBeenCalledWith(
                 { width, height },
                 { format: 'jpeg', compress: 0.8 },
             )
         },
     )
+
+    it('returns the URI of the saved file', async () => {
+        mockSourceImage(4000, 3000)
+
+        expect(await photos.resizePhoto('file:///photo.heic')).toBe(
+            'file:///resized.jpg',
+        )
+    })
 
     it('deletes the full-size copy in the cache directory', async () => {
         mockSourceImage(4000, 3000)

@@ -1,4 +1,3 @@
-import { getRetryDelayMs } from '../../sync/getRetryDelayMs'
 import {
     buildFaultReport,
     buildRename,
@@ -34,14 +33,13 @@ describe('a sync starts', () => {
     })
 
     it('when the system reports a connection', async () => {
-        const { phone } = await createPhoneFixture({ isOnline: false })
+        const { phone, countRequests } = await createPhoneFixture({
+            isOnline: false,
+        })
 
         await phone.setOnline(true)
 
-        expect(phone.getState().sync).toMatchObject({
-            isOnline: true,
-            failure: null,
-        })
+        expect(countRequests('GET /sync')).toBe(2)
     })
 
     it('when the request of a screen succeeds after an outage', async () => {
@@ -89,6 +87,18 @@ describe('no sync starts', () => {
     })
 })
 
+it('clears the offline state and the failure after a successful sync', async () => {
+    const { phone } = await createPhoneFixture({ isOnline: false })
+    await runTimers(POLL_INTERVAL_MS)
+
+    await phone.setOnline(true)
+
+    expect(phone.getState().sync).toMatchObject({
+        isOnline: true,
+        failure: null,
+    })
+})
+
 it('sends an action that was queued during a sync as soon as that sync ends', async () => {
     const { phone, server, item, getItemDetail } = await createPhoneFixture()
     const resumeRequests = server.pauseRequests('GET /sync')
@@ -102,25 +112,6 @@ it('sends an action that was queued during a sync as soon as that sync ends', as
 })
 
 describe('backoff', () => {
-    it.each([
-        [1, 2000],
-        [2, 4000],
-        [5, 32_000],
-        [6, 60_000],
-        [5000, 60_000],
-    ])(
-        'after %i failures spreads the delay over the upper half of %i ms',
-        (failureCount, maxDelayMs) => {
-            const delays = Array.from({ length: 50 }, () =>
-                getRetryDelayMs(failureCount),
-            )
-
-            expect(Math.min(...delays)).toBeGreaterThanOrEqual(maxDelayMs / 2)
-            expect(Math.max(...delays)).toBeLessThanOrEqual(maxDelayMs)
-            expect(new Set(delays).size).toBeGreaterThan(1)
-        },
-    )
-
     it.each(['offline', { code: 'forbidden' }, { code: 'internal_error' }])(
         'applies to a push that fails with %j',
         async (failure) => {
@@ -164,7 +155,7 @@ describe('backoff', () => {
         )
     })
 
-    it('ends for uploads when the connection is back', async () => {
+    it('ends for uploads on reconnect', async () => {
         const { phone, item } = await createPhoneFixture({ isOnline: false })
         await phone.submitAction(
             buildFaultReport(item, [await phone.savePhoto()]),

@@ -30,12 +30,19 @@ describe('an expired session', () => {
         })
     })
 
-    it('does not send or show the queue as another member', async () => {
+    it('does not send the queue as another member', async () => {
         const { phone, owner, listEventTypes } = await createExpiredFixture()
 
         await phone.signIn(owner)
 
         expect(listEventTypes()).toEqual(['created'])
+    })
+
+    it('does not show the queue to another member', async () => {
+        const { phone, owner } = await createExpiredFixture()
+
+        await phone.signIn(owner)
+
         expect(phone.getState().sync.waitingItemIds).toEqual([])
     })
 

@@ -86,13 +86,21 @@ describe('with storage off', () => {
         expect(phone.listOutbox()).toEqual([])
     })
 
-    it('returns a 409 at once and stores no conflict', async () => {
+    it('returns the reason of a 409', async () => {
         const { phone, server, item, owner, admin } = await createFixture()
         server.applyAction(owner, buildAssignment(item, owner))
 
         const result = await phone.submitAction(buildAssignment(item, admin))
 
         expect(result.failure.reason).toBe('already_assigned')
+    })
+
+    it('stores no conflict for a 409', async () => {
+        const { phone, server, item, owner, admin } = await createFixture()
+        server.applyAction(owner, buildAssignment(item, owner))
+
+        await phone.submitAction(buildAssignment(item, admin))
+
         expect(server.callRoute(owner, 'GET', '/conflicts').rows).toEqual([])
     })
 

@@ -54,7 +54,9 @@ describe('reader mode', () => {
 
         expect(onRead).toHaveBeenCalledTimes(1)
     })
+})
 
+describe('writing on Android', () => {
     it('does not report the tag of a write as a read', async () => {
         const { startRead, writeTag } = createNfcFixture(installAndroidNfc)
         const { onRead } = await startRead()
@@ -70,6 +72,14 @@ describe('reader mode', () => {
         controller.abort()
 
         expect(await writeTag(buildTag())).toBe('written')
+    })
+
+    it('returns failed if a writable tag leaves the field before it connects', async () => {
+        const { writeTag } = createNfcFixture(installAndroidNfc)
+
+        expect(await writeTag(buildTag({ isLostBeforeConnection: true }))).toBe(
+            'failed',
+        )
     })
 
     it('formats an unformatted tag', async () => {

@@ -5,6 +5,7 @@ export interface FakeTag {
     standard: 'NfcA' | 'NfcV'
     ndefState: 'writable' | 'locked' | 'unformatted' | 'unsupported'
     capacityBytes: number
+    isLostBeforeConnection?: boolean
     isLostDuringWrite?: boolean
     message?: number[]
 }

@@ -35,7 +35,11 @@ export function installAndroidNfc() {
                 )
                 if (request && !request.tag) {
                     request.tag = tag
-                    request.resolve(TECH_BY_NDEF_STATE[tag.ndefState])
+                    request.resolve(
+                        tag.isLostBeforeConnection
+                            ? null
+                            : TECH_BY_NDEF_STATE[tag.ndefState],
+                    )
                 }
             } else {
                 phone.dispatchedTags.push(tag)
