@@ -45,7 +45,7 @@ export function useActionSubmit(): ActionSubmit {
     // The server may have applied a request whose response was lost, so a retry reuses its id.
     const unresolvedIds = useRef(new Map<string, string>())
 
-    function identifyRequest(request: ActionRequest): IdentifiedDraft {
+    function createDraft(request: ActionRequest): IdentifiedDraft {
         const requestKey = JSON.stringify(request)
         const id = unresolvedIds.current.get(requestKey) ?? createId()
         unresolvedIds.current.set(requestKey, id)
@@ -56,7 +56,7 @@ export function useActionSubmit(): ActionSubmit {
         requests: ActionRequest[],
         confirmation: string,
     ): Promise<string[] | null> {
-        const drafts = requests.map(identifyRequest)
+        const drafts = requests.map(createDraft)
         const isAccepted = await runTask(async () => {
             const results = await dispatch(submitActions(drafts))
             results.forEach((result, index) => {

@@ -3,7 +3,7 @@ import type { Failure } from '../api/ApiError'
 
 const SECONDS_PER_MINUTE = 60
 
-/** Returns what to tell the user about `failure`. */
+/** Returns the user-facing message for `failure`. */
 export function describeFailure(t: TFunction, failure: Failure): string {
     if (failure.reason) {
         return t(`errors.reasons.${failure.reason}`, {

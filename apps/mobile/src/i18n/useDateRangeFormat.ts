@@ -3,7 +3,7 @@ import { isSameMonth } from 'date-fns/isSameMonth'
 import { useTranslation } from 'react-i18next'
 import { useDateFormat } from './useDateFormat'
 
-/** Returns a function that words a range as "8 Jan", "2 – 8 Jan" or "10 Dec – 8 Jan". */
+/** Returns a function that formats a range as "8 Jan", "2 – 8 Jan" or "10 Dec – 8 Jan". */
 export function useDateRangeFormat(): (range: DateRange) => string {
     const { t } = useTranslation()
     const { formatDate, formatPattern } = useDateFormat()

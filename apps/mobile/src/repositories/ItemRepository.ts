@@ -27,7 +27,7 @@ export interface Directory {
 export type TagLookup =
     | { status: 'found'; detail: ItemDetail }
     | { status: 'not_registered' }
-    /** The tag is not in the cache, and the server could not be asked. */
+    /** The tag is not in the cache, and the server is unreachable. */
     | { status: 'not_cached' }
 
 /** The event of an action that waits in the outbox. */

@@ -12,7 +12,7 @@ import type { SyncContext } from '../sync/SyncContext'
 import { fetchItemDetail } from './fetchItemDetail'
 import type { TagLookup } from './ItemRepository'
 
-/** On a weak connection, a cache miss must still get a quick answer. */
+/** Bounds the latency of a cache miss on a slow connection. */
 const LOOKUP_TIMEOUT_MS = 4000
 
 export interface CacheContext extends SyncContext {
@@ -46,7 +46,7 @@ export async function lookUpItem(
     return snapshot && replaySnapshot(context, snapshot)
 }
 
-export async function lookUpTag(
+export async function lookUpItemByTag(
     context: CacheContext,
     tagUid: string,
 ): Promise<TagLookup> {

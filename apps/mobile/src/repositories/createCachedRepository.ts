@@ -20,7 +20,7 @@ import { replayItems } from '../sync/replay'
 import {
     findCachedItem,
     lookUpItem,
-    lookUpTag,
+    lookUpItemByTag,
     type CacheContext,
 } from './cacheLookups'
 import type {
@@ -53,7 +53,7 @@ export function createCachedRepository(context: CacheContext): ItemRepository {
                     (itemId) => findCachedItem(context, itemId) ?? [],
                 ),
             ),
-        findItemByTag: (tagUid) => lookUpTag(context, tagUid),
+        findItemByTag: (tagUid) => lookUpItemByTag(context, tagUid),
         listMaintenanceReports: (query) =>
             Promise.resolve(listMaintenanceReports(database, query)),
         listPendingEvents: () => Promise.resolve(listPendingEvents(context)),

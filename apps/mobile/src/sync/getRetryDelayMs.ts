@@ -1,7 +1,7 @@
 const FIRST_RETRY_DELAY_MS = 2000
 const MAX_RETRY_DELAY_MS = 60_000
 
-/** Returns a capped exponential delay. Jitter spreads the retries of a crew that regains signal together. */
+/** Returns a capped exponential delay. Jitter spreads the retries of phones that reconnect simultaneously. */
 export function getRetryDelayMs(failureCount: number): number {
     const delayMs = Math.min(
         FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1),

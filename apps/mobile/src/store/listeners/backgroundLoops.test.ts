@@ -202,7 +202,7 @@ it.each([true, false])(
 )
 
 describe('requestSyncAndWait', () => {
-    async function watchSyncRequest(phone) {
+    async function spyOnSyncRequest(phone) {
         const onResolved = jest.fn()
         phone.dispatch(requestSyncAndWait()).then(onResolved)
         await runTimers()
@@ -212,14 +212,14 @@ describe('requestSyncAndWait', () => {
     it('resolves after a failed sync', async () => {
         const { phone } = await createPhoneFixture({ isOnline: false })
 
-        expect(await watchSyncRequest(phone)).toHaveBeenCalled()
+        expect(await spyOnSyncRequest(phone)).toHaveBeenCalled()
     })
 
     it('is not resolved by a sync that started earlier', async () => {
         const { phone, server } = await createPhoneFixture()
         server.setDelay(1000)
         await runTimers(POLL_INTERVAL_MS)
-        const onResolved = await watchSyncRequest(phone)
+        const onResolved = await spyOnSyncRequest(phone)
 
         await runTimers(1000)
 
@@ -229,7 +229,7 @@ describe('requestSyncAndWait', () => {
     it('resolves when a sign-out stops the loop', async () => {
         const { phone, server } = await createPhoneFixture()
         server.pauseRequests('GET /sync')
-        const onResolved = await watchSyncRequest(phone)
+        const onResolved = await spyOnSyncRequest(phone)
 
         await phone.dispatch(signOut())
         await runTimers()
@@ -241,6 +241,6 @@ describe('requestSyncAndWait', () => {
         const { phone } = await createPhoneFixture()
         await phone.dispatch(signOut())
 
-        expect(await watchSyncRequest(phone)).toHaveBeenCalled()
+        expect(await spyOnSyncRequest(phone)).toHaveBeenCalled()
     })
 })

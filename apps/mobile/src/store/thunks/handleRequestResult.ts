@@ -12,7 +12,7 @@ export function handleRequestResult(
 ): AppThunk {
     return (dispatch, getState, { services }) => {
         if (failure && isNetworkFailure(failure)) {
-            // An upload can fail on a connection that is good enough for everything else.
+            // An upload can time out on a connection where smaller requests succeed.
             if (source !== 'upload') {
                 dispatch(connectionChanged(false))
             }
@@ -36,7 +36,7 @@ export function handleRequestResult(
     }
 }
 
-/** A response can show that the connection is back, or that the member's role has changed. */
+/** A response can show that the connection is restored, or that the member's role has changed. */
 function refreshOutdatedState(failure: Failure | null): AppThunk {
     return (dispatch, getState) => {
         const { sync, preferences } = getState()

@@ -3,7 +3,7 @@ import type { UnresolvedTag } from '../slices/stocktake'
 import type { AppThunk } from '../types'
 import { lookUpTag } from './items'
 
-/** Looks up a tag of a continuous scan. A failure becomes a row of the list, so the scan goes on. */
+/** Looks up a tag of a continuous scan. A failure becomes a row of the list, so the scan continues. */
 export function resolveTag(
     tagUid: string,
 ): AppThunk<Promise<Item | UnresolvedTag>> {

@@ -18,7 +18,7 @@ export function requestSignInCode(
         apiClient.sendRequest('POST', '/auth/request', { body: input })
 }
 
-/** Uses up the code and resolves to a session token. Nothing is stored. */
+/** Consumes the code and resolves to a session token. Nothing is stored. */
 export function verifySignInCode(
     input: VerifyCodeInput,
 ): AppThunk<Promise<string>> {

@@ -28,7 +28,7 @@ export function createSessionRunner(reader: TagReader): SessionRunner {
         currentSession.abort()
         currentSession = new AbortController()
         const signal = AbortSignal.any([callerSignal, currentSession.signal])
-        const outcome = sessionClosure.then(() => runTask(task, signal))
+        const outcome = sessionClosure.then(() => runSessionTask(task, signal))
         sessionClosure = outcome
             .then(({ errorMessage }) => reader.closeSession(errorMessage))
             // Closing rejects if the system has already ended the session.
@@ -37,7 +37,7 @@ export function createSessionRunner(reader: TagReader): SessionRunner {
     }
 }
 
-async function runTask<Result>(
+async function runSessionTask<Result>(
     task: SessionTask<Result>,
     signal: AbortSignal,
 ): Promise<SessionOutcome<Result | SessionFailure>> {
