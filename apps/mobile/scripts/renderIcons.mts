@@ -40,7 +40,7 @@ const ICON_OPTIONS_BY_NAME: Record<string, IconOptions> = {
     'shortcut-my-tools': { ...SHORTCUT, source: 'toolbox' },
 }
 
-async function renderIcon(
+async function writeIconFile(
     name: string,
     {
         source,
@@ -72,5 +72,5 @@ async function renderIcon(
 }
 
 for (const [name, options] of Object.entries(ICON_OPTIONS_BY_NAME)) {
-    await renderIcon(name, options)
+    await writeIconFile(name, options)
 }

@@ -10,13 +10,13 @@ interface TagLinkOptions {
 }
 
 const ALIAS_NAME = '.TagDispatchActivity'
-const TAG_PATH_PREFIX = '/t/'
 
 /** Opens the app for a tag that holds `https://<host>/t/<UID>`. */
 const withTagLinks: ConfigPlugin<TagLinkOptions> = (config, { host }) => {
     if (!host) {
         return config
     }
+    const linkPattern = { scheme: 'https', host, pathPrefix: '/t/' }
     config.ios = { ...config.ios, associatedDomains: [`applinks:${host}`] }
     // From Android 16, a web address on a tag arrives as a verified App Link.
     config.android = {
@@ -26,7 +26,7 @@ const withTagLinks: ConfigPlugin<TagLinkOptions> = (config, { host }) => {
                 action: 'VIEW',
                 autoVerify: true,
                 category: ['BROWSABLE', 'DEFAULT'],
-                data: { scheme: 'https', host, pathPrefix: TAG_PATH_PREFIX },
+                data: linkPattern,
             },
         ],
     }
@@ -39,7 +39,7 @@ const withTagLinks: ConfigPlugin<TagLinkOptions> = (config, { host }) => {
         )
         application['activity-alias'] = [
             ...otherAliases,
-            buildDispatchAlias(host),
+            buildDispatchAlias(linkPattern),
         ]
         return modConfig
     })
@@ -50,8 +50,14 @@ const withTagLinks: ConfigPlugin<TagLinkOptions> = (config, { host }) => {
  * on a component with an NFC filter; on the main activity it would block the launcher.
  */
 function buildDispatchAlias(
-    host: string,
+    linkPattern: Record<string, string>,
 ): AndroidConfig.Manifest.ManifestActivityAlias {
+    const { prefixAndroidKeys } = AndroidConfig.Manifest
+    const intentFilter = {
+        action: [buildNamedElement('android.nfc.action.NDEF_DISCOVERED')],
+        category: [buildNamedElement('android.intent.category.DEFAULT')],
+        data: [{ $: prefixAndroidKeys(linkPattern) }],
+    }
     return {
         $: {
             'android:name': ALIAS_NAME,
@@ -59,35 +65,12 @@ function buildDispatchAlias(
             'android:exported': 'true',
             'android:permission': 'android.permission.DISPATCH_NFC_MESSAGE',
         },
-        'intent-filter': [
-            {
-                action: [
-                    {
-                        $: {
-                            'android:name':
-                                'android.nfc.action.NDEF_DISCOVERED',
-                        },
-                    },
-                ],
-                category: [
-                    {
-                        $: {
-                            'android:name': 'android.intent.category.DEFAULT',
-                        },
-                    },
-                ],
-                data: [
-                    {
-                        $: {
-                            'android:scheme': 'https',
-                            'android:host': host,
-                            'android:pathPrefix': TAG_PATH_PREFIX,
-                        },
-                    },
-                ],
-            },
-        ],
+        'intent-filter': [intentFilter],
     }
+}
+
+function buildNamedElement(name: string): { $: { 'android:name': string } } {
+    return { $: { 'android:name': name } }
 }
 
 export default withTagLinks
