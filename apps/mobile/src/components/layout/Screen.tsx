@@ -6,7 +6,7 @@ import {
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAppTheme } from '../../theme/theme'
-import { BottomOverlay } from './BottomOverlay'
+import { AppSnackbar } from './AppSnackbar'
 
 /** The height of the footer, which grows with stacked buttons, a notice or large text. */
 export const FooterHeightContext = createContext(0)
@@ -57,9 +57,9 @@ export function Screen({
                 </FooterHeightContext>
                 <KeyboardStickyView
                     offset={stickyOffset}
-                    style={styles.overlay}
+                    style={styles.snackbar}
                 >
-                    <BottomOverlay />
+                    <AppSnackbar />
                 </KeyboardStickyView>
             </KeyboardAvoidingView>
             <KeyboardStickyView
@@ -83,5 +83,5 @@ export function Screen({
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+    snackbar: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 })

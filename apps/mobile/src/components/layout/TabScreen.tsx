@@ -2,9 +2,9 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useAppTheme } from '../../theme/theme'
+import { PAGE_MARGIN, useAppTheme } from '../../theme/theme'
 import { FirstSyncNotice } from '../sync/FirstSyncNotice'
-import { BottomOverlay } from './BottomOverlay'
+import { AppSnackbar } from './AppSnackbar'
 
 interface TabScreenProps {
     /** A `ScreenHeader`. */
@@ -35,7 +35,14 @@ export function TabScreen({
             <FirstSyncNotice />
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 {children}
-                <BottomOverlay floatingButton={floatingButton} />
+                <View style={styles.overlay}>
+                    {floatingButton && (
+                        <View style={styles.floatingButton}>
+                            {floatingButton}
+                        </View>
+                    )}
+                    <AppSnackbar />
+                </View>
             </KeyboardAvoidingView>
             <View style={{ backgroundColor: colors.elevation.level2 }}>
                 {footer}
@@ -46,4 +53,12 @@ export function TabScreen({
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    overlay: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        bottom: 0,
+        pointerEvents: 'box-none',
+    },
+    floatingButton: { alignSelf: 'flex-end', margin: PAGE_MARGIN },
 })
