@@ -14,6 +14,7 @@ describe('requestCodeSchema', () => {
     it.each([
         '',
         'ann',
+        'ann.lee@example',
         'ann@example.com, bob@example.com',
         'ann@example.com\r\nBcc: bob@example.com',
     ])('rejects %j', (email) => {

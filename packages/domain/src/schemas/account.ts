@@ -13,6 +13,8 @@ export type Language = (typeof LANGUAGES)[number]
 const emailField = createNormalisedField((text) => text.trim().toLowerCase())
     .max(MAX_EMAIL_LENGTH)
     .email()
+    // yup accepts `ann@example`, which is a common typing mistake.
+    .matches(/@[^.@]+\./, '${path} must have a top-level domain')
     .required()
 
 export const requestCodeSchema = createObjectSchema({
