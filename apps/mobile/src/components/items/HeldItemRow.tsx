@@ -11,6 +11,7 @@ import { joinParts } from '../../utils/joinParts'
 import { AppText } from '../AppText'
 import { TextButton } from '../controls/TextButton'
 import { ItemRow } from './ItemRow'
+import { StatusBadge } from './StatusBadge'
 import { useDueText } from './useDueText'
 
 interface HeldItemRowProps {
@@ -25,6 +26,7 @@ export function HeldItemRow({ item }: HeldItemRowProps): ReactNode {
     const isBlocked = useIsWriteBlocked()
     const isNarrow = useIsNarrow()
     const dueAt = item.dueAt ?? today
+    const isMissing = item.missingSince !== null
 
     function renderSubtitle(): ReactNode {
         if (dueAt < today) {
@@ -53,21 +55,23 @@ export function HeldItemRow({ item }: HeldItemRowProps): ReactNode {
         <ItemRow
             item={item}
             subtitle={renderSubtitle()}
-            badge={null}
+            badge={isMissing ? <StatusBadge item={item} /> : null}
             onPress={() => {
                 openItem(item.id)
             }}
             action={
-                <TextButton
-                    label={t('items.actions.return')}
-                    accessibilityLabel={t('inventory.myTools.returnItem', {
-                        item: item.name,
-                    })}
-                    isDisabled={isBlocked}
-                    onPress={() => {
-                        router.navigate(`/items/${item.id}/return`)
-                    }}
-                />
+                !isMissing && (
+                    <TextButton
+                        label={t('items.actions.return')}
+                        accessibilityLabel={t('inventory.myTools.returnItem', {
+                            item: item.name,
+                        })}
+                        isDisabled={isBlocked}
+                        onPress={() => {
+                            router.navigate(`/items/${item.id}/return`)
+                        }}
+                    />
+                )
             }
         />
     )

@@ -194,6 +194,20 @@ describe('My tools', () => {
         expect(screen.getByLabelText('Overdue: 2')).toBeVisible()
     })
 
+    it('shows that an item is missing', async () => {
+        const team = createTeam()
+        const { id: itemId } = team.addAssignedItem(team.siteWorker)
+        team.server.applyAction(team.owner, {
+            type: 'mark_item_missing',
+            itemId,
+            payload: {},
+        })
+
+        await renderApp(team, { member: team.siteWorker, url: '/my-tools' })
+
+        expect(screen.getByText('Missing')).toBeVisible()
+    })
+
     it('removes a returned item', async () => {
         const app = await openMyTools()
 

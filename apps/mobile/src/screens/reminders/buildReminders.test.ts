@@ -13,6 +13,15 @@ it('schedules nothing without held items', () => {
     expect(buildReminders([], NOON, t)).toEqual([])
 })
 
+it('schedules nothing for an item that is marked as missing', () => {
+    const item = {
+        ...buildHeldItem('Drill', '2027-01-09'),
+        missingSince: NOON.toISOString(),
+    }
+
+    expect(buildReminders([item], NOON, t)).toEqual([])
+})
+
 it('starts with one reminder at 07:00 for all items that are due that day', () => {
     const items = [
         buildHeldItem('Drill', '2027-03-01'),

@@ -17,13 +17,16 @@ const REMINDER_HOUR = 7
 const MAX_REMINDER_COUNT = 60
 const MAX_NAMED_ITEM_COUNT = 8
 
-/** Returns one notification for each morning on which one of `heldItems` is due or overdue. */
+/** Returns one notification for each morning on which one of `heldItems` is due or overdue, and not missing. */
 export function buildReminders(
     heldItems: Item[],
     now: Date,
     t: TFunction,
 ): ScheduledNotification[] {
-    const items = sortByKey(heldItems, ({ dueAt }) => dueAt ?? '')
+    const items = sortByKey(
+        heldItems.filter(({ missingSince }) => missingSince === null),
+        ({ dueAt }) => dueAt ?? '',
+    )
     const firstDueAt = items[0]?.dueAt
     if (!firstDueAt) {
         return []
