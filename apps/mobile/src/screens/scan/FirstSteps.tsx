@@ -7,25 +7,21 @@ import { SectionHeader } from '../../components/layout/SectionHeader'
 import { useMembership } from '../../context/MemberContext'
 import { useIsCacheIncomplete } from '../../hooks/useIsCacheIncomplete'
 import { useCountItemsQuery } from '../../store/endpoints/itemApi'
-import { useAppSelector } from '../../store/hooks'
 import { sumItemCounts } from '../../utils/sumItemCounts'
 
-/** Links to what a new organisation still lacks, until scanned items take the space. */
+/** Links to what a new organisation still lacks. */
 export function FirstSteps(): ReactNode {
     const { t } = useTranslation()
     const { member, members } = useMembership()
     const { data: counts } = useCountItemsQuery({})
     const isCacheIncomplete = useIsCacheIncomplete()
-    const hasScanned = useAppSelector(
-        (state) => state.recents.scannedItemIds.length > 0,
-    )
     const needsItems =
         hasPermission(member, 'createItems') &&
         counts !== undefined &&
         sumItemCounts(counts) === 0
     const needsMembers = members.length === 1
 
-    if (isCacheIncomplete || hasScanned || !(needsItems || needsMembers)) {
+    if (isCacheIncomplete || !(needsItems || needsMembers)) {
         return null
     }
     return (
