@@ -4,12 +4,14 @@ import {
     payloadSchemas,
     type ActionPayload,
     type ItemDetail,
+    type MaintenanceReport,
 } from '@tapcrib/domain'
 import { useLocalSearchParams } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { SubmitBar } from '../../components/controls/SubmitBar'
+import { SwitchRow } from '../../components/controls/SwitchRow'
 import { Notice } from '../../components/feedback/Notice'
 import { DiscardGuard } from '../../components/forms/DiscardGuard'
 import { FormScrollView } from '../../components/forms/FormScrollView'
@@ -17,6 +19,7 @@ import { NoteField } from '../../components/forms/NoteField'
 import { ItemActionGate } from '../../components/items/ItemActionGate'
 import { STATUS_STYLES } from '../../components/items/StatusBadge'
 import { RouteSheet } from '../../components/layout/RouteSheet'
+import { TonalCard } from '../../components/layout/TonalCard'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
 
@@ -36,12 +39,15 @@ export function CloseReportSheet(): ReactNode {
     )
 }
 
-interface CloseReportProps {
+interface CloseReportFormProps {
     readonly detail: ItemDetail
     readonly reportId: string
 }
 
-function CloseReportForm({ detail, reportId }: CloseReportProps): ReactNode {
+function CloseReportForm({
+    detail,
+    reportId,
+}: CloseReportFormProps): ReactNode {
     const { t } = useTranslation()
     const closeScreen = useCloseScreen()
     const submit = useActionSubmit()
@@ -53,17 +59,23 @@ function CloseReportForm({ detail, reportId }: CloseReportProps): ReactNode {
     })
     const { isDirty } = useFormState({ control })
     const { item } = detail
+    const faults = listRepairableFaults(detail.maintenanceReports, reportId)
+    // With several faults, only the user knows which ones the repair fixed.
+    const [faultIds, setFaultIds] = useState(
+        faults.length === 1 ? faults.map(({ id }) => id) : [],
+    )
+    const reportIds = [reportId, ...faultIds]
 
     const closeReport = handleSubmit(async (payload) => {
-        const request = {
-            type: 'close_maintenance_report',
+        const requests = reportIds.map((id) => ({
+            type: 'close_maintenance_report' as const,
             itemId: item.id,
-            payload,
-        } as const
+            payload: { ...payload, reportId: id },
+        }))
         const confirmation = t('maintenance.close.confirmation', {
             item: item.name,
         })
-        if (await submit.submitRequests([request], confirmation)) {
+        if (await submit.submitRequests(requests, confirmation)) {
             closeScreen()
         }
     })
@@ -81,7 +93,25 @@ function CloseReportForm({ detail, reportId }: CloseReportProps): ReactNode {
             }
         >
             <FormScrollView isOnSheet>
-                <ServiceNotice detail={detail} reportId={reportId} />
+                <ServiceNotice detail={detail} reportIds={reportIds} />
+                {faults.map(({ id, description }) => (
+                    <TonalCard key={id}>
+                        <SwitchRow
+                            title={t('maintenance.close.alsoClose')}
+                            subtitle={description}
+                            isOn={faultIds.includes(id)}
+                            onChange={(isOn) => {
+                                setFaultIds(
+                                    isOn
+                                        ? [...faultIds, id]
+                                        : faultIds.filter(
+                                              (faultId) => faultId !== id,
+                                          ),
+                                )
+                            }}
+                        />
+                    </TonalCard>
+                ))}
             </FormScrollView>
             <NoteField control={control} name="note" />
             <DiscardGuard hasUnsavedChanges={isDirty && !submit.isSubmitting} />
@@ -89,11 +119,32 @@ function CloseReportForm({ detail, reportId }: CloseReportProps): ReactNode {
     )
 }
 
-/** States if closing the report puts an out-of-service item back in service. */
+/** If `reportId` is a repair, returns the open reports of a fault or that keep the item out of service. */
+function listRepairableFaults(
+    reports: MaintenanceReport[],
+    reportId: string,
+): MaintenanceReport[] {
+    if (reports.find(({ id }) => id === reportId)?.type !== 'repair') {
+        return []
+    }
+    return reports.filter(
+        ({ id, state, type, outOfService }) =>
+            id !== reportId &&
+            state === 'open' &&
+            (type === 'fault' || outOfService),
+    )
+}
+
+interface ServiceNoticeProps {
+    readonly detail: ItemDetail
+    readonly reportIds: string[]
+}
+
+/** States if closing the reports puts an out-of-service item back in service. */
 function ServiceNotice({
     detail: { item, maintenanceReports },
-    reportId,
-}: CloseReportProps): ReactNode {
+    reportIds,
+}: ServiceNoticeProps): ReactNode {
     const { t } = useTranslation()
 
     if (
@@ -102,7 +153,9 @@ function ServiceNotice({
     ) {
         return null
     }
-    const otherReports = maintenanceReports.filter(({ id }) => id !== reportId)
+    const otherReports = maintenanceReports.filter(
+        ({ id }) => !reportIds.includes(id),
+    )
     return hasOutOfServiceReport(otherReports) ? (
         <Notice
             {...STATUS_STYLES.maintenance}

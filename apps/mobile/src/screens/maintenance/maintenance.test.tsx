@@ -168,6 +168,53 @@ describe('the page of a report', () => {
     })
 })
 
+describe('closing a repair report', () => {
+    async function openCloseSheet(faultDescriptions: string[]) {
+        const team = createTeam()
+        const item = team.addItem()
+        for (const description of faultDescriptions) {
+            addReport(team, item, { description })
+        }
+        const repair = addReport(team, item, {
+            type: 'repair',
+            description: 'New chuck',
+            outOfService: false,
+        })
+        const app = await renderApp(team, {
+            member: team.admin,
+            url: `/items/${item.id}/maintenance/${repair.id}`,
+        })
+        await app.pressButton('Close report')
+        return {
+            ...app,
+            listOpenDescriptions: () =>
+                team
+                    .getItemDetail(item.id)
+                    .maintenanceReports.filter(({ state }) => state === 'open')
+                    .map(({ description }) => description),
+        }
+    }
+
+    it('also closes the only fault', async () => {
+        const app = await openCloseSheet(['Chuck slips'])
+
+        await app.pressButton('Close report')
+
+        expect(app.listOpenDescriptions()).toEqual([])
+    })
+
+    it('closes only the chosen one of two faults', async () => {
+        const app = await openCloseSheet(['Chuck slips', 'Worn cable'])
+
+        await app.user.press(
+            screen.getByRole('switch', { name: /Chuck slips/ }),
+        )
+        await app.pressButton('Close report')
+
+        expect(app.listOpenDescriptions()).toEqual(['Worn cable'])
+    })
+})
+
 describe('the report lists', () => {
     async function renderList(getUrl) {
         const team = createTeam()

@@ -31,6 +31,7 @@ export const maintenance: typeof english = {
     },
     close: {
         title: 'Meldung schließen',
+        alsoClose: 'Auch schließen',
         backInService: 'Das Gerät geht wieder in Betrieb.',
         staysOutOfService:
             'Wegen einer weiteren offenen Meldung bleibt das Gerät außer Betrieb.',

@@ -30,6 +30,7 @@ export const maintenance = {
     },
     close: {
         title: 'Close report',
+        alsoClose: 'Also close',
         backInService: 'The item goes back in service.',
         staysOutOfService: 'Another open report keeps the item out of service.',
         confirmation: 'Report for {{item}} closed.',
