@@ -9,11 +9,13 @@ import { ConfirmDialog } from '../feedback/ConfirmDialog'
 
 interface DiscardGuardProps {
     readonly hasUnsavedChanges: boolean
+    readonly textKeyPrefix?: 'common.discard' | 'batch.discard'
 }
 
 /** Asks before the screen closes, by a button, a gesture or Android back. */
 export function DiscardGuard({
     hasUnsavedChanges,
+    textKeyPrefix = 'common.discard',
 }: DiscardGuardProps): ReactNode {
     const { t } = useTranslation()
     const navigation = useNavigation()
@@ -28,10 +30,10 @@ export function DiscardGuard({
     return (
         blockedAction && (
             <ConfirmDialog
-                title={t('common.discard.title')}
-                message={t('common.discard.message')}
+                title={t(`${textKeyPrefix}.title`)}
+                message={t(`${textKeyPrefix}.message`)}
                 confirmLabel={t('common.discard.confirm')}
-                cancelLabel={t('common.discard.cancel')}
+                cancelLabel={t(`${textKeyPrefix}.cancel`)}
                 isDestructive
                 onConfirm={() => {
                     setBlockedAction(null)

@@ -35,6 +35,16 @@ describe('a repeated tag', () => {
     })
 })
 
+it('asks before it discards the list', async () => {
+    const team = createTeam()
+    team.addItem({ tagUid: TAG_UID })
+    const app = await startBatch(team)
+
+    await app.pressButton('Close')
+
+    expect(screen.getByText('Discard this list?')).toBeOnTheScreen()
+})
+
 it('continues the list after an iOS reader timeout', async () => {
     const team = createTeam()
     team.addItem({ tagUid: TAG_UID })

@@ -102,7 +102,10 @@ export function BatchScanScreen(): ReactNode {
                     }
                 />
             )}
-            <DiscardGuard hasUnsavedChanges={usableItems.length > 0} />
+            <DiscardGuard
+                hasUnsavedChanges={usableItems.length > 0}
+                textKeyPrefix="batch.discard"
+            />
         </Screen>
     )
 }

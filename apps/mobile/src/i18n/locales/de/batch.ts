@@ -24,6 +24,11 @@ export const batch: typeof english = {
     returnHint: 'Nicht markierte Geräte gelten als intakt.',
     damaged: 'Beschädigt',
     damagedItem: '{{item}} ist beschädigt',
+    discard: {
+        title: 'Liste verwerfen?',
+        message: 'An den Geräten, die noch darauf stehen, ändert sich nichts.',
+        cancel: 'Weiter scannen',
+    },
     select: 'Auswählen',
     selected: '{{count}} ausgewählt',
 }

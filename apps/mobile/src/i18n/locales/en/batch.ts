@@ -22,6 +22,11 @@ export const batch = {
     returnHint: 'All count as OK unless you mark them.',
     damaged: 'Damaged',
     damagedItem: '{{item}} is damaged',
+    discard: {
+        title: 'Discard this list?',
+        message: 'The items that are still on it stay as they are.',
+        cancel: 'Keep scanning',
+    },
     select: 'Select',
     selected: '{{count}} selected',
 }
