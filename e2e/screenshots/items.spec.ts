@@ -47,6 +47,18 @@ test('an item that cannot be shown', async ({ demo, startPhone }) => {
     await captureScreen(phone, 'not-permitted')
 })
 
+test('a new tag for an untagged item', async ({ organisation, startPhone }) => {
+    await organisation.addItem({ name: 'Step ladder 2 m', tagUid: null })
+    const phone = await startPhone(organisation.owner)
+    await phone.tapTag(createTagUid())
+    await expect(phone.getByText('Link to an existing item')).toBeVisible()
+    await captureScreen(phone, 'new-link-existing')
+
+    await phone.pressText('Link to an existing item')
+    await expect(phone.getByText('Step ladder 2 m')).toBeVisible()
+    await captureScreen(phone, 'new-link-existing-sheet')
+})
+
 test('creating and editing', async ({ organisation, startPhone }) => {
     const tagUid = createTagUid()
     const phone = await startPhone(organisation.owner)

@@ -21,6 +21,8 @@ interface ItemFieldsProps {
     /** Undefined for a new item. */
     readonly itemId?: string
     readonly isReaderAutoStart?: boolean
+    /** Shown below the tag field. */
+    readonly tagNotice?: ReactNode
     /** Makes the site read-only, with this explanation. */
     readonly siteLockReason?: string
 }
@@ -30,6 +32,7 @@ export function ItemFields({
     form,
     itemId,
     isReaderAutoStart,
+    tagNotice,
     siteLockReason,
 }: ItemFieldsProps): ReactNode {
     const { t } = useTranslation()
@@ -49,6 +52,7 @@ export function ItemFields({
                     onChange={tag.field.onChange}
                 />
             )}
+            {tagNotice}
             <FormTextField
                 control={control}
                 name="name"

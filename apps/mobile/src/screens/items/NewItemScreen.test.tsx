@@ -123,3 +123,38 @@ it('writes the link to the tag before the item is saved', async () => {
         { tagUid: TAG_UID, url: `${app.services.apiUrl}/t/${TAG_UID}` },
     ])
 })
+
+describe('"Link to an existing item"', () => {
+    it('gives the tag to an untagged item instead of creating one', async () => {
+        const team = createTeam()
+        const { id } = team.addItem({ name: 'Ladder' })
+        const app = await openForm(team)
+
+        await app.pressButton(/Link to an existing item/)
+        await app.pressButton(/Ladder/)
+
+        expect(listItems(team)).toMatchObject([{ id, tagUid: TAG_UID }])
+    })
+
+    it('opens that item without asking about typed input', async () => {
+        const team = createTeam()
+        const { id } = team.addItem({ name: 'Ladder' })
+        const app = await openForm(team)
+        await app.fillField('Name', 'Lad')
+
+        await app.pressButton(/Link to an existing item/)
+        await app.pressButton(/Ladder/)
+
+        expect(app.getPathname()).toBe(`/items/${id}`)
+    })
+
+    it('is hidden if every item has a tag', async () => {
+        const team = createTeam()
+        team.addItem({ tagUid: OTHER_TAG_UID })
+
+        await openForm(team)
+
+        expect(screen.getByText('Tag read')).toBeVisible()
+        expect(screen.queryByText('Link to an existing item')).toBeNull()
+    })
+})

@@ -1,7 +1,7 @@
 import { isTagUid } from '@tapcrib/domain'
 import { router, useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
-import { useFormState } from 'react-hook-form'
+import { useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { SubmitBar } from '../../components/controls/SubmitBar'
@@ -14,6 +14,7 @@ import { useNewItemSiteId } from '../../hooks/useNewItemSiteId'
 import { useAppDispatch } from '../../store/hooks'
 import { defaultsChanged, itemScanned } from '../../store/slices/recents'
 import { ItemFields } from './ItemFields'
+import { LinkExistingItemNotice } from './LinkExistingItemNotice'
 import { useItemForm, type ItemFormValues } from './useItemForm'
 
 export function NewItemScreen(): ReactNode {
@@ -77,6 +78,7 @@ function NewItemForm({
     const submit = useActionSubmit()
     const form = useItemForm(defaultValues)
     const { isDirty } = useFormState({ control: form.control })
+    const tagUid = useWatch({ control: form.control, name: 'tagUid' })
 
     function saveItem(onSaved: NewItemFormProps['onScanNext']): Promise<void> {
         return form.handleSubmit(async (payload) => {
@@ -122,7 +124,18 @@ function NewItemForm({
                 </SubmitBar>
             }
         >
-            <ItemFields form={form} isReaderAutoStart={isReaderAutoStart} />
+            <ItemFields
+                form={form}
+                isReaderAutoStart={isReaderAutoStart}
+                tagNotice={
+                    tagUid ? (
+                        <LinkExistingItemNotice
+                            tagUid={tagUid}
+                            submit={submit}
+                        />
+                    ) : null
+                }
+            />
             <DiscardGuard hasUnsavedChanges={isDirty && !submit.isSubmitting} />
         </Screen>
     )

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { FailureState } from '../../components/feedback/FailureState'
 import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { Screen } from '../../components/layout/Screen'
@@ -21,6 +22,7 @@ export function TaggingSession({
     filter,
     header,
 }: TaggingSessionProps): ReactNode {
+    const { t } = useTranslation()
     const searchSheet = useDisclosure()
     const queue = useTaggingQueue(filter)
     const tagging = useTagging(queue, searchSheet.isOpen)
@@ -63,6 +65,7 @@ export function TaggingSession({
             />
             {searchSheet.isOpen && (
                 <UntaggedItemSheet
+                    title={t('tagging.chooseItem')}
                     filter={filter}
                     onSelect={tagging.selectItem}
                     onDismiss={searchSheet.onClose}

@@ -6,14 +6,16 @@ import type { TaggingFilter } from '../../store/endpoints/taggingApi'
 import { UntaggedItemRow } from './UntaggedItemRow'
 
 interface UntaggedItemSheetProps {
-    readonly filter: TaggingFilter
+    readonly title: string
+    readonly filter?: TaggingFilter
     readonly onSelect: (item: Item) => void
     /** Also called after a choice. */
     readonly onDismiss: () => void
 }
 
-/** Finds the item that the admin is holding, to tag it out of order. */
+/** Finds the untagged item that the admin is holding. */
 export function UntaggedItemSheet({
+    title,
     filter,
     onSelect,
     onDismiss,
@@ -27,7 +29,7 @@ export function UntaggedItemSheet({
 
     return (
         <ItemSearchSheet
-            title={t('tagging.chooseItem')}
+            title={title}
             placeholder={t('tagging.search')}
             filter={{ ...filter, untagged: true }}
             renderRow={(item) => (

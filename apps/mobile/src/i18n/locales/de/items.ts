@@ -78,6 +78,7 @@ export const items: typeof english = {
     notPossible: 'Für dieses Gerät nicht möglich',
     new: {
         title: 'Neues Gerät',
+        linkExisting: 'Vorhandenes Gerät wählen',
         saveAndNext: 'Speichern, weiter',
         confirmation: '{{item}} gespeichert.',
     },

@@ -70,6 +70,7 @@ export const items = {
     notPossible: 'Not possible for this item',
     new: {
         title: 'New item',
+        linkExisting: 'Link to an existing item',
         saveAndNext: 'Save, scan next',
         confirmation: '{{item}} saved.',
     },
