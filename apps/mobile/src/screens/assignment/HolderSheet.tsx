@@ -26,6 +26,8 @@ interface HolderSheetProps {
     /** The first item's site orders the members, and its holder is not offered. */
     readonly items: Item[]
     readonly notice?: ReactNode
+    /** Replaces the period that was used last, and keeps the choice from being stored as that period. */
+    readonly initialDueAt?: IsoDate
     readonly getSubmitLabel: (holderName: string) => string
     readonly getConfirmation: (holderName: string) => string
     readonly buildRequest: (
@@ -41,6 +43,7 @@ export function HolderSheet({
     subtitle,
     items,
     notice,
+    initialDueAt,
     getSubmitLabel,
     getConfirmation,
     buildRequest,
@@ -57,7 +60,9 @@ export function HolderSheet({
     )
     const [selectedMember, setSelectedMember] = useState<Member>()
     const holder = candidates.length === 1 ? candidates[0] : selectedMember
-    const [dueAt, setDueAt] = useState(addCalendarDays(today, lastDayCount))
+    const [dueAt, setDueAt] = useState(
+        initialDueAt ?? addCalendarDays(today, lastDayCount),
+    )
 
     async function submitChoice({ id, displayName }: Member): Promise<void> {
         if (
@@ -68,11 +73,13 @@ export function HolderSheet({
                 getConfirmation(displayName),
             )
         ) {
-            dispatch(
-                defaultsChanged({
-                    dueDayCount: countDaysBetween(today, dueAt),
-                }),
-            )
+            if (!initialDueAt) {
+                dispatch(
+                    defaultsChanged({
+                        dueDayCount: countDaysBetween(today, dueAt),
+                    }),
+                )
+            }
             onDone()
         }
     }

@@ -49,9 +49,13 @@ interface TransferSheetProps {
 
 function TransferSheet({ items, notice }: TransferSheetProps): ReactNode {
     const { t } = useTranslation()
-    const { getMemberName } = useMembership()
+    const { today, getMemberName } = useMembership()
     const closeScreen = useCloseScreen()
     const subject = describeItems(t, items)
+    const latestDueAt = items.reduce(
+        (latest, { dueAt }) => (dueAt && dueAt > latest ? dueAt : latest),
+        '',
+    )
 
     return (
         <HolderSheet
@@ -62,6 +66,7 @@ function TransferSheet({ items, notice }: TransferSheetProps): ReactNode {
             })}
             items={items}
             notice={notice}
+            initialDueAt={latestDueAt < today ? undefined : latestDueAt}
             getSubmitLabel={(member) =>
                 t('itemActions.transfer.submit', { member })
             }

@@ -212,3 +212,29 @@ describe('handing over all of a member’s items', () => {
         ).toEqual([team.admin.id, team.admin.id, team.siteWorker.id])
     })
 })
+
+describe('handing over one item', () => {
+    async function handOverItem(dueInDays: number) {
+        const team = createTeam()
+        const { id } = team.addAssignedItem(team.siteWorker, { dueInDays })
+        const app = await renderApp(team, {
+            member: team.owner,
+            url: `/items/${id}/transfer`,
+        })
+        await app.selectOption(/Jonas Weber/)
+        await app.pressButton('Hand over to Jonas Weber')
+        return team.getItemDetail(id).item
+    }
+
+    it('keeps its due date', async () => {
+        expect(await handOverItem(20)).toMatchObject({
+            dueAt: getDateInDays(20),
+        })
+    })
+
+    it('gives an overdue item the period that was used last', async () => {
+        expect(await handOverItem(-2)).toMatchObject({
+            dueAt: getDateInDays(1),
+        })
+    })
+})
