@@ -110,8 +110,8 @@ function buildGermanPolicy(serverHost: string): PrivacyPolicy {
             {
                 heading: 'Wer die Daten sehen kann',
                 paragraphs: [
-                    'Mitglieder deiner Organisation können deinen Namen, deine Rolle und deinen Stammstandort sehen. Die Rollen Inhaber, Admin und Büro sehen auch deine E-Mail-Adresse und alle Geräte mit ihrem Verlauf. Die Rolle Baustelle sieht nur die Geräte am Stammstandort und die eigenen. Andere Organisationen sehen nichts.',
-                    'Die Rollen Inhaber, Admin und Büro können Gerätelisten und Berichte exportieren, in denen Namen von Mitgliedern stehen.',
+                    'Mitglieder deiner Organisation können deinen Namen, deine Rolle und deinen Stammstandort sehen. Inhaber, Admins und Bürokräfte sehen auch deine E-Mail-Adresse und alle Geräte mit ihrem Verlauf. Fachkräfte sehen nur die Geräte am Stammstandort und die eigenen. Andere Organisationen sehen nichts.',
+                    'Inhaber, Admins und Bürokräfte können Gerätelisten und Berichte exportieren, in denen Namen von Mitgliedern stehen.',
                 ],
             },
             {

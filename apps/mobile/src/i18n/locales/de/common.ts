@@ -57,7 +57,7 @@ export const common: typeof english = {
     roles: {
         owner: 'Inhaber',
         admin: 'Admin',
-        office: 'Büro',
-        site: 'Baustelle',
+        office: 'Bürokraft',
+        site: 'Fachkraft',
     },
 }

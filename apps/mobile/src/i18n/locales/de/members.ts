@@ -15,7 +15,7 @@ export const members: typeof english = {
     roleSummaries: {
         site: 'Sieht Stammstandort und eigene Geräte. Gibt sie zurück, meldet Defekte.',
         office: 'Sieht alle Standorte. Gibt aus, nimmt zurück, bearbeitet Geräte, erstellt Berichte.',
-        admin: 'Wie Büro. Verwaltet auch Geräte, Tags, Standorte und Einladungen.',
+        admin: 'Wie Bürokraft. Verwaltet auch Geräte, Tags, Standorte und Einladungen.',
         owner: 'Wie Admin. Verwaltet auch Rollen, Mitglieder und die Organisation.',
     },
     changeRole: 'Rolle ändern',

@@ -25,7 +25,7 @@ export const scan: typeof english = {
     },
     not_registered: {
         title: 'Tag nicht registriert',
-        text: 'Lass ihn von einem Admin registrieren oder suche nach dem Gerätenamen.',
+        text: 'Lass den Sticker von einem Admin registrieren oder suche nach dem Gerätenamen.',
     },
     not_cached: {
         title: 'Tag noch nicht auf diesem Handy',
