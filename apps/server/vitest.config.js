@@ -4,7 +4,7 @@ const RELEASE_TESTS = 'src/test/release/*.test.ts'
 
 const sharedOptions = {
     setupFiles: '../../dev/console-warnings/vitestSetup.ts',
-    // Each file has its own app and database, and no module keeps state.
+    // Each file has its own app, database and organisations.
     isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -19,7 +19,7 @@ export interface UserContext extends TransactionContext {
     organisation: Organisation | null
 }
 
-/** Proof that the transaction is the organisation's only writer. */
+/** The transaction that holds this lock is the organisation's only writer. */
 export interface OrganisationLock {
     revision: number
     /** Returns the next position in the organisation's applied order. */

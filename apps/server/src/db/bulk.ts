@@ -1,4 +1,4 @@
-// Set-based writes. All rows travel in one JSON parameter, so one prepared statement serves any row count.
+// Set-based writes. All rows are passed in one JSON parameter, so one prepared statement serves any row count.
 import { getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import type { PgTable } from 'drizzle-orm/pg-core'

@@ -9,7 +9,7 @@ import { runTransaction } from './transaction'
 const BYPASS_COMMAND = 'set local role none'
 
 /** Selecting this with a row of `members` restricts the rest of the transaction to that member. */
-export const setMemberContext: SQL = sql`concat(
+export const memberContextSettings: SQL = sql`concat(
     set_config('role', ${RESTRICTED_ROLE}, true),
     set_config(${SETTING_NAMES.orgId}, ${members.orgId}::text, true),
     set_config(${SETTING_NAMES.memberId}, ${members.id}::text, true),

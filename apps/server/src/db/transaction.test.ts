@@ -17,6 +17,18 @@ function terminatePoolConnections() {
     )
 }
 
+async function getHealthDuringOutage() {
+    await runMaintenanceSql(
+        `alter database ${server.database.name} allow_connections false`,
+    )
+    await terminatePoolConnections()
+    const response = await createClient(server).get('/health')
+    await runMaintenanceSql(
+        `alter database ${server.database.name} allow_connections true`,
+    )
+    return response
+}
+
 it('returns 503 for a write whose connection is dropped', async () => {
     const owner = await createOwner(server)
     let pendingResponse
@@ -34,23 +46,17 @@ it('returns 503 for a write whose connection is dropped', async () => {
     expect(await readRows(owner, '/sites')).toHaveLength(1)
 })
 
-it('returns 503 while the database refuses connections, and recovers', async () => {
-    const client = createClient(server)
-    await runMaintenanceSql(
-        `alter database ${server.database.name} allow_connections false`,
-    )
-    await terminatePoolConnections()
-
-    const response = await client.get('/health')
-    await runMaintenanceSql(
-        `alter database ${server.database.name} allow_connections true`,
-    )
-
-    expect(response).toMatchObject({
+it('returns 503 while the database refuses connections', async () => {
+    expect(await getHealthDuringOutage()).toMatchObject({
         status: 503,
         body: { code: 'unavailable' },
     })
-    expect((await client.get('/health')).status).toBe(200)
+})
+
+it('recovers when the database accepts connections again', async () => {
+    await getHealthDuringOutage()
+
+    expect((await createClient(server).get('/health')).status).toBe(200)
 })
 
 it('discards a pooled connection that no longer responds', async () => {

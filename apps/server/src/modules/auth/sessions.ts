@@ -9,7 +9,7 @@ import type {
     UserContext,
 } from '../../context'
 import { defineStatement, type Database } from '../../db/database'
-import { bypassRowSecurity, setMemberContext } from '../../db/rowSecurity'
+import { bypassRowSecurity, memberContextSettings } from '../../db/rowSecurity'
 import { members, organisations, sessions, users } from '../../db/schema'
 import { hashText } from '../../hashText'
 
@@ -39,7 +39,7 @@ const selectSession = defineStatement((db) => {
             user: { id: users.id, email: users.email },
             member: members,
             organisation: organisations,
-            settings: setMemberContext,
+            settings: memberContextSettings,
         })
         .from(sessions)
         .innerJoin(users, eq(users.id, sessions.userId))
@@ -54,7 +54,7 @@ const selectMembership = defineStatement((db) =>
         .select({
             member: members,
             organisation: organisations,
-            settings: setMemberContext,
+            settings: memberContextSettings,
         })
         .from(members)
         .innerJoin(organisations, eq(organisations.id, members.orgId))
