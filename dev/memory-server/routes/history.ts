@@ -1,11 +1,14 @@
+import { tzOffset } from '@date-fns/tz'
 import {
     buildItemSearchText,
     eventQuerySchema,
     hasPermission,
     isSearchMatch,
     maintenanceQuerySchema,
+    toLocalEvent,
     type AuditEvent,
     type EventFilter,
+    type LocalEvent,
     type MaintenanceReportSummary,
     type Page,
 } from '@tapcrib/domain'
@@ -23,8 +26,9 @@ export const historyRoutes = [
 function listEvents(
     scope: MemberScope,
     request: RouteRequest,
-): Page<AuditEvent> {
+): Page<LocalEvent> {
     const { tenant, actor } = scope
+    const { timeZone } = tenant.organisation
     const query = parseOrThrow(eventQuerySchema, request.query)
     const readableItemIds = new Set(
         listReadableItems(scope).map(({ id }) => id),
@@ -36,6 +40,9 @@ function listEvents(
                 : readableItemIds.has(itemId),
         )
         .filter((event) => isEventMatch(tenant, event, query))
+        .map((event) =>
+            toLocalEvent(event, tzOffset(timeZone, new Date(event.at))),
+        )
         .reverse()
     if (!query.itemId) {
         events.sort((left, right) => compareText(right.at, left.at))

@@ -21,8 +21,6 @@ export interface DateFormat {
     /** Formats `date` with a date-fns `pattern` in the current language. */
     formatPattern: (date: Date, pattern: string) => string
     formatDate: (date: IsoDate, style?: DateStyle) => string
-    /** Returns "Today", "Yesterday" or the long date. */
-    formatDayHeading: (date: IsoDate) => string
     formatTime: (timestamp: IsoTimestamp) => string
     formatDateTime: (timestamp: IsoTimestamp) => string
 }
@@ -53,11 +51,6 @@ export function useDateFormat(): DateFormat {
         )
     }
 
-    function formatDayHeading(date: IsoDate): string {
-        const relativeNames = [t('common.today'), t('common.yesterday')]
-        return relativeNames[countDaysSince(date)] ?? formatDate(date, 'long')
-    }
-
     function formatTime(timestamp: IsoTimestamp): string {
         return formatPattern(new Date(timestamp), 'HH:mm')
     }
@@ -69,7 +62,6 @@ export function useDateFormat(): DateFormat {
     return {
         formatPattern,
         formatDate,
-        formatDayHeading,
         formatTime,
         formatDateTime,
     }

@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes'
 import type { InferType } from 'yup'
 import type { DateRange, IsoDate } from '../dates'
 import type { AuditEvent } from '../records/event'
@@ -40,6 +41,18 @@ export interface LocalEvent extends AuditEvent {
     localDate: IsoDate
     /** As `HH:mm`. */
     localTime: string
+}
+
+export function toLocalEvent(
+    event: AuditEvent,
+    utcOffsetMinutes: number,
+): LocalEvent {
+    const localTimestamp = addMinutes(event.at, utcOffsetMinutes).toISOString()
+    return {
+        ...event,
+        localDate: localTimestamp.slice(0, 10),
+        localTime: localTimestamp.slice(11, 16),
+    }
 }
 
 interface ReportedItem extends Pick<Item, 'category' | 'serial'> {

@@ -1,4 +1,4 @@
-import type { AuditEvent } from '@tapcrib/domain'
+import type { AuditEvent, LocalEvent } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
@@ -11,10 +11,17 @@ import { WaitingBadge } from '../sync/WaitingBadge'
 import { describeEvent } from './describeEvent'
 import { useEventWording } from './EventWording'
 
-interface EventRowProps {
+/** A row of one item's history. */
+interface HistoryRowProps {
+    readonly variant: 'history'
     readonly event: AuditEvent
-    /** `history` is a list of one item's events. `log` names the item and site, under a day heading. */
-    readonly variant: 'history' | 'log'
+    readonly onPress?: () => void
+}
+
+/** A row that names the item and site, under a day heading. */
+interface LogRowProps {
+    readonly variant: 'log'
+    readonly event: LocalEvent
     readonly onPress?: () => void
 }
 
@@ -22,16 +29,16 @@ export function EventRow({
     event,
     variant,
     onPress,
-}: EventRowProps): ReactNode {
+}: HistoryRowProps | LogRowProps): ReactNode {
     const wording = useEventWording()
     const isNarrow = useIsNarrow()
-    const { formatTime, formatDateTime } = useDateFormat()
+    const { formatDateTime } = useDateFormat()
     const { icon, tone, title, shortTitle, details } = describeEvent(
         event,
         wording,
     )
     const isLog = variant === 'log'
-    const time = isLog ? formatTime(event.at) : formatDateTime(event.at)
+    const time = isLog ? event.localTime : formatDateTime(event.at)
     const actorName = wording.getMemberName(event.actorId)
     const actorText = isLog
         ? actorName

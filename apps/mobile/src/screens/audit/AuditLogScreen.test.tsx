@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
+import { DeviceEventEmitter } from 'react-native'
 import { advanceTime, createTeam, renderApp } from '../../test/renderApp'
 
 const SEARCH_DELAY_MS = 250
@@ -154,6 +155,66 @@ it('has one heading for each day', async () => {
     expect(
         screen.getAllByRole('heading', { name: /Today|January/ }),
     ).toHaveLength(2)
+})
+
+it('closes the search on Android back', async () => {
+    const app = await openLog(createTeam())
+    await app.pressButton('Search')
+
+    await app.runControl(() => DeviceEventEmitter.emit('hardwareBackPress'))
+
+    expect(app.getPathname()).toBe('/audit-log')
+    expect(screen.queryByPlaceholderText('Item or person')).toBeNull()
+})
+
+describe('at 02:00 on 9 January in an organisation at UTC+14', () => {
+    function createDistantTeam() {
+        const team = createTeam()
+        team.server.callRoute(
+            team.owner,
+            'PATCH',
+            `/orgs/${team.organisation.id}`,
+            { timeZone: 'Pacific/Kiritimati' },
+        )
+        return team
+    }
+
+    it('groups an event of 22:00 under Yesterday', async () => {
+        const team = createDistantTeam()
+        team.addAssignedItem(team.siteWorker)
+
+        await openLog(team)
+
+        expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible()
+    })
+
+    it("shows a loaded event at the organisation's time", async () => {
+        const team = createDistantTeam()
+        team.addItem()
+
+        await openLog(team)
+
+        expect(
+            screen.getByRole('button', { name: /Drill A created.*02:00/ }),
+        ).toBeVisible()
+    })
+
+    it('groups a waiting event under Today', async () => {
+        await returnItemAndOpenLog(createDistantTeam(), {
+            settings: { isOnline: false },
+        })
+
+        expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible()
+    })
+
+    it('names the time zone', async () => {
+        const team = createDistantTeam()
+        team.addItem()
+
+        await openLog(team)
+
+        expect(screen.getByText('Time zone: Kiritimati')).toBeVisible()
+    })
 })
 
 it('shows the stored events with their time while offline', async () => {

@@ -15,6 +15,7 @@ import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { StoredDataNotice } from '../../components/sync/StoredDataNotice'
 import { useMembership } from '../../context/MemberContext'
+import { useAndroidBack } from '../../hooks/useAndroidBack'
 import { useServerSearchQuery } from '../../hooks/useSearchQuery'
 import { useListEventsInfiniteQuery } from '../../store/endpoints/eventApi'
 import { useListPendingEventsQuery } from '../../store/endpoints/itemApi'
@@ -45,6 +46,10 @@ export function AuditLogScreen(): ReactNode {
         filter,
         membership,
     )
+
+    useAndroidBack(searchText !== null, () => {
+        setSearchText(null)
+    })
 
     function clearFilters(): void {
         setChipFilter({})

@@ -1,8 +1,10 @@
-import type { IsoDate } from '@tapcrib/domain'
+import { countDaysBetween, type IsoDate } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
 import { AppText } from '../../components/AppText'
+import { useMembership } from '../../context/MemberContext'
 import { useDateFormat } from '../../i18n/useDateFormat'
 import { PAGE_MARGIN } from '../../theme/theme'
 
@@ -11,13 +13,18 @@ interface DayDividerProps {
 }
 
 export function DayDivider({ date }: DayDividerProps): ReactNode {
-    const { formatDayHeading } = useDateFormat()
+    const { t } = useTranslation()
+    const { today } = useMembership()
+    const { formatDate } = useDateFormat()
+    const relativeNames = [t('common.today'), t('common.yesterday')]
+    const heading =
+        relativeNames[countDaysBetween(date, today)] ?? formatDate(date, 'long')
 
     return (
         <View style={styles.row}>
             <Divider bold style={styles.line} />
             <AppText variant="bodySmall" tone="muted" role="heading">
-                {formatDayHeading(date)}
+                {heading}
             </AppText>
             <Divider bold style={styles.line} />
         </View>

@@ -1,35 +1,42 @@
-import { formatIsoDate, type AuditEvent, type IsoDate } from '@tapcrib/domain'
+import type { IsoDate, LocalEvent } from '@tapcrib/domain'
 import { router } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
 import { EventRow } from '../../components/events/EventRow'
 import { PagedList, type PagedQuery } from '../../components/layout/PagedList'
 import { DayDivider } from './DayDivider'
+import { TimeZoneHint } from './TimeZoneHint'
 
 interface EventListProps {
-    readonly events: AuditEvent[]
+    readonly events: LocalEvent[]
     readonly query: PagedQuery
     readonly header: ReactElement
 }
 
-/** Events under a heading for each day. */
+/** Events under a heading for each day of the organisation's time zone. */
 export function EventList({
     events,
     query,
     header,
 }: EventListProps): ReactNode {
-    const dates = events.map(({ at }) => formatIsoDate(new Date(at)))
     const rows = events.map((event, index) => ({
         id: event.id,
         event,
         headingDate:
-            dates[index] === dates[index - 1] ? undefined : dates[index],
+            event.localDate === events[index - 1]?.localDate
+                ? undefined
+                : event.localDate,
     }))
 
     return (
         <PagedList
             query={query}
             rows={rows}
-            header={header}
+            header={
+                <>
+                    {header}
+                    <TimeZoneHint />
+                </>
+            }
             renderRow={({ event, headingDate }) => (
                 <DatedEventRow event={event} headingDate={headingDate} />
             )}
@@ -38,7 +45,7 @@ export function EventList({
 }
 
 interface DatedEventRowProps {
-    readonly event: AuditEvent
+    readonly event: LocalEvent
     readonly headingDate: IsoDate | undefined
 }
 

@@ -51,7 +51,6 @@ export function ItemFilterChip({
                             }}
                         />
                     }
-
                     renderRow={({ id, name, serial, siteId }) => (
                         <RadioRow
                             title={name}

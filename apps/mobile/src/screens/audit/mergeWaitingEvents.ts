@@ -1,8 +1,9 @@
 import {
-    getDateAtOffset,
     isSearchMatch,
+    toLocalEvent,
     type AuditEvent,
     type EventFilter,
+    type LocalEvent,
 } from '@tapcrib/domain'
 import type { MemberContextValue } from '../../context/MemberContext'
 import type { PendingEvent } from '../../repositories/ItemRepository'
@@ -10,15 +11,16 @@ import type { PendingEvent } from '../../repositories/ItemRepository'
 /** Puts the events that wait in the outbox and match `filter` before the server's events. */
 export function mergeWaitingEvents(
     waitingEvents: PendingEvent[],
-    serverEvents: AuditEvent[],
+    serverEvents: LocalEvent[],
     filter: EventFilter,
     membership: MemberContextValue,
-): AuditEvent[] {
-    const shownEvents = waitingEvents.filter(
-        (event) =>
-            isFilterMatch(event, filter, membership) &&
-            !serverEvents.some((other) => isSameEvent(event, other)),
-    )
+): LocalEvent[] {
+    const shownEvents = waitingEvents
+        .filter(
+            (event) => !serverEvents.some((other) => isSameEvent(event, other)),
+        )
+        .map((event) => toLocalEvent(event, membership.utcOffsetMinutes))
+        .filter((event) => isFilterMatch(event, filter, membership))
     return [...shownEvents, ...serverEvents]
 }
 
@@ -51,11 +53,11 @@ function hasClampedTimestamp(
 }
 
 function isFilterMatch(
-    event: AuditEvent,
+    event: LocalEvent,
     filter: EventFilter,
-    { utcOffsetMinutes, getMemberName }: MemberContextValue,
+    { getMemberName }: MemberContextValue,
 ): boolean {
-    const date = getDateAtOffset(event.at, utcOffsetMinutes)
+    const date = event.localDate
     const { itemId, type, siteId, memberId } = filter
     const { fromDate = date, toDate = date, search = '' } = filter
     const memberIds = [event.actorId, event.holderId]

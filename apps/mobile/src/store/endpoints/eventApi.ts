@@ -1,4 +1,4 @@
-import type { AuditEvent, EventFilter, Page } from '@tapcrib/domain'
+import type { EventFilter, LocalEvent, Page } from '@tapcrib/domain'
 import { createQueryFn, CURSOR_PAGING } from './createQueryFn'
 import { fetchWithFallback, type MaybeStored } from './fetchWithFallback'
 import { serverApi } from './serverApi'
@@ -6,13 +6,13 @@ import { serverApi } from './serverApi'
 export const { useListEventsInfiniteQuery } = serverApi.injectEndpoints({
     endpoints: (build) => ({
         listEvents: build.infiniteQuery<
-            MaybeStored<Page<AuditEvent>>,
+            MaybeStored<Page<LocalEvent>>,
             EventFilter,
             string | null
         >({
             infiniteQueryOptions: CURSOR_PAGING,
             queryFn: createQueryFn((dependencies, { queryArg, pageParam }) =>
-                fetchWithFallback<Page<AuditEvent>>(dependencies, '/events', {
+                fetchWithFallback<Page<LocalEvent>>(dependencies, '/events', {
                     ...queryArg,
                     cursor: pageParam ?? undefined,
                 }),

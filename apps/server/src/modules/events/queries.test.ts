@@ -105,6 +105,24 @@ describe('order', async () => {
     })
 })
 
+it.each([
+    ['2027-01-01T22:30:00Z', '2027-01-01', '23:30'],
+    ['2026-07-01T22:30:00Z', '2026-07-02', '00:30'],
+])(
+    'dates an event of %s as %s %s in Europe/Berlin',
+    async (at, localDate, localTime) => {
+        const owner = await createOwner(server)
+        await pushActions(owner, [{ ...buildCreateAction(owner), at }])
+
+        const events = await readRows(owner, '/events', {
+            fromDate: localDate,
+            toDate: localDate,
+        })
+
+        expect(events).toMatchObject([{ localDate, localTime }])
+    },
+)
+
 it('returns each of many events with one timestamp exactly once', async () => {
     const owner = await createOwner(server)
     const actions = Array.from({ length: 25 }, () => buildCreateAction(owner))

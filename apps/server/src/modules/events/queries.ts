@@ -1,8 +1,10 @@
 import {
     timestampField,
+    toLocalEvent,
     type AuditEvent,
     type EventFilter,
     type EventQuery,
+    type LocalEvent,
     type Page,
 } from '@tapcrib/domain'
 import { and, getTableColumns, sql, type SQL } from 'drizzle-orm'
@@ -14,6 +16,7 @@ import {
     ordinalField,
     revisionField,
 } from '../../http/pagination'
+import { getUtcOffsetMinutes } from '../../timeZones'
 import { matchReadableRows } from '../items/readableItems'
 import { selectItemValue } from '../items/selectItemValue'
 import { buildEventSearchFilter } from './search'
@@ -68,7 +71,7 @@ function matchItemsEverAt(siteId: string): SQL {
 export async function listEvents(
     context: MemberContext,
     query: EventQuery,
-): Promise<Page<AuditEvent>> {
+): Promise<Page<LocalEvent>> {
     // Phone clocks differ, so only the applied order gives an item a consistent history.
     const keyset: typeof timestampKeyset = query.itemId
         ? appliedOrderKeyset
@@ -84,6 +87,9 @@ export async function listEvents(
         .orderBy(...keyset.orderBy)
         .limit(query.limit + 1)
     return keyset.buildPage(rows, query.limit, (row) =>
-        toAuditEvent(row, row.itemName),
+        toLocalEvent(
+            toAuditEvent(row, row.itemName),
+            getUtcOffsetMinutes(row.at, context.organisation.timeZone),
+        ),
     )
 }

@@ -21,6 +21,7 @@ const owner = await createOwner(server)
 it('returns the item with its assignment and events', async () => {
     const { id, assignmentId } = await createAssignedItem(owner, owner)
     const holderId = owner.member.id
+    const logRows = await readRows(owner, '/events', { itemId: id })
 
     expect(await readItemDetail(owner, { id })).toEqual({
         item: {
@@ -51,7 +52,7 @@ it('returns the item with its assignment and events', async () => {
             returnCondition: null,
         },
         maintenanceReports: [],
-        events: await readRows(owner, '/events', { itemId: id }),
+        events: logRows.map(({ localDate, localTime, ...event }) => event),
     })
 })
 

@@ -1,17 +1,18 @@
-import type {
-    EventReportRow,
-    EventReportType,
-    Page,
-    ReportFilter,
-    ReportQuery,
+import {
+    toLocalEvent,
+    type EventReportRow,
+    type EventReportType,
+    type Page,
+    type ReportFilter,
+    type ReportQuery,
 } from '@tapcrib/domain'
 import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
 import { matchDateRange, matchValue } from '../../db/filters'
 import { events, items } from '../../db/schema'
+import { getUtcOffsetMinutes } from '../../timeZones'
 import { timestampKeyset, toAuditEvent } from '../events/queries'
 import { selectItemValue } from '../items/selectItemValue'
-import { toLocalEvent } from './toLocalEvent'
 
 const CONDITION_BY_REPORT_TYPE: Record<EventReportType, SQL> = {
     assignments: eq(events.type, 'assigned'),
@@ -76,7 +77,10 @@ export async function listReportEvents(
         rows,
         query.limit,
         ({ item, ...event }) => ({
-            ...toLocalEvent(toAuditEvent(event, item.itemName), timeZone),
+            ...toLocalEvent(
+                toAuditEvent(event, item.itemName),
+                getUtcOffsetMinutes(event.at, timeZone),
+            ),
             ...item,
         }),
     )

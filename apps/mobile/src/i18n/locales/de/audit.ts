@@ -9,6 +9,7 @@ export const audit: typeof english = {
     allTypes: 'Alle Arten',
     person: 'Person',
     everyone: 'Alle Personen',
+    timeZone: 'Zeitzone: {{city}}',
     empty: {
         title: 'Noch nichts passiert',
         hint: 'Jede Ausgabe, Rückgabe und Umlagerung wird hier festgehalten.',

@@ -7,6 +7,7 @@ export const audit = {
     allTypes: 'All types',
     person: 'Person',
     everyone: 'Everyone',
+    timeZone: 'Time zone: {{city}}',
     empty: {
         title: 'Nothing has happened yet',
         hint: 'Every assignment, return and move is recorded here.',
