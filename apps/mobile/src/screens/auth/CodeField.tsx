@@ -21,6 +21,13 @@ export function CodeField({
     const { t } = useTranslation()
     const { colors } = useAppTheme()
 
+    function handleTextChange(text: string): void {
+        // Input after a complete code starts a new one. Otherwise each digit would use up an attempt.
+        const isNewCode =
+            code.length === SIGN_IN_CODE_LENGTH && text.startsWith(code)
+        onChange(extractCode(isNewCode ? text.slice(code.length) : text))
+    }
+
     return (
         <View>
             <View aria-hidden style={styles.boxes}>
@@ -50,9 +57,7 @@ export function CodeField({
             <TextInput
                 aria-label={t('auth.code')}
                 value={code}
-                onChangeText={(text) => {
-                    onChange(extractCode(text))
-                }}
+                onChangeText={handleTextChange}
                 inputMode="numeric"
                 autoComplete="one-time-code"
                 autoFocus

@@ -81,6 +81,17 @@ describe('code entry', () => {
         expect(screen.getByText('Code not valid')).toBeVisible()
     })
 
+    it('starts a new code when a digit is typed after a refused one', async () => {
+        const team = createTeam()
+        const app = await requestCode(team)
+        team.server.failRequests('POST /auth/verify', { code: 'unauthorized' })
+        await app.fillField('Sign-in code', '123456')
+
+        await app.fillField('Sign-in code', '1234569')
+
+        expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('9')
+    })
+
     it('stores no token if the connection fails', async () => {
         const team = createTeam()
         const app = await requestCode(team)
