@@ -1,5 +1,5 @@
 import type { Language } from '@tapcrib/domain'
-import { useLayoutEffect } from 'react'
+import { useLayoutEffect, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '../context/ServicesContext'
 import { useAppSelector } from '../store/hooks'
@@ -10,20 +10,24 @@ export function useLanguage(): Language {
     return isLanguage(i18n.language) ? i18n.language : 'en'
 }
 
-/** Applies the chosen language. The phone's language can change while the app is in the background. */
-export function useLanguagePreference(): void {
+/** The phone's language can change while the app is in the background. */
+export function useSystemLanguage(): Language {
     const { locale, lifecycle } = useServices()
+    return useSyncExternalStore(lifecycle.onForegroundChange, () =>
+        getSystemLanguage(locale),
+    )
+}
+
+/** Applies the chosen language, or the phone's if none is chosen. */
+export function useLanguagePreference(): void {
     const { i18n } = useTranslation()
+    const systemLanguage = useSystemLanguage()
     const preference = useAppSelector((state) => state.preferences.language)
+    const language = preference ?? systemLanguage
 
     useLayoutEffect(() => {
-        function applyLanguage(): void {
-            const language = preference ?? getSystemLanguage(locale)
-            if (language !== i18n.language) {
-                void i18n.changeLanguage(language)
-            }
+        if (language !== i18n.language) {
+            void i18n.changeLanguage(language)
         }
-        applyLanguage()
-        return lifecycle.onForegroundChange(applyLanguage)
-    }, [i18n, locale, lifecycle, preference])
+    }, [i18n, language])
 }

@@ -5,15 +5,14 @@ import { ScrollView } from 'react-native'
 import { RadioRow } from '../../components/controls/RadioRow'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
-import { useServices } from '../../context/ServicesContext'
-import { getSystemLanguage } from '../../i18n/i18n'
+import { useSystemLanguage } from '../../i18n/useLanguage'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { preferencesChanged } from '../../store/slices/preferences'
 
 export function LanguageScreen(): ReactNode {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
-    const systemLanguage = getSystemLanguage(useServices().locale)
+    const systemLanguage = useSystemLanguage()
     const preference = useAppSelector((state) => state.preferences.language)
 
     return (

@@ -105,6 +105,21 @@ describe('the language', () => {
         expect(screen.getByRole('heading', { name: 'Sprache' })).toBeVisible()
     })
 
+    it("names the phone's language after it changed in the background", async () => {
+        const app = await renderSettings(createTeam(), {
+            url: '/settings/language',
+            preferences: { language: 'en' },
+        })
+
+        await app.runControl(() => app.controls.setForeground(false))
+        await app.updateSettings({ languageCodes: ['de'] })
+        await app.runControl(() => app.controls.setForeground(true))
+
+        expect(
+            screen.getByRole('radio', { name: /Phone’s language/ }),
+        ).toHaveTextContent(/Deutsch/)
+    })
+
     it('can follow the phone again', async () => {
         const app = await renderSettings(createTeam(), {
             url: '/settings/language',
