@@ -25,7 +25,6 @@ export function ColumnsStep({ flow, draft }: DraftStepProps): ReactNode {
                 <ScreenHeader
                     title={t('itemImport.columns.title')}
                     subtitle={t('itemImport.stepNumber', { number: 1 })}
-                    onNavigate={flow.showPreviousStep}
                 />
             }
             footer={

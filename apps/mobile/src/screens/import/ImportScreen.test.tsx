@@ -1,5 +1,7 @@
 import { MAX_IMPORT_BYTES } from '@tapcrib/domain'
 import { screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
+import { DeviceEventEmitter } from 'react-native'
 import { createTeam, renderApp } from '../../test/renderApp'
 
 const ROW = { category: '', serial: null, siteName: null, tagUid: null }
@@ -167,14 +169,6 @@ describe('the review step', () => {
         expect(screen.getByText('Depot')).toBeOnTheScreen()
     })
 
-    it('cannot import a file without new rows', async () => {
-        await openReview({ rows: PREVIEW.rows.slice(1) })
-
-        expect(
-            screen.getByRole('button', { name: 'Nothing to import' }),
-        ).toBeDisabled()
-    })
-
     it('sends the site for rows without one', async () => {
         const { team, app } = await openReview()
 
@@ -197,6 +191,66 @@ describe('the review step', () => {
         await app.pressButton('Import 1 item')
 
         expect(screen.getByText('1 item imported')).toBeVisible()
+    })
+})
+
+describe('a file without new rows', () => {
+    const [, EXISTING_ROW, INVALID_ROW] = PREVIEW.rows
+
+    it('cannot be imported', async () => {
+        await openReview({ rows: [EXISTING_ROW, INVALID_ROW] })
+
+        expect(screen.getByText('Nothing to import')).toBeVisible()
+        expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull()
+    })
+
+    it('leads to Inventory if every item has a tag', async () => {
+        const { app } = await openReview({ rows: [EXISTING_ROW] })
+
+        await app.pressButton('Done')
+
+        expect(app.getPathname()).toBe('/inventory')
+    })
+
+    it('leads to tagging if an item has no tag', async () => {
+        const { team, app } = await openReview({ rows: [EXISTING_ROW] })
+        team.addItem({ name: 'Saw', tagUid: null })
+        await app.runControl(() => app.controls.setForeground(false))
+        await app.runControl(() => app.controls.setForeground(true))
+
+        await app.pressButton('Start tagging')
+
+        expect(app.getPathname()).toBe('/tagging')
+    })
+
+    it('leads to another file if every row is invalid', async () => {
+        const { app } = await openReview({ rows: [INVALID_ROW] })
+        app.controls.setNextDocument('corrected.csv', 'Tool,Location,Code')
+
+        await app.pressButton('Change file')
+
+        expect(screen.getByText('corrected.csv')).toBeVisible()
+    })
+})
+
+describe('navigation during the review', () => {
+    it.each([
+        ['the iOS back gesture', () => router.dismiss()],
+        ['Android back', () => DeviceEventEmitter.emit('hardwareBackPress')],
+    ])('returns to the columns on %s', async (_description, navigateBack) => {
+        const { app } = await openReview()
+
+        await app.runControl(navigateBack)
+
+        expect(screen.getByText('Check the columns')).toBeVisible()
+    })
+
+    it('leaves the import for a launcher shortcut', async () => {
+        const { app } = await openReview()
+
+        await app.runControl(() => app.controls.openShortcut('/my-tools'))
+
+        expect(app.getPathname()).toBe('/my-tools')
     })
 })
 

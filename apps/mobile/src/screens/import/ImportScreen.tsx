@@ -1,5 +1,6 @@
+import { useNavigation } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
 import type { ReactNode } from 'react'
-import { useAndroidBack } from '../../hooks/useAndroidBack'
 import { ColumnsStep } from './ColumnsStep'
 import { FileStep } from './FileStep'
 import { ProgressStep } from './ProgressStep'
@@ -7,10 +8,21 @@ import { ResultStep } from './ResultStep'
 import { ReviewStep } from './ReviewStep'
 import { useImportFlow } from './useImportFlow'
 
+/** Android back and the header's button dispatch GO_BACK, and the iOS gesture POP. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP']
+
 export function ImportScreen(): ReactNode {
+    const navigation = useNavigation()
     const flow = useImportFlow()
     const { step } = flow
-    useAndroidBack('draft' in step, flow.showPreviousStep)
+
+    usePreventRemove('draft' in step, ({ data: { action } }) => {
+        if (BACK_ACTION_TYPES.includes(action.type)) {
+            flow.showPreviousStep()
+        } else {
+            navigation.dispatch(action)
+        }
+    })
 
     switch (step.name) {
         case 'file':

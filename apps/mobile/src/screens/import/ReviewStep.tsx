@@ -14,6 +14,7 @@ import { PageBlock } from '../../components/layout/PageBlock'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { TonalCard } from '../../components/layout/TonalCard'
+import { NothingNewBar } from './NothingNewBar'
 import { PreviewRow } from './PreviewRow'
 import { ReviewNotes } from './ReviewNotes'
 import type { DraftStepProps } from './useImportFlow'
@@ -50,18 +51,25 @@ export function ReviewStep({ flow, draft }: DraftStepProps): ReactNode {
                 <ScreenHeader
                     title={t('itemImport.review.title')}
                     subtitle={t('itemImport.stepNumber', { number: 2 })}
-                    onNavigate={flow.showPreviousStep}
                 />
             }
             footer={
-                <RequestBar
-                    task={flow.task}
-                    label={t('itemImport.review.import', { count: newCount })}
-                    isDisabled={newCount === 0}
-                    onPress={() => {
-                        flow.startImport(draft)
-                    }}
-                />
+                newCount > 0 ? (
+                    <RequestBar
+                        task={flow.task}
+                        label={t('itemImport.review.import', {
+                            count: newCount,
+                        })}
+                        onPress={() => {
+                            flow.startImport(draft)
+                        }}
+                    />
+                ) : (
+                    <NothingNewBar
+                        flow={flow}
+                        hasExistingRows={rowsByStatus.existing.length > 0}
+                    />
+                )
             }
         >
             <PageBlock style={styles.summary}>
