@@ -23,6 +23,7 @@ interface PagedListProps<Row> {
     readonly rows: Row[]
     readonly renderRow: (row: Row) => ReactElement
     readonly header?: ReactElement
+    readonly emptyState?: ReactElement
 }
 
 /** A list that loads its next page near the end, and offers Retry if that fails. */
@@ -31,6 +32,7 @@ export function PagedList<Row extends { id: string }>({
     rows,
     renderRow,
     header,
+    emptyState,
 }: PagedListProps<Row>): ReactNode {
     const pullToRefresh = usePullToRefresh()
 
@@ -49,7 +51,9 @@ export function PagedList<Row extends { id: string }>({
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.content}
             ListHeaderComponent={header}
+            ListEmptyComponent={emptyState}
             ListFooterComponent={
                 query.hasNextPage ? <NextPageStatus query={query} /> : null
             }
@@ -92,6 +96,7 @@ function NextPageStatus({ query }: NextPageStatusProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+    content: { flexGrow: 1 },
     footer: { paddingVertical: 16, alignItems: 'center', gap: 4 },
     message: { textAlign: 'center' },
 })

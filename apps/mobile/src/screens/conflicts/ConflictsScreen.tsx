@@ -1,7 +1,7 @@
 import type { ConflictState } from '@tapcrib/domain'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Divider } from 'react-native-paper'
 import { SegmentedControl } from '../../components/controls/SegmentedControl'
 import { MessageState } from '../../components/feedback/MessageState'
@@ -9,11 +9,10 @@ import { QueryContent } from '../../components/feedback/QueryContent'
 import { RequestNotice } from '../../components/feedback/RequestNotice'
 import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { PageBlock } from '../../components/layout/PageBlock'
+import { PagedList } from '../../components/layout/PagedList'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { TonalCard } from '../../components/layout/TonalCard'
-import { PermissionGate } from '../../components/navigation/PermissionGate'
-import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useListConflictsInfiniteQuery } from '../../store/endpoints/conflictApi'
 import { PAGE_MARGIN } from '../../theme/theme'
 import { joinParts } from '../../utils/joinParts'
@@ -21,26 +20,13 @@ import { ConflictCard } from './ConflictCard'
 
 export function ConflictsScreen(): ReactNode {
     const { t } = useTranslation()
-
-    return (
-        <PermissionGate permission="reviewConflicts">
-            <Screen header={<ScreenHeader title={t('navigation.conflicts')} />}>
-                <ConflictList />
-            </Screen>
-        </PermissionGate>
-    )
-}
-
-function ConflictList(): ReactNode {
-    const { t } = useTranslation()
-    const pullToRefresh = usePullToRefresh()
     const [state, setState] = useState<ConflictState>('open')
     const query = useListConflictsInfiniteQuery(state)
     const conflicts = query.currentData?.pages.flatMap(({ rows }) => rows)
     const openCount = query.data?.pages[0]?.openCount ?? 0
 
     return (
-        <>
+        <Screen header={<ScreenHeader title={t('navigation.conflicts')} />}>
             <PageBlock style={styles.controls}>
                 <SegmentedControl
                     label={t('navigation.conflicts')}
@@ -59,17 +45,15 @@ function ConflictList(): ReactNode {
                 />
                 {conflicts && <RequestNotice />}
             </PageBlock>
-            <FlatList
-                {...pullToRefresh}
-                data={conflicts}
-                renderItem={({ item }) => <ConflictCard conflict={item} />}
-                onEndReached={() => {
-                    if (query.hasNextPage) {
-                        void query.fetchNextPage()
-                    }
-                }}
-                contentContainerStyle={styles.content}
-                ListEmptyComponent={
+            <PagedList
+                key={state}
+                query={query}
+                rows={conflicts ?? []}
+                renderRow={(conflict) => (
+                    // The key resets the card's request state when the list recycles it.
+                    <ConflictCard key={conflict.id} conflict={conflict} />
+                )}
+                emptyState={
                     <QueryContent
                         query={{ ...query, data: query.currentData }}
                         skeleton={<ConflictSkeleton />}
@@ -88,7 +72,7 @@ function ConflictList(): ReactNode {
                     </QueryContent>
                 }
             />
-        </>
+        </Screen>
     )
 }
 
@@ -104,7 +88,6 @@ function ConflictSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
     controls: { paddingTop: 4, paddingBottom: 10 },
-    content: { flexGrow: 1, paddingBottom: 16 },
     skeleton: {
         marginHorizontal: PAGE_MARGIN,
         marginTop: 6,

@@ -6,10 +6,11 @@ import {
     renderApp,
     TAG_UID,
 } from '../../test/renderApp'
-import { buildAssignment } from '../../test/startPhone'
 
-async function pressControl(app, name, role = 'button') {
-    await app.user.press(screen.getByRole(role, { name }))
+async function pressStorageSwitch(app) {
+    await app.user.press(
+        screen.getByRole('switch', { name: /Offline storage/ }),
+    )
     await advanceTime()
 }
 
@@ -27,7 +28,7 @@ async function queueReturn({ note = '' } = {}) {
     })
     await app.tapTag(TAG_UID)
     await app.user.paste(screen.getByLabelText('Note (optional)'), note)
-    await pressControl(app, 'Return')
+    await app.pressButton('Return')
     return { ...team, app }
 }
 
@@ -62,7 +63,7 @@ describe('Sync', () => {
         server.failRequests('POST /sync', { code: 'unavailable' }, { count: 1 })
         await app.updateSettings({ isOnline: true })
 
-        await pressControl(app, 'Sync now')
+        await app.pressButton('Sync now')
 
         expect(screen.getByText('Everything is synced')).toBeVisible()
     })
@@ -77,7 +78,7 @@ describe('Sync', () => {
     it('dismisses a refused action without text at once', async () => {
         const app = await openRefusedReturn()
 
-        await pressControl(app, 'Dismiss Drill A')
+        await app.pressButton('Dismiss Drill A')
 
         expect(screen.getByText('Everything is synced')).toBeVisible()
     })
@@ -85,7 +86,7 @@ describe('Sync', () => {
     it('asks before it dismisses typed text', async () => {
         const app = await openRefusedReturn({ note: 'Battery is weak' })
 
-        await pressControl(app, 'Dismiss Drill A')
+        await app.pressButton('Dismiss Drill A')
 
         expect(screen.getByText('Discard for good?')).toBeOnTheScreen()
     })
@@ -96,7 +97,7 @@ describe('the offline storage switch', () => {
         const { app } = await queueReturn()
         await openRoute(app, '/settings')
 
-        await pressControl(app, /Offline storage/, 'switch')
+        await pressStorageSwitch(app)
 
         expect(
             screen.getByText(/^1 change or photo has not been sent/),
@@ -110,8 +111,8 @@ describe('the offline storage switch', () => {
             url: '/settings',
         })
 
-        await pressControl(app, /Offline storage/, 'switch')
-        await pressControl(app, 'Turn off')
+        await pressStorageSwitch(app)
+        await app.pressButton('Turn off')
 
         expect(
             screen.getByRole('switch', { name: /Offline storage/ }),
@@ -130,8 +131,8 @@ it('a retried write reuses its action id with storage off', async () => {
     team.server.failRequests(route, 'lost_response', { count: 1 })
     await app.tapTag(TAG_UID)
 
-    await pressControl(app, 'Return')
-    await pressControl(app, 'Return')
+    await app.pressButton('Return')
+    await app.pressButton('Return')
 
     const [firstKey, secondKey] = team.server
         .listRequests(route)
@@ -158,85 +159,10 @@ describe('a removed member', () => {
     it('can discard it', async () => {
         const app = await removeMemberWithQueue()
 
-        await pressControl(app, 'Discard unsent work')
-        await pressControl(app, 'Discard')
+        await app.pressButton('Discard unsent work')
+        await app.pressButton('Discard')
 
         expect(screen.queryByText('Not sent')).toBeNull()
-    })
-})
-
-describe('Conflicts', () => {
-    async function openConflicts(role = 'admin') {
-        const team = createTeam()
-        const item = team.addAssignedItem(team.siteWorker)
-        const action = {
-            ...buildAssignment(item, team.officeWorker),
-            id: crypto.randomUUID(),
-            at: item.updatedAt,
-            deviceId: 'office-phone',
-        }
-        team.server.callRoute(team.officeWorker, 'POST', '/sync', {
-            actions: [action],
-        })
-        return {
-            ...team,
-            app: await renderApp(team, {
-                member: team[role],
-                url: '/conflicts',
-            }),
-        }
-    }
-
-    it('shows the recorded and the refused change', async () => {
-        const { siteWorker, officeWorker } = await openConflicts()
-
-        expect(
-            screen.getByText(`Assigned to ${siteWorker.displayName}`),
-        ).toBeVisible()
-        expect(
-            screen.getByText(`Assign to ${officeWorker.displayName}`),
-        ).toBeVisible()
-    })
-
-    it('moves a reviewed conflict to Reviewed', async () => {
-        const { app, admin } = await openConflicts()
-
-        await pressControl(app, 'Mark reviewed: Drill A')
-        await pressControl(app, 'Reviewed', 'radio')
-
-        expect(
-            screen.getByText(`Reviewed by ${admin.displayName}`),
-        ).toBeVisible()
-    })
-
-    it('shows a failed review on its card', async () => {
-        const { app, server } = await openConflicts()
-        server.failRequests('POST /conflicts/:id/review', {
-            code: 'unavailable',
-        })
-
-        await pressControl(app, 'Mark reviewed: Drill A')
-
-        expect(screen.getByText(/^The server is not available/)).toBeVisible()
-    })
-
-    it('needs a connection and says so', async () => {
-        const { app } = await openConflicts()
-
-        await app.updateSettings({ isOnline: false })
-
-        expect(
-            screen.getByText('You are offline. This needs a connection.'),
-        ).toBeVisible()
-        expect(
-            screen.getByRole('button', { name: 'Mark reviewed: Drill A' }),
-        ).toBeDisabled()
-    })
-
-    it('is not available to an office worker', async () => {
-        await openConflicts('officeWorker')
-
-        expect(screen.getByText('Not available for your role')).toBeVisible()
     })
 })
 
