@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
-import { useFormState, type Control, type FieldValues } from 'react-hook-form'
-import type { AsyncTask } from '../../hooks/useAsyncTask'
+import { useFormState, type FieldValues } from 'react-hook-form'
 import { AppText } from '../AppText'
 import { ActionButton } from '../controls/ActionButton'
 import { FailureNotice } from '../feedback/FailureNotice'
@@ -9,28 +8,24 @@ import { Screen } from '../layout/Screen'
 import { ScreenHeader } from '../layout/ScreenHeader'
 import { DiscardGuard } from './DiscardGuard'
 import { FormScrollView } from './FormScrollView'
+import type { RequestForm } from './useRequestForm'
 
-interface FormScreenProps<Values extends FieldValues, Output> {
+interface FormScreenProps<Values extends FieldValues> {
     readonly title: string
     readonly intro?: string
     readonly submitLabel: string
-    readonly control: Control<Values, unknown, Output>
-    /** The task that `onSubmit` runs. */
-    readonly task: AsyncTask
-    readonly onSubmit: () => unknown
+    readonly form: RequestForm<Values>
     readonly children: ReactNode
 }
 
 /** A screen with fields and one button that sends them to the server. */
-export function FormScreen<Values extends FieldValues, Output>({
+export function FormScreen<Values extends FieldValues>({
     title,
     intro,
     submitLabel,
-    control,
-    task,
-    onSubmit,
+    form: { control, task, submitForm },
     children,
-}: FormScreenProps<Values, Output>): ReactNode {
+}: FormScreenProps<Values>): ReactNode {
     const { isDirty } = useFormState({ control })
 
     return (
@@ -41,7 +36,7 @@ export function FormScreen<Values extends FieldValues, Output>({
                     <ActionButton
                         label={submitLabel}
                         isBusy={task.isRunning}
-                        onPress={onSubmit}
+                        onPress={submitForm}
                     />
                 </ActionBar>
             }

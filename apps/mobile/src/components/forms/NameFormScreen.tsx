@@ -1,16 +1,15 @@
 import { yupResolver } from '@hookform/resolvers/yup'
 import { createObjectSchema, MAX_NAME_LENGTH, nameField } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
-import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ObjectSchema } from 'yup'
-import { useAsyncTask } from '../../hooks/useAsyncTask'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { useAppDispatch } from '../../store/hooks'
 import { snackbarShown } from '../../store/slices/snackbar'
 import { RequestNotice } from '../feedback/RequestNotice'
 import { FormScreen } from './FormScreen'
 import { FormTextField } from './FormTextField'
+import { useRequestForm } from './useRequestForm'
 
 const defaultSchema = createObjectSchema({ name: nameField.required() })
 
@@ -37,40 +36,34 @@ export function NameFormScreen({
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
     const closeScreen = useCloseScreen()
-    const task = useAsyncTask()
-    const { control, handleSubmit } = useForm({
+    const form = useRequestForm({
         resolver: yupResolver(schema),
         defaultValues: { name: initialName },
-    })
-
-    const submitForm = handleSubmit(({ name }) =>
-        task.runTask(async () => {
+        sendRequest: async ({ name }) => {
             await onSave(name)
             dispatch(snackbarShown(t('settings.nameSaved', { name })))
             closeScreen()
-        }),
-    )
+        },
+    })
 
     return (
         <FormScreen
             title={title}
             intro={intro}
             submitLabel={t('common.save')}
-            control={control}
-            task={task}
-            onSubmit={submitForm}
+            form={form}
         >
             <FormTextField
                 {...fieldProps}
-                control={control}
+                control={form.control}
                 name="name"
                 maxLength={MAX_NAME_LENGTH}
                 autoFocus
                 autoCapitalize="words"
                 enterKeyHint="done"
-                onSubmitEditing={() => void submitForm()}
+                onSubmitEditing={form.submitForm}
             />
-            {!task.failure && <RequestNotice />}
+            {!form.task.failure && <RequestNotice />}
         </FormScreen>
     )
 }

@@ -5,12 +5,11 @@ import {
     MIN_ORGANISATION_NAME_LENGTH,
 } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
-import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FormScreen } from '../../components/forms/FormScreen'
 import { FormTextField } from '../../components/forms/FormTextField'
+import { useRequestForm } from '../../components/forms/useRequestForm'
 import { useServices } from '../../context/ServicesContext'
-import { useAsyncTask } from '../../hooks/useAsyncTask'
 import { useAppDispatch } from '../../store/hooks'
 import { createOrganisation } from '../../store/thunks/membership'
 import { DisplayNameField } from './DisplayNameField'
@@ -19,8 +18,7 @@ export function CreateOrganisationScreen(): ReactNode {
     const { t } = useTranslation()
     const { locale } = useServices()
     const dispatch = useAppDispatch()
-    const task = useAsyncTask()
-    const { control, handleSubmit, setFocus } = useForm({
+    const form = useRequestForm({
         resolver: yupResolver(createOrganisationSchema),
         defaultValues: {
             name: '',
@@ -28,23 +26,18 @@ export function CreateOrganisationScreen(): ReactNode {
             displayName: '',
             timeZone: locale.getTimeZone(),
         },
+        sendRequest: (input) => dispatch(createOrganisation(input)),
     })
-
-    const submitForm = handleSubmit((input) =>
-        task.runTask(() => dispatch(createOrganisation(input))),
-    )
 
     return (
         <FormScreen
             title={t('onboarding.create.title')}
             intro={t('onboarding.create.intro')}
             submitLabel={t('onboarding.create.title')}
-            control={control}
-            task={task}
-            onSubmit={submitForm}
+            form={form}
         >
             <FormTextField
-                control={control}
+                control={form.control}
                 name="name"
                 label={t('onboarding.create.name')}
                 maxLength={MAX_NAME_LENGTH}
@@ -53,28 +46,20 @@ export function CreateOrganisationScreen(): ReactNode {
                 })}
                 autoFocus
                 autoCapitalize="words"
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => {
-                    setFocus('siteName')
-                }}
+                {...form.getNextKeyProps('siteName')}
             />
             <FormTextField
-                control={control}
+                control={form.control}
                 name="siteName"
                 label={t('onboarding.create.siteName')}
                 hint={t('onboarding.create.siteHint')}
                 maxLength={MAX_NAME_LENGTH}
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => {
-                    setFocus('displayName')
-                }}
+                {...form.getNextKeyProps('displayName')}
             />
             <DisplayNameField
-                control={control}
+                control={form.control}
                 name="displayName"
-                onSubmitEditing={() => void submitForm()}
+                onSubmitEditing={form.submitForm}
             />
         </FormScreen>
     )

@@ -5,11 +5,10 @@ import {
     redeemInviteSchema,
 } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
-import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FormScreen } from '../../components/forms/FormScreen'
 import { FormTextField } from '../../components/forms/FormTextField'
-import { useAsyncTask } from '../../hooks/useAsyncTask'
+import { useRequestForm } from '../../components/forms/useRequestForm'
 import { useAppDispatch } from '../../store/hooks'
 import { redeemInvite } from '../../store/thunks/membership'
 import { DisplayNameField } from './DisplayNameField'
@@ -21,27 +20,21 @@ const formSchema = redeemInviteSchema.shape({
 export function JoinScreen(): ReactNode {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
-    const task = useAsyncTask()
-    const { control, handleSubmit, setFocus } = useForm({
+    const form = useRequestForm({
         resolver: yupResolver(formSchema),
         defaultValues: { code: '', displayName: '' },
+        sendRequest: (input) => dispatch(redeemInvite(input)),
     })
-
-    const submitForm = handleSubmit((input) =>
-        task.runTask(() => dispatch(redeemInvite(input))),
-    )
 
     return (
         <FormScreen
             title={t('onboarding.join.title')}
             intro={t('onboarding.join.intro')}
             submitLabel={t('onboarding.join.submit')}
-            control={control}
-            task={task}
-            onSubmit={submitForm}
+            form={form}
         >
             <FormTextField
-                control={control}
+                control={form.control}
                 name="code"
                 label={t('onboarding.join.code')}
                 invalidMessage={t('onboarding.join.codeInvalid', {
@@ -51,16 +44,12 @@ export function JoinScreen(): ReactNode {
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => {
-                    setFocus('displayName')
-                }}
+                {...form.getNextKeyProps('displayName')}
             />
             <DisplayNameField
-                control={control}
+                control={form.control}
                 name="displayName"
-                onSubmitEditing={() => void submitForm()}
+                onSubmitEditing={form.submitForm}
             />
         </FormScreen>
     )
