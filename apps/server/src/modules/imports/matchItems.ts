@@ -11,19 +11,22 @@ type Candidate = Identity & { siteId: string | null }
 /**
  * Returns the `candidates` that are stored already: those whose tag an item has, and then those
  * with the name, serial number and site of an item that no other candidate has matched.
+ * `movedItems` repeats the moved ones among `items`, with the site at which each was created.
  */
 export function findExistingCandidates<Row extends Candidate>(
     candidates: Row[],
     items: StoredItem[],
+    movedItems: StoredItem[],
 ): Set<Row> {
     const storedTagUids = collectTagUids(items)
     const candidateTagUids = collectTagUids(candidates)
     const existing = new Set(
         candidates.filter(({ tagUid }) => storedTagUids.has(tagUid)),
     )
-    const claimItem = createItemPool(
-        items.filter(({ tagUid }) => !candidateTagUids.has(tagUid)),
-    )
+    const isUnmatched = ({ tagUid }: StoredItem): boolean =>
+        !candidateTagUids.has(tagUid)
+    const claimItem = createItemPool(items.filter(isUnmatched))
+    const claimOriginalSite = createItemPool(movedItems.filter(isUnmatched))
     // Of several equal rows, those with a new tag are matched last, so that the tag is imported.
     const remaining = candidates
         .filter((candidate) => !existing.has(candidate))
@@ -34,6 +37,15 @@ export function findExistingCandidates<Row extends Candidate>(
         )
     for (const candidate of remaining) {
         if (claimItem(candidate)) {
+            existing.add(candidate)
+        }
+    }
+    // Equal items are interchangeable, so any unmatched one can stand for the one that moved.
+    for (const candidate of remaining.filter((row) => !existing.has(row))) {
+        if (
+            claimOriginalSite(candidate) &&
+            claimItem({ ...candidate, siteId: null })
+        ) {
             existing.add(candidate)
         }
     }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import type { ImportRow, Site } from '@tapcrib/domain'
+import { eq, isNotNull, sql } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
-import { items } from '../../db/schema'
+import type { Database } from '../../db/database'
+import { events, items } from '../../db/schema'
 import { assertSiteAvailable, listSites } from '../sites/queries'
 import { buildMatchKey } from './cellText'
-import { findExistingCandidates } from './matchItems'
+import { findExistingCandidates, type StoredItem } from './matchItems'
 
 export interface PlannedRow extends ImportRow {
     /** Null if the row names no site and the request has no `siteId`. */
@@ -46,6 +48,7 @@ export async function planImport(
     const existingRows = findExistingCandidates(
         locatedRows.filter(({ status }) => status === 'new'),
         storedItems,
+        await listMovedItems(db),
     )
     const archivedSiteIds = new Set<string | null>(
         storedSites.filter(({ archived }) => archived).map(({ id }) => id),
@@ -69,6 +72,21 @@ export async function planImport(
         missingSiteIds.has(id),
     )
     return { rows, newSites }
+}
+
+/** Returns each item that was moved, with the origin of its first move as `siteId`. */
+function listMovedItems(db: Database): Promise<StoredItem[]> {
+    return db
+        .selectDistinctOn([events.itemId], {
+            name: items.name,
+            serial: items.serial,
+            tagUid: items.tagUid,
+            siteId: sql<string>`${events.fromSiteId}`,
+        })
+        .from(events)
+        .innerJoin(items, eq(items.id, events.itemId))
+        .where(isNotNull(events.fromSiteId))
+        .orderBy(events.itemId, events.at)
 }
 
 /** Maps each site name in `rows` to a stored site, or else to an unsaved one with its first spelling. */

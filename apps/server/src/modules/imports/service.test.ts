@@ -102,6 +102,29 @@ describe('POST /imports/preview', () => {
         ])
     })
 
+    async function createOwnerWithMovedSaw() {
+        const owner = await createOwner(server)
+        const item = await createItem(owner, { name: 'Saw' })
+        const toSiteId = await createSite(owner, 'Van')
+        await changeItem(owner, item, 'move', { toSiteId })
+        return owner
+    }
+
+    it('matches a moved item at the site where it was created', async () => {
+        const owner = await createOwnerWithMovedSaw()
+
+        expect(await readStatuses(owner, 'Saw,,Yard')).toEqual(['existing'])
+    })
+
+    it('matches a moved item with one row, at its current site first', async () => {
+        const owner = await createOwnerWithMovedSaw()
+
+        expect(await readStatuses(owner, 'Saw,,Yard\nSaw,,Van')).toEqual([
+            'new',
+            'existing',
+        ])
+    })
+
     it('reserves an item for the later row that has its tag', async () => {
         const owner = await createOwner(server)
         await createItem(owner, { name: 'Saw', tagUid: TAG_UID })
