@@ -55,6 +55,22 @@ describe('Item detail', () => {
         ).toBeVisible()
     })
 
+    it.each(['not-an-id', 'counts'])(
+        'shows the id %j as an item that does not exist',
+        async (itemId) => {
+            const team = createTeam()
+
+            await renderApp(team, {
+                member: team.admin,
+                url: `/items/${itemId}`,
+            })
+
+            expect(
+                screen.getByText('This item is not visible to you'),
+            ).toBeVisible()
+        },
+    )
+
     it('stays open when Android back closes its menu', async () => {
         const team = createTeam()
         const url = `/items/${team.addItem().id}`

@@ -1,5 +1,5 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react'
-import type { ItemDetail } from '@tapcrib/domain'
+import { idField, type ItemDetail } from '@tapcrib/domain'
 import type { Failure } from '../../api/ApiError'
 import { createQueryFn } from './createQueryFn'
 
@@ -11,7 +11,10 @@ export const itemDetailApi = createApi({
     endpoints: (build) => ({
         findItem: build.query<ItemDetail | null, string>({
             queryFn: createQueryFn(({ getRepository }, itemId) =>
-                getRepository().findItem(itemId),
+                // `itemId` can be any text from a link.
+                idField.isValidSync(itemId)
+                    ? getRepository().findItem(itemId)
+                    : Promise.resolve(null),
             ),
             providesTags: ['Item'],
         }),
