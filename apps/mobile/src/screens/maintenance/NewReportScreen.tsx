@@ -1,5 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup'
-import { payloadSchemas, type ActionPayload } from '@tapcrib/domain'
+import {
+    hasPermission,
+    payloadSchemas,
+    type ActionPayload,
+} from '@tapcrib/domain'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useForm, useFormState } from 'react-hook-form'
@@ -9,6 +13,7 @@ import { DiscardGuard } from '../../components/forms/DiscardGuard'
 import { ItemActionGate } from '../../components/items/ItemActionGate'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { useMembership } from '../../context/MemberContext'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { useFindItemQuery } from '../../store/endpoints/itemDetailApi'
@@ -44,6 +49,7 @@ function ReportForm({ itemName }: ReportFormProps): ReactNode {
         outOfService?: string
     }>()
     const { data: detail } = useFindItemQuery(itemId)
+    const { member } = useMembership()
     const closeScreen = useCloseScreen()
     const submit = useActionSubmit()
     const { control, handleSubmit } = useForm<
@@ -69,12 +75,19 @@ function ReportForm({ itemName }: ReportFormProps): ReactNode {
         const confirmation = t('maintenance.form.confirmation', {
             item: itemName,
         })
-        if (!(await submit.submitRequests([request], confirmation))) {
+        const [reportId] =
+            (await submit.submitRequests([request], confirmation)) ?? []
+        if (!reportId) {
             return
         }
         if (detail === null) {
             // The screen below is the page of an item that the member cannot read.
             router.dismissTo('/')
+        } else if (
+            payload.type === 'repair' &&
+            hasPermission(member, 'closeMaintenanceReports')
+        ) {
+            router.replace(`/items/${itemId}/maintenance/${reportId}/close`)
         } else {
             closeScreen()
         }

@@ -195,6 +195,28 @@ describe('closing a repair report', () => {
         }
     }
 
+    it.each([true, false])(
+        'follows an admin’s new repair report with isOfflineStorageOn %s',
+        async (isOfflineStorageOn) => {
+            const team = createTeam()
+            const item = team.addItem()
+            addReport(team, item)
+            const app = await renderApp(team, {
+                member: team.admin,
+                url: `/items/${item.id}/maintenance`,
+                preferences: { isOfflineStorageOn },
+            })
+            await app.pressButton('New report')
+            await app.selectOption('Repair done')
+            await app.fillField('Description', 'New chuck')
+            await app.pressButton('Save report')
+
+            await app.pressButton('Close report')
+
+            expect(team.getItemDetail(item.id).item.status).toBe('available')
+        },
+    )
+
     it('also closes the only fault', async () => {
         const app = await openCloseSheet(['Chuck slips'])
 
