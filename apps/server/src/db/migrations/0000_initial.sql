@@ -256,7 +256,7 @@ CREATE INDEX "actions_actor_idx" ON "actions" USING btree ("actor_id") WHERE "ac
 CREATE INDEX "actions_reviewed_by_idx" ON "actions" USING btree ("reviewed_by") WHERE "actions"."reviewed_by" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "events_applied_order_idx" ON "events" USING btree ("org_id","revision","ordinal");--> statement-breakpoint
 CREATE INDEX "events_at_idx" ON "events" USING btree ("org_id","at","revision","ordinal","item_id","site_id","from_site_id");--> statement-breakpoint
-CREATE INDEX "events_item_idx" ON "events" USING btree ("org_id","item_id","revision","ordinal");--> statement-breakpoint
+CREATE INDEX "events_item_idx" ON "events" USING btree ("item_id","revision","ordinal","at");--> statement-breakpoint
 CREATE INDEX "events_type_idx" ON "events" USING btree ("org_id","type","at","item_id");--> statement-breakpoint
 CREATE INDEX "events_site_idx" ON "events" USING btree ("org_id","site_id","at");--> statement-breakpoint
 CREATE INDEX "events_from_site_idx" ON "events" USING btree ("org_id","from_site_id","at","item_id") WHERE from_site_id is not null;--> statement-breakpoint

@@ -73,11 +73,12 @@ export const events = pgTable(
             table.siteId,
             table.fromSiteId,
         ),
+        // PostgreSQL intersects two indexes only if their scans share no condition, so this one omits org_id.
         index('events_item_idx').on(
-            table.orgId,
             table.itemId,
             table.revision,
             table.ordinal,
+            table.at,
         ),
         index('events_type_idx').on(
             table.orgId,

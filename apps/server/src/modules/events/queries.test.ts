@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest'
+import { addElapsedDays } from '../../clock'
 import { readRows } from '../../test/client'
 import {
     addMember,
@@ -12,8 +13,9 @@ import {
     FAULT_REPORT,
     pushActions,
 } from '../../test/fixtures'
-import { createTestServer } from '../../test/testServer'
+import { createTestServer, NOW } from '../../test/testServer'
 import { MAX_LISTED_ITEM_COUNT } from '../items/readableItems'
+import { RECENT_DAY_COUNT } from './queries'
 
 const server = await createTestServer()
 
@@ -54,6 +56,11 @@ describe('filters', async () => {
         ['type', { type: 'created' }, ['created', 'created']],
         ['item name', { search: 'JIG' }, ['edited', 'moved', 'created']],
         ['actor and item name', { search: 'drill petra' }, ['assigned']],
+        [
+            'item name and a word that also occurs in a member name',
+            { search: 'jigsaw g' },
+            ['edited', 'moved', 'created'],
+        ],
         ['holder and actor name', { search: 'weiss lang' }, ['assigned']],
     ])('selects by %s', async (_description, query, expected) => {
         expect(await listTypes(office, query)).toEqual(expected)
@@ -138,6 +145,31 @@ it('returns each of many events with one timestamp exactly once', async () => {
         actions.map(({ itemId }) => itemId).reverse(),
     )
 })
+
+it.each([1, 2, 3, 4])(
+    'pages through recent and earlier search results with limit %i',
+    async (limit) => {
+        const owner = await createOwner(server)
+        const timestamps = [
+            0,
+            1,
+            RECENT_DAY_COUNT,
+            RECENT_DAY_COUNT + 1,
+            365,
+        ].map((dayCount) => addElapsedDays(NOW, -dayCount))
+        await pushActions(
+            owner,
+            timestamps.map((at) => ({ ...buildCreateAction(owner), at })),
+        )
+
+        const events = await readRows(owner, '/events', {
+            search: 'drill',
+            limit,
+        })
+
+        expect(events.map(({ at }) => at)).toEqual(timestamps)
+    },
+)
 
 it("gives a site worker their item's events at its former site", async () => {
     const owner = await createOwner(server)

@@ -7,7 +7,8 @@ import {
     type LocalEvent,
     type Page,
 } from '@tapcrib/domain'
-import { and, getTableColumns, sql, type SQL } from 'drizzle-orm'
+import { and, getTableColumns, gte, sql, type SQL } from 'drizzle-orm'
+import { addElapsedDays } from '../../clock'
 import type { MemberContext } from '../../context'
 import { matchDateRange, matchValue } from '../../db/filters'
 import { events, items } from '../../db/schema'
@@ -20,6 +21,8 @@ import { getUtcOffsetMinutes } from '../../timeZones'
 import { matchReadableRows } from '../items/readableItems'
 import { selectItemValue } from '../items/selectItemValue'
 import { buildEventSearchFilter } from './search'
+
+export const RECENT_DAY_COUNT = 30
 
 export const timestampKeyset = defineKeyset('desc', {
     at: [events.at, timestampField.required()],
@@ -72,24 +75,45 @@ export async function listEvents(
     context: MemberContext,
     query: EventQuery,
 ): Promise<Page<LocalEvent>> {
+    const filter = await buildEventFilter(context, query)
+    // These filters span several indexes, so PostgreSQL reads and sorts every match.
+    // If there are many matches, the recent ones usually fill the page.
+    if (!query.itemId && (query.search || query.memberId)) {
+        const startTime = addElapsedDays(context.now, -RECENT_DAY_COUNT)
+        const recentPage = await selectEventPage(
+            context,
+            query,
+            and(filter, gte(events.at, startTime)),
+        )
+        if (recentPage.nextCursor) {
+            return recentPage
+        }
+    }
+    return selectEventPage(context, query, filter)
+}
+
+async function selectEventPage(
+    { db, organisation }: MemberContext,
+    { itemId, cursor, limit }: EventQuery,
+    filter: SQL | undefined,
+): Promise<Page<LocalEvent>> {
     // Phone clocks differ, so only the applied order gives an item a consistent history.
-    const keyset: typeof timestampKeyset = query.itemId
+    const keyset: typeof timestampKeyset = itemId
         ? appliedOrderKeyset
         : timestampKeyset
-    const filter = await buildEventFilter(context, query)
-    const rows = await context.db
+    const rows = await db
         .select({
             ...getTableColumns(events),
             itemName: selectItemValue<string | null>(events, items.name),
         })
         .from(events)
-        .where(and(filter, keyset.matchAfter(query.cursor)))
+        .where(and(filter, keyset.matchAfter(cursor)))
         .orderBy(...keyset.orderBy)
-        .limit(query.limit + 1)
-    return keyset.buildPage(rows, query.limit, (row) =>
+        .limit(limit + 1)
+    return keyset.buildPage(rows, limit, (row) =>
         toLocalEvent(
             toAuditEvent(row, row.itemName),
-            getUtcOffsetMinutes(row.at, context.organisation.timeZone),
+            getUtcOffsetMinutes(row.at, organisation.timeZone),
         ),
     )
 }

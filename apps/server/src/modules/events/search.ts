@@ -1,4 +1,4 @@
-import { and, or, type SQL } from 'drizzle-orm'
+import { and, or, sql, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
 import { matchIds } from '../../db/filters'
 import { events } from '../../db/schema'
@@ -14,10 +14,16 @@ export async function buildEventSearchFilter(
     search: string | undefined,
 ): Promise<SQL | undefined> {
     const terms = await resolveSearchTerms(context.db, search)
+    // Only the item can match a term without members, so the other terms need not list any other item.
+    const itemTerm = terms.find(({ memberIds }) => memberIds.length === 0)
     const itemConditions = await matchRowsOfItems(
         context,
         events,
-        terms.map(({ itemFilter }) => itemFilter),
+        terms.map((term) =>
+            itemTerm && term !== itemTerm
+                ? sql`(${itemTerm.itemFilter} and ${term.itemFilter})`
+                : term.itemFilter,
+        ),
     )
     return and(
         ...terms.map(({ memberIds }, index) =>
