@@ -25,7 +25,7 @@ function startWriting() {
     const state = createDeviceState()
     const { service, controls } = createNfc(state)
     const abortController = new AbortController()
-    const result = service.writeTag({
+    const result = service.writeTagLink({
         tagUid: TAG_UID,
         url: TAG_URL,
         prompt: 'Hold still',

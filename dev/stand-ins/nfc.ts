@@ -107,7 +107,7 @@ export function createNfc({ settings, records }: DeviceState): {
         }
     }
 
-    function writeTag(options: WriteTagOptions): Promise<WriteTagResult> {
+    function writeTagLink(options: WriteTagOptions): Promise<WriteTagResult> {
         if (options.signal.aborted) {
             return Promise.resolve('cancelled')
         }
@@ -161,7 +161,7 @@ export function createNfc({ settings, records }: DeviceState): {
                     nfcSession: nfcSession && { ...nfcSession, prompt },
                 }))
             },
-            writeTag,
+            writeTagLink,
         },
         controls: {
             tapTag: (tagUid, defect) => {

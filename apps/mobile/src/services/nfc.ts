@@ -49,5 +49,5 @@ export interface NfcService {
     startReadSession: (options: ReadSessionOptions) => Unsubscribe
     /** Replaces the text of the iOS system sheet, if it is open. */
     updatePrompt: (prompt: string) => void
-    writeTag: (options: WriteTagOptions) => Promise<WriteTagResult>
+    writeTagLink: (options: WriteTagOptions) => Promise<WriteTagResult>
 }

@@ -67,7 +67,7 @@ export function useImportFlow(): ImportFlow {
         )
     }
 
-    async function pickFile(): Promise<void> {
+    async function pickImportFile(): Promise<void> {
         const document = await documents.pickSpreadsheet()
         if (document) {
             await loadPreview('columns', document, { siteId: defaultSiteId })
@@ -109,7 +109,7 @@ export function useImportFlow(): ImportFlow {
     return {
         step,
         task,
-        chooseFile: () => void runTask(pickFile),
+        chooseFile: () => void runTask(pickImportFile),
         changeTable: ({ document, options: { siteId } }, table) =>
             void runTask(() =>
                 loadPreview('columns', document, { ...table, siteId }),

@@ -32,8 +32,8 @@ export function WriteTagStep({
     const availability = useNfcAvailability()
     const isWriting = availability === 'ready' && failure === null
 
-    const writeTag = useEffectEvent((signal: AbortSignal) =>
-        nfc.writeTag({
+    const writeTagLink = useEffectEvent((signal: AbortSignal) =>
+        nfc.writeTagLink({
             tagUid,
             url: buildTagUrl(apiUrl, tagUid),
             prompt: t('scan.systemPrompt'),
@@ -54,7 +54,7 @@ export function WriteTagStep({
     useEffect(() => {
         const controller = new AbortController()
         if (isWriting) {
-            void writeTag(controller.signal).then((result) => {
+            void writeTagLink(controller.signal).then((result) => {
                 if (!controller.signal.aborted) {
                     handleResult(result)
                 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { SettingsScreen } from '../../../screens/settings/SettingsScreen'
+import { SettingsMenuScreen } from '../../../screens/settings/SettingsMenuScreen'
 
-export default function SettingsRoute(): ReactNode {
-    return <SettingsScreen />
+export default function SettingsMenuRoute(): ReactNode {
+    return <SettingsMenuScreen />
 }

@@ -32,9 +32,9 @@ describe('system sheet', () => {
     })
 
     it('shows an error if the tag was not written', async () => {
-        const { phone, writeTag } = createNfcFixture(installIosNfc)
+        const { phone, writeTagLink } = createNfcFixture(installIosNfc)
 
-        await writeTag(buildTag({ ndefState: 'unformatted' }))
+        await writeTagLink(buildTag({ ndefState: 'unformatted' }))
 
         expect(phone.sheetError).toBe(PROMPT)
     })

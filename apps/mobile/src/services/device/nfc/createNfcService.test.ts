@@ -58,34 +58,34 @@ describe('reader mode', () => {
 
 describe('writing on Android', () => {
     it('does not report the tag of a write as a read', async () => {
-        const { startRead, writeTag } = createNfcFixture(installAndroidNfc)
+        const { startRead, writeTagLink } = createNfcFixture(installAndroidNfc)
         const { onRead } = await startRead()
 
-        await writeTag(buildTag())
+        await writeTagLink(buildTag())
 
         expect(onRead).not.toHaveBeenCalled()
     })
 
     it('writes directly after a cancelled write', async () => {
-        const { startWrite, writeTag } = createNfcFixture(installAndroidNfc)
+        const { startWrite, writeTagLink } = createNfcFixture(installAndroidNfc)
         const { controller } = await startWrite()
         controller.abort()
 
-        expect(await writeTag(buildTag())).toBe('written')
+        expect(await writeTagLink(buildTag())).toBe('written')
     })
 
     it('returns failed if a writable tag leaves the field before it connects', async () => {
-        const { writeTag } = createNfcFixture(installAndroidNfc)
+        const { writeTagLink } = createNfcFixture(installAndroidNfc)
 
-        expect(await writeTag(buildTag({ isLostBeforeConnection: true }))).toBe(
-            'failed',
-        )
+        expect(
+            await writeTagLink(buildTag({ isLostBeforeConnection: true })),
+        ).toBe('failed')
     })
 
     it('formats an unformatted tag', async () => {
-        const { writeTag } = createNfcFixture(installAndroidNfc)
+        const { writeTagLink } = createNfcFixture(installAndroidNfc)
 
-        expect(await writeTag(buildTag({ ndefState: 'unformatted' }))).toBe(
+        expect(await writeTagLink(buildTag({ ndefState: 'unformatted' }))).toBe(
             'written',
         )
     })

@@ -60,7 +60,7 @@ export function createNfcService(): NfcService {
             reader.updatePrompt?.(prompt)
         },
 
-        writeTag(options) {
+        writeTagLink(options) {
             return runSession(options.signal, async (signal) => {
                 const technology = await reader.connectNdefTag(
                     options.prompt,

@@ -29,7 +29,7 @@ export function createNfcFixture(installNfc) {
 
     async function startWrite() {
         const controller = new AbortController()
-        const result = nfc.writeTag({
+        const result = nfc.writeTagLink({
             tagUid: TAG_UID,
             url: TAG_URL,
             prompt: PROMPT,
@@ -39,11 +39,11 @@ export function createNfcFixture(installNfc) {
         return { result, controller }
     }
 
-    async function writeTag(tag) {
+    async function writeTagLink(tag) {
         const { result } = await startWrite()
         await phone.tapTag(tag)
         return result
     }
 
-    return { phone, nfc, startRead, startWrite, writeTag }
+    return { phone, nfc, startRead, startWrite, writeTagLink }
 }

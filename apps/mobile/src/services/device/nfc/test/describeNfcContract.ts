@@ -115,7 +115,7 @@ export function describeNfcContract(installNfc) {
 
     describe('writing', () => {
         it('writes the URL as one NDEF URI record', async () => {
-            const { writeTag } = createNfcFixture(installNfc)
+            const { writeTagLink } = createNfcFixture(installNfc)
             const tag = buildTag()
             const httpsPrefixCode = 0x04
             const payload = [
@@ -124,7 +124,7 @@ export function describeNfcContract(installNfc) {
             ]
             const uriRecordHeader = [0xd1, 0x01, payload.length, 0x55]
 
-            expect(await writeTag(tag)).toBe('written')
+            expect(await writeTagLink(tag)).toBe('written')
             expect(tag.message).toEqual([...uriRecordHeader, ...payload])
         })
 
@@ -143,9 +143,9 @@ export function describeNfcContract(installNfc) {
                 buildTag({ isLostDuringWrite: true }),
             ],
         ])('returns %s for %s', async (expectedResult, _name, tag) => {
-            const { writeTag } = createNfcFixture(installNfc)
+            const { writeTagLink } = createNfcFixture(installNfc)
 
-            expect(await writeTag(tag)).toBe(expectedResult)
+            expect(await writeTagLink(tag)).toBe(expectedResult)
             expect(tag.message).toBeUndefined()
         })
 

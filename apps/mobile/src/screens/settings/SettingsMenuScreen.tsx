@@ -21,7 +21,7 @@ import { DeleteAccountRow } from './DeleteAccountRow'
 import { SignOutRow } from './SignOutRow'
 import { getTimeZoneLabel } from './timeZones'
 
-export function SettingsScreen(): ReactNode {
+export function SettingsMenuScreen(): ReactNode {
     const { t } = useTranslation()
     const { appVersion } = useServices()
     const { member, members } = useMembership()
