@@ -7,7 +7,9 @@ jest.mock('expo-camera', () => {
     const { useImperativeHandle } = jest.requireActual('react')
     const { View } = jest.requireActual('react-native')
 
+    // A mock factory cannot use the import that the React Compiler adds.
     function CameraView({ ref, ...props }) {
+        'use no memo'
         useImperativeHandle(ref, () => ({
             takePictureAsync: async () => ({ uri: 'file:///photo.jpg' }),
         }))
