@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import generatedData from '../src/screens/legal/licences.generated.json'
 import { collectLicences } from './collectLicences'
 
 let appDirectory
@@ -81,4 +82,8 @@ it('names a dependency that is not installed', () => {
     writeApp({ dependencies: { 'absent-package': '1' } })
 
     expect(listPackageNames).toThrow('absent-package is not installed')
+})
+
+it('matches the committed output of `npm run licences`', () => {
+    expect(generatedData).toEqual(collectLicences(path.dirname(__dirname)))
 })
