@@ -76,6 +76,10 @@ function changeExistingItem(
     context: ActionContext,
 ): RuleResult {
     const reason = findActionBlocker(context.actor, action.type, state.item)
+    // A site worker who no longer holds the item lacks the assignment, not a permission.
+    if (reason === 'forbidden' && isStaleReturn(state, action)) {
+        return { reason: 'assignment_changed' }
+    }
     if (reason) {
         return { reason }
     }
@@ -107,6 +111,14 @@ function changeExistingItem(
         case 'close_maintenance_report':
             return closeMaintenanceReport(state, action, context)
     }
+}
+
+function isStaleReturn({ item }: ItemState, action: Action): boolean {
+    return (
+        action.type === 'return_item' &&
+        action.payload.assignmentId !== undefined &&
+        action.payload.assignmentId !== item.assignmentId
+    )
 }
 
 function buildAppliedAction(

@@ -173,6 +173,18 @@ describe('return_item', () => {
             'assignment_changed',
         )
     })
+
+    it('tells a site worker that the item has changed hands', () => {
+        const action = buildAction('return_item', {
+            condition: 'ok',
+            assignmentId: randomUUID(),
+        })
+        const actor = buildActor('site')
+
+        const refusal = getRefusal(buildAssignedState(), action, { actor })
+
+        expect(refusal?.reason).toBe('assignment_changed')
+    })
 })
 
 describe('transfer_item', () => {
