@@ -67,6 +67,23 @@ test('making a report without a connection', async ({
     await captureScreen(phone, 'report-upload-failed')
 })
 
+test('recording a repair', async ({ organisation, startPhone }) => {
+    const item = await organisation.addItem()
+    await organisation.applyAction('open_maintenance_report', item, {
+        type: 'fault',
+        description: 'The chuck slips under load.',
+        outOfService: true,
+    })
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute(`/items/${item.id}/maintenance`)
+    await phone.pressButton('New report')
+    await phone.pressText('Repair done')
+    await phone.fillField('Description', 'Fitted a new chuck.')
+    await phone.pressButton('Save report')
+    await expect(phone.getByText('Also close')).toBeVisible()
+    await captureScreen(phone, 'close-sheet-repair')
+})
+
 test('a damaged return away from the home site', async ({
     organisation,
     startPhone,
