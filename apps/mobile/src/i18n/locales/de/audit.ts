@@ -16,10 +16,10 @@ export const audit: typeof english = {
     },
     noResults: {
         title: 'Keine Einträge gefunden',
-        hint: 'Versuche einen längeren Zeitraum oder weniger Filter.',
+        hint: 'Wähle einen längeren Zeitraum oder weniger Filter.',
     },
     notLoaded: {
-        title: 'Du siehst nur deine wartenden Änderungen',
+        title: 'Du siehst nur deine ungesendeten Änderungen',
         text: 'Der Rest wird geladen, sobald der Server erreichbar ist.',
     },
     types: {
@@ -34,7 +34,7 @@ export const audit: typeof english = {
         marked_missing: 'Als vermisst gemeldet',
         marked_found: 'Wiedergefunden',
         retired: 'Ausgemustert',
-        organisation_created: 'Organisation eingerichtet',
+        organisation_created: 'Organisation angelegt',
         organisation_edited: 'Organisation bearbeitet',
         invite_created: 'Einladung erstellt',
         invite_revoked: 'Einladung widerrufen',
