@@ -13,6 +13,15 @@ export interface QueryResult<Data> {
     refetch: () => unknown
 }
 
+/** The previous result stays visible while a changed argument loads, but not after it fails. */
+export function getVisibleData<Data>({
+    data,
+    currentData,
+    error,
+}: QueryResult<Data>): Data | undefined {
+    return error ? currentData : data
+}
+
 interface QueryContentProps<Data> {
     readonly query: QueryResult<Data>
     readonly skeleton?: ReactNode

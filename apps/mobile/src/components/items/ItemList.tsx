@@ -1,12 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import type { Item, ItemFilter } from '@tapcrib/domain'
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useListItemsInfiniteQuery } from '../../store/endpoints/itemApi'
 import { openItem } from '../../utils/itemNavigation'
-import { QueryContent } from '../feedback/QueryContent'
-import { SkeletonRows } from '../feedback/Skeleton'
+import { getVisibleData, QueryContent } from '../feedback/QueryContent'
+import { PagedList } from '../layout/PagedList'
 import { AfterFirstSync } from '../sync/AfterFirstSync'
 import { ItemRow } from './ItemRow'
 
@@ -15,6 +12,7 @@ interface ItemListProps {
     /** Scrolls with the rows. */
     readonly header?: ReactElement
     readonly emptyState: ReactNode
+    readonly hasFloatingButton?: boolean
     /** Replaces the default row, which opens the item. */
     readonly renderRow?: (item: Item) => ReactElement
 }
@@ -24,12 +22,11 @@ export function ItemList({
     filter,
     header,
     emptyState,
+    hasFloatingButton,
     renderRow,
 }: ItemListProps): ReactNode {
-    const pullToRefresh = usePullToRefresh()
     const query = useListItemsInfiniteQuery(filter)
-    // The previous rows stay visible while a changed filter loads, but not after it fails.
-    const pages = (query.error ? query.currentData : query.data)?.pages ?? []
+    const pages = getVisibleData(query)?.pages ?? []
 
     function renderDefaultRow(item: Item): ReactElement {
         return (
@@ -44,26 +41,13 @@ export function ItemList({
     }
 
     return (
-        <FlashList
-            {...pullToRefresh}
-            data={pages.flatMap((page) => page.rows)}
-            keyExtractor={(item) => item.id}
-            renderItem={({ item }) => (renderRow ?? renderDefaultRow)(item)}
-            onEndReached={() => {
-                if (query.hasNextPage) {
-                    void query.fetchNextPage()
-                }
-            }}
-            onEndReachedThreshold={2}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={styles.content}
-            ListHeaderComponent={header}
-            ListFooterComponent={
-                query.isFetchingNextPage ? <SkeletonRows rowCount={1} /> : null
-            }
-            ListEmptyComponent={
+        <PagedList
+            query={query}
+            rows={pages.flatMap((page) => page.rows)}
+            renderRow={renderRow ?? renderDefaultRow}
+            header={header}
+            hasFloatingButton={hasFloatingButton}
+            emptyState={
                 <QueryContent query={query}>
                     {() => <AfterFirstSync>{emptyState}</AfterFirstSync>}
                 </QueryContent>
@@ -71,8 +55,3 @@ export function ItemList({
         />
     )
 }
-
-const styles = StyleSheet.create({
-    // The last row can scroll clear of a floating button.
-    content: { flexGrow: 1, paddingBottom: 88 },
-})

@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { ActivityIndicator } from 'react-native-paper'
 import { toFailure } from '../../api/ApiError'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { describeFailure } from '../../i18n/describeFailure'
 import { AppText } from '../AppText'
 import { TextButton } from '../controls/TextButton'
+import { SkeletonRows } from '../feedback/Skeleton'
 import { PageBlock } from './PageBlock'
 
 /** The part of an infinite query's result that drives paging. */
@@ -24,6 +24,8 @@ interface PagedListProps<Row> {
     readonly renderRow: (row: Row) => ReactElement
     readonly header?: ReactElement
     readonly emptyState?: ReactElement
+    /** Lets the last row scroll clear of the button. */
+    readonly hasFloatingButton?: boolean
 }
 
 /** A list that loads its next page near the end, and offers Retry if that fails. */
@@ -33,6 +35,7 @@ export function PagedList<Row extends { id: string }>({
     renderRow,
     header,
     emptyState,
+    hasFloatingButton,
 }: PagedListProps<Row>): ReactNode {
     const pullToRefresh = usePullToRefresh()
 
@@ -51,7 +54,10 @@ export function PagedList<Row extends { id: string }>({
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+                styles.content,
+                hasFloatingButton && styles.aboveButton,
+            ]}
             ListHeaderComponent={header}
             ListEmptyComponent={emptyState}
             ListFooterComponent={
@@ -69,12 +75,7 @@ function NextPageStatus({ query }: NextPageStatusProps): ReactNode {
     const { t } = useTranslation()
 
     if (query.isFetching) {
-        return (
-            <ActivityIndicator
-                aria-label={t('common.loading')}
-                style={styles.footer}
-            />
-        )
+        return <SkeletonRows rowCount={1} />
     }
     return (
         <PageBlock style={styles.footer}>
@@ -97,6 +98,7 @@ function NextPageStatus({ query }: NextPageStatusProps): ReactNode {
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1 },
+    aboveButton: { paddingBottom: 88 },
     footer: { paddingVertical: 16, alignItems: 'center', gap: 4 },
     message: { textAlign: 'center' },
 })

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native'
+import { DEFAULT_PAGE_SIZE } from '@tapcrib/domain'
+import { fireEvent, screen } from '@testing-library/react-native'
 import {
     advanceTime,
     createTeam,
@@ -132,6 +133,25 @@ describe('Inventory', () => {
         expect(listShownItemNames()).toEqual(ITEM_NAMES)
     })
 
+    it('hides the floating button if no item matches', async () => {
+        const app = await openInventory()
+        const floatingButton = screen.getByRole('button', { name: /New item/ })
+
+        await app.fillField('Name, serial number or holder', 'crane')
+
+        expect(floatingButton).not.toBeOnTheScreen()
+    })
+
+    it('does not offer tagging for a search, which tagging would ignore', async () => {
+        const app = await openInventory()
+        await app.pressButton('No tag 2')
+        const taggingLink = screen.getByText('Tag these items one by one')
+
+        await app.fillField('Name, serial number or holder', 'saw')
+
+        expect(taggingLink).not.toBeOnTheScreen()
+    })
+
     it('starts a selection with a long press', async () => {
         const app = await openInventory()
 
@@ -149,6 +169,26 @@ describe('Inventory', () => {
         expect(
             screen.getByText('No items yet — tap a tag to add one'),
         ).toBeVisible()
+    })
+
+    it('offers Retry if the next page fails', async () => {
+        const team = createTeam()
+        for (let index = 0; index <= DEFAULT_PAGE_SIZE; index += 1) {
+            team.addItem()
+        }
+        await renderApp(team, {
+            member: team.admin,
+            url: '/inventory',
+            preferences: { isOfflineStorageOn: false },
+        })
+        team.server.failRequests('GET /items', { code: 'unavailable' })
+
+        await fireEvent.scroll(screen.getAllByText('Drill A')[0], {
+            nativeEvent: { contentOffset: { x: 0, y: 3000 } },
+        })
+        await advanceTime()
+
+        expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible()
     })
 
     it('loads with Retry after a failure', async () => {

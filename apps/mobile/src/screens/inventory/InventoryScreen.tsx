@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { SearchField } from '../../components/controls/SearchField'
 import { MessageState } from '../../components/feedback/MessageState'
+import { getVisibleData } from '../../components/feedback/QueryContent'
 import { ItemList } from '../../components/items/ItemList'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
@@ -15,7 +16,10 @@ import { useMembership } from '../../context/MemberContext'
 import { useAndroidBack } from '../../hooks/useAndroidBack'
 import { useIsWriteBlocked } from '../../hooks/useIsWriteBlocked'
 import { useItemSearchQuery } from '../../hooks/useSearchQuery'
-import { useCountItemsQuery } from '../../store/endpoints/itemApi'
+import {
+    useCountItemsQuery,
+    useListItemsInfiniteQuery,
+} from '../../store/endpoints/itemApi'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { batchEnded, selectIsSelecting } from '../../store/slices/batch'
 import { BatchActionBar } from '../batch/BatchActionBar'
@@ -42,13 +46,17 @@ export function InventoryScreen(): ReactNode {
     const [filter, setFilter] = useState<ItemFilter>({})
     const [searchText, setSearchText] = useState('')
     const search = useItemSearchQuery(searchText)
-    const countsQuery = useCountItemsQuery({ siteId })
-    const counts = countsQuery.error
-        ? countsQuery.currentData
-        : countsQuery.data
+    const counts = getVisibleData(useCountItemsQuery({ siteId }))
     const isEmpty =
         counts !== undefined &&
         ITEM_STATUSES.every((status) => counts[status] === 0)
+    const listFilter = { ...filter, siteId, search }
+    const listQuery = useListItemsInfiniteQuery(listFilter)
+    const hasRows = Boolean(getVisibleData(listQuery)?.pages[0]?.rows.length)
+    const canCreate =
+        hasPermission(member, 'createItems') && !isBlocked && !isSelecting
+    // Without rows, the button would cover the message that replaces them.
+    const hasFloatingButton = canCreate && hasRows
 
     useAndroidBack(isSelecting, () => dispatch(batchEnded()))
 
@@ -64,6 +72,7 @@ export function InventoryScreen(): ReactNode {
                 <StatusSummary
                     counts={counts}
                     selectedStatus={filter.status}
+                    hasSearchText={searchText !== ''}
                     onSelect={(status) => {
                         setFilter({ category: filter.category, status })
                     }}
@@ -79,7 +88,7 @@ export function InventoryScreen(): ReactNode {
                 filter={filter}
                 onChange={setFilter}
             />
-            {filter.untagged && (
+            {filter.untagged && hasRows && search === undefined && (
                 <TaggingLink siteId={siteId} category={filter.category} />
             )}
         </View>
@@ -96,6 +105,7 @@ export function InventoryScreen(): ReactNode {
                 label={t('common.clearFilters')}
                 onPress={clearFilters}
             />
+            {canCreate && <NewItemButton />}
         </MessageState>
     )
 
@@ -118,12 +128,7 @@ export function InventoryScreen(): ReactNode {
                 )
             }
             footer={isSelecting && <BatchActionBar />}
-            floatingButton={
-                hasPermission(member, 'createItems') &&
-                !isBlocked &&
-                !isSelecting &&
-                !isEmpty && <NewItemButton isFloating />
-            }
+            floatingButton={hasFloatingButton && <NewItemButton isFloating />}
         >
             {isEmpty ? (
                 <AfterFirstSync skeleton={<InventorySkeleton />}>
@@ -131,7 +136,8 @@ export function InventoryScreen(): ReactNode {
                 </AfterFirstSync>
             ) : (
                 <ItemList
-                    filter={{ ...filter, siteId, search }}
+                    filter={listFilter}
+                    hasFloatingButton={hasFloatingButton}
                     header={listHeader}
                     emptyState={noResults}
                     renderRow={(item) => (

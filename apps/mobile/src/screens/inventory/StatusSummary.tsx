@@ -17,6 +17,7 @@ interface StatusSummaryProps {
     /** Undefined while loading. */
     readonly counts: ItemCounts | undefined
     readonly selectedStatus: ItemStatus | undefined
+    readonly hasSearchText: boolean
     readonly onSelect: (status: ItemStatus | undefined) => void
 }
 
@@ -24,6 +25,7 @@ interface StatusSummaryProps {
 export function StatusSummary({
     counts,
     selectedStatus,
+    hasSearchText,
     onSelect,
 }: StatusSummaryProps): ReactNode {
     const { t } = useTranslation()
@@ -31,8 +33,8 @@ export function StatusSummary({
     const isShort = useIsShort()
     const isKeyboardVisible = useIsKeyboardVisible()
 
-    // The card would push every search result behind the keyboard.
-    if (isShort && isKeyboardVisible) {
+    // The card would push every search result out of view.
+    if (isShort && (isKeyboardVisible || hasSearchText)) {
         return null
     }
     return (
