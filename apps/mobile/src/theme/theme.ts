@@ -10,6 +10,7 @@ import {
     DARK_TONES,
     LIGHT_COLORS,
     LIGHT_TONES,
+    type Tone,
     type ToneColors,
 } from './palette'
 
@@ -59,4 +60,17 @@ export function buildTheme(
 
 export function useAppTheme(): AppTheme {
     return useTheme<AppTheme>()
+}
+
+/** Returns the colours of a selected chip or segment. */
+export function getSelectionColors(
+    { colors, tones }: AppTheme,
+    tone: Tone | undefined,
+): ToneColors[Tone] {
+    return tone
+        ? tones[tone]
+        : {
+              foreground: colors.onSecondaryContainer,
+              container: colors.secondaryContainer,
+          }
 }

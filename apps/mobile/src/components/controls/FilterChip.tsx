@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { RADIUS, TOUCH_TARGET, useAppTheme } from '../../theme/theme'
+import {
+    getSelectionColors,
+    RADIUS,
+    TOUCH_TARGET,
+    useAppTheme,
+    type Tone,
+} from '../../theme/theme'
 import { AppIcon, type IconName } from '../AppIcon'
 import { AppText, getTextColor, type TextTone } from '../AppText'
 import { OptionalPressable } from './OptionalPressable'
@@ -14,6 +20,7 @@ interface FilterChipProps {
     readonly icon?: IconName
     readonly iconTone?: TextTone
     readonly isSelected?: boolean
+    readonly selectedTone?: Tone
     readonly hasDropdown?: boolean
     /** Without it, the chip only shows a fixed value. */
     readonly onPress?: () => void
@@ -25,22 +32,16 @@ export function FilterChip({
     icon,
     iconTone = 'primary',
     isSelected,
+    selectedTone,
     hasDropdown,
     onPress,
 }: FilterChipProps): ReactNode {
     const theme = useAppTheme()
-    const {
-        secondaryContainer,
-        onSecondaryContainer,
-        onSurfaceVariant,
-        outlineVariant,
-    } = theme.colors
-    const color = isSelected ? onSecondaryContainer : onSurfaceVariant
+    const { onSurfaceVariant, outlineVariant } = theme.colors
+    const { foreground, container } = getSelectionColors(theme, selectedTone)
+    const color = isSelected ? foreground : onSurfaceVariant
     const colorStyle = isSelected
-        ? {
-              backgroundColor: secondaryContainer,
-              borderColor: secondaryContainer,
-          }
+        ? { backgroundColor: container, borderColor: container }
         : { borderColor: outlineVariant }
 
     return (

@@ -1,13 +1,25 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
-import { TOUCH_TARGET, useAppTheme } from '../../theme/theme'
+import {
+    getSelectionColors,
+    TOUCH_TARGET,
+    useAppTheme,
+    type Tone,
+} from '../../theme/theme'
 import { AppIcon, type IconName } from '../AppIcon'
 import { AppText } from '../AppText'
 
+interface Segment<Value> {
+    value: Value
+    label: string
+    icon?: IconName
+    selectedTone?: Tone
+}
+
 interface SegmentedControlProps<Value> {
     readonly label: string
-    readonly segments: { value: Value; label: string; icon?: IconName }[]
+    readonly segments: Segment<Value>[]
     readonly value: Value
     readonly onChange: (value: Value) => void
 }
@@ -19,7 +31,8 @@ export function SegmentedControl<Value extends string>({
     value,
     onChange,
 }: SegmentedControlProps<Value>): ReactNode {
-    const { colors } = useAppTheme()
+    const theme = useAppTheme()
+    const { colors } = theme
 
     return (
         <View
@@ -27,39 +40,49 @@ export function SegmentedControl<Value extends string>({
             aria-label={label}
             style={[styles.control, { borderColor: colors.outline }]}
         >
-            {segments.map((segment, index) => (
-                <TouchableRipple
-                    key={segment.value}
-                    role="radio"
-                    aria-checked={segment.value === value}
-                    onPress={() => {
-                        onChange(segment.value)
-                    }}
-                    style={[
-                        styles.segment,
-                        index > 0 && {
-                            borderLeftWidth: 1,
-                            borderColor: colors.outline,
-                        },
-                        segment.value === value && {
-                            backgroundColor: colors.secondaryContainer,
-                        },
-                    ]}
-                >
-                    <>
-                        {segment.icon && (
-                            <AppIcon
-                                name={segment.icon}
-                                size={18}
-                                color={colors.onSurface}
-                            />
-                        )}
-                        <AppText variant="labelLarge" style={styles.label}>
-                            {segment.label}
-                        </AppText>
-                    </>
-                </TouchableRipple>
-            ))}
+            {segments.map((segment, index) => {
+                const isSelected = segment.value === value
+                const { foreground, container } = getSelectionColors(
+                    theme,
+                    segment.selectedTone,
+                )
+                const color = isSelected ? foreground : colors.onSurface
+                return (
+                    <TouchableRipple
+                        key={segment.value}
+                        role="radio"
+                        aria-checked={isSelected}
+                        onPress={() => {
+                            onChange(segment.value)
+                        }}
+                        style={[
+                            styles.segment,
+                            index > 0 && {
+                                borderLeftWidth: 1,
+                                borderColor: colors.outline,
+                            },
+                            isSelected && { backgroundColor: container },
+                        ]}
+                    >
+                        <>
+                            {segment.icon && (
+                                <AppIcon
+                                    name={segment.icon}
+                                    size={18}
+                                    color={color}
+                                />
+                            )}
+                            <AppText
+                                variant="labelLarge"
+                                maxFontSizeMultiplier={1.3}
+                                style={[styles.label, { color }]}
+                            >
+                                {segment.label}
+                            </AppText>
+                        </>
+                    </TouchableRipple>
+                )
+            })}
         </View>
     )
 }

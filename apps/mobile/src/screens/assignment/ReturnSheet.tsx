@@ -148,6 +148,7 @@ function ReturnForm({ item, onReturned }: ReturnFormProps): ReactNode {
                                 value: 'damaged',
                                 label: t('assignment.conditions.damaged'),
                                 icon: 'alert-outline',
+                                selectedTone: 'danger',
                             },
                         ]}
                         value={condition.field.value}

@@ -114,6 +114,7 @@ export function BatchReturnSheet({
                                             : undefined
                                     }
                                     isSelected={isDamaged(item)}
+                                    selectedTone="danger"
                                     onPress={() => {
                                         toggleDamaged(item)
                                     }}
