@@ -34,6 +34,9 @@ const ICON_PATTERNS: [IconName, RegExp][] = [
     ['hammer-screwdriver', /hammer|breaker|power tool|bohr/],
 ]
 
+/** What follows these words is an accessory or a purpose, not the item itself. */
+const QUALIFIER_PATTERN = / (?:with|for|mit|fur) /
+
 /** Returns the icon that represents an item without a photo. */
 export function getItemIcon({
     name,
@@ -43,6 +46,6 @@ export function getItemIcon({
 }
 
 function findIcon(text: string): IconName | undefined {
-    const searchText = normaliseSearchText(text)
+    const [searchText = ''] = normaliseSearchText(text).split(QUALIFIER_PATTERN)
     return ICON_PATTERNS.find(([, pattern]) => pattern.test(searchText))?.[0]
 }
