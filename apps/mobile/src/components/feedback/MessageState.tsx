@@ -45,7 +45,7 @@ export function MessageState({
                     {hint}
                 </AppText>
             )}
-            <View style={styles.buttons}>{children}</View>
+            {children && <View style={styles.buttons}>{children}</View>}
         </ScrollView>
     )
 }

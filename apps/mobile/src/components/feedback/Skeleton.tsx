@@ -62,16 +62,24 @@ export function SkeletonBlock({
 }
 
 interface SkeletonRowsProps {
+    /** The heights of cards above the rows. */
+    readonly cardHeights?: number[]
     readonly rowCount?: number
     readonly leading?: keyof typeof LEADING_SHAPES
 }
 
 export function SkeletonRows({
+    cardHeights = [],
     rowCount = 6,
     leading = 'tile',
 }: SkeletonRowsProps): ReactNode {
     return (
         <SkeletonFrame style={styles.rows}>
+            {cardHeights.map((height, index) => (
+                <View key={index} style={styles.card}>
+                    <SkeletonBlock height={height} radius={RADIUS.card} />
+                </View>
+            ))}
             {Array.from({ length: rowCount }, (_, index) => (
                 <View key={index} style={styles.row}>
                     <SkeletonBlock {...LEADING_SHAPES[leading]} />
@@ -90,6 +98,7 @@ export function SkeletonRows({
 
 const styles = StyleSheet.create({
     rows: { flexShrink: 1, overflow: 'hidden' },
+    card: { paddingHorizontal: PAGE_MARGIN, paddingTop: 4, paddingBottom: 8 },
     row: {
         paddingHorizontal: PAGE_MARGIN,
         paddingVertical: 10,

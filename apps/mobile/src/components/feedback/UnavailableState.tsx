@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { useCloseScreen } from '../../hooks/useCloseScreen'
 import type { IconName } from '../AppIcon'
-import { ActionButton } from '../controls/ActionButton'
+import { GoBackButton } from '../controls/GoBackButton'
 import { MessageState } from './MessageState'
 
 interface UnavailableStateProps {
@@ -13,12 +11,9 @@ interface UnavailableStateProps {
 
 /** The content of a route whose record does not exist, or that the member may not use. */
 export function UnavailableState(props: UnavailableStateProps): ReactNode {
-    const { t } = useTranslation()
-    const closeScreen = useCloseScreen()
-
     return (
         <MessageState {...props}>
-            <ActionButton label={t('common.goBack')} onPress={closeScreen} />
+            <GoBackButton />
         </MessageState>
     )
 }

@@ -6,7 +6,7 @@ import { SkeletonRows } from '../feedback/Skeleton'
 
 interface AfterFirstSyncProps {
     readonly skeleton?: ReactNode
-    readonly children: ReactNode
+    readonly children?: ReactNode
 }
 
 /** Wraps an empty state, which would be untrue while the cache is incomplete. */

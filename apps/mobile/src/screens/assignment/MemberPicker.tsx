@@ -1,16 +1,19 @@
 import { isSearchMatch, type Member } from '@tapcrib/domain'
+import { router } from 'expo-router'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, SectionList, StyleSheet } from 'react-native'
 import { RadioRow } from '../../components/controls/RadioRow'
 import { SearchField } from '../../components/controls/SearchField'
 import { InlineHint } from '../../components/feedback/InlineHint'
+import { Notice } from '../../components/feedback/Notice'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { SectionHeader } from '../../components/layout/SectionHeader'
 import { HoldingSummary } from '../../components/members/HoldingSummary'
 import { MemberAvatar } from '../../components/members/MemberAvatar'
 import { DirectoryPlaceholder } from '../../components/sync/DirectoryPlaceholder'
 import { useMembership } from '../../context/MemberContext'
+import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { useListHoldersQuery } from '../../store/endpoints/itemApi'
 
 interface MemberPickerProps {
@@ -53,6 +56,17 @@ export function MemberPicker({
         },
     ].filter(({ data }) => data.length > 0)
 
+    function renderEmptyState(): ReactElement {
+        if (members.length === 0) {
+            return <DirectoryPlaceholder />
+        }
+        return candidates.length === 0 ? (
+            <InviteLink />
+        ) : (
+            <InlineHint text={t('assignment.noMembers')} />
+        )
+    }
+
     return (
         <>
             {candidates.length > 1 && (
@@ -70,13 +84,7 @@ export function MemberPicker({
                 keyboardShouldPersistTaps="handled"
                 initialNumToRender={16}
                 ListHeaderComponent={header}
-                ListEmptyComponent={
-                    members.length === 0 ? (
-                        <DirectoryPlaceholder />
-                    ) : (
-                        <InlineHint text={t('assignment.noMembers')} />
-                    )
-                }
+                ListEmptyComponent={renderEmptyState()}
                 renderSectionHeader={({ section }) => (
                     <SectionHeader title={section.title} />
                 )}
@@ -113,6 +121,28 @@ export function MemberPicker({
     )
 }
 
+/** The only active member is an owner, so they may invite. */
+function InviteLink(): ReactNode {
+    const { t } = useTranslation()
+    const closeScreen = useCloseScreen()
+
+    return (
+        <PageBlock style={styles.inviteLink}>
+            <Notice
+                tone="info"
+                icon="account-plus-outline"
+                title={t('firstSteps.inviteMembers.title')}
+                text={t('firstSteps.inviteMembers.hint')}
+                onPress={() => {
+                    closeScreen()
+                    router.push('/invites/new')
+                }}
+            />
+        </PageBlock>
+    )
+}
+
 const styles = StyleSheet.create({
     search: { paddingTop: 8, paddingBottom: 4 },
+    inviteLink: { paddingTop: 8, paddingBottom: 16 },
 })

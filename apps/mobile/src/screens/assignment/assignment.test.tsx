@@ -238,3 +238,22 @@ describe('handing over one item', () => {
         })
     })
 })
+
+it('leads from Hand over to an invite if there is no other member', async () => {
+    const { server } = createTeam()
+    const { owner } = server.createOrganisation()
+    const { id: itemId } = server.addItem(owner)
+    server.applyAction(owner, {
+        type: 'assign_item',
+        itemId,
+        payload: { holderId: owner.id, dueAt: getDateInDays(1) },
+    })
+    const app = await renderApp(
+        { server },
+        { member: owner, url: `/items/${itemId}/transfer` },
+    )
+
+    await app.pressButton(/Invite your crew/)
+
+    expect(app.getPathname()).toBe('/invites/new')
+})

@@ -1,11 +1,10 @@
 import { isOverdue, type Item } from '@tapcrib/domain'
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SectionList, StyleSheet } from 'react-native'
-import { ActionButton } from '../../components/controls/ActionButton'
 import { MessageState } from '../../components/feedback/MessageState'
 import { QueryContent } from '../../components/feedback/QueryContent'
+import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { HeldItemRow } from '../../components/items/HeldItemRow'
 import { FigureRow } from '../../components/layout/FigureRow'
 import { PageBlock } from '../../components/layout/PageBlock'
@@ -20,25 +19,22 @@ import { useMembership } from '../../context/MemberContext'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useListAllItemsQuery } from '../../store/endpoints/itemApi'
 import { sortByKey } from '../../utils/sortByKey'
+import { OpenInventoryButton } from './OpenInventoryButton'
 
 export function MyToolsScreen(): ReactNode {
     const { t } = useTranslation()
     const { member } = useMembership()
     const query = useListAllItemsQuery({ holderId: member.id })
 
+    const skeleton = <SkeletonRows cardHeights={[76]} rowCount={4} />
     const emptyState = (
-        <AfterFirstSync>
+        <AfterFirstSync skeleton={skeleton}>
             <MessageState
                 icon="toolbox-outline"
                 title={t('inventory.myTools.emptyTitle')}
                 hint={t('inventory.myTools.emptyHint')}
             >
-                <ActionButton
-                    label={t('inventory.myTools.openInventory')}
-                    onPress={() => {
-                        router.navigate('/inventory')
-                    }}
-                />
+                <OpenInventoryButton />
             </MessageState>
         </AfterFirstSync>
     )
@@ -51,7 +47,7 @@ export function MyToolsScreen(): ReactNode {
                 </ScreenHeader>
             }
         >
-            <QueryContent query={query}>
+            <QueryContent query={query} skeleton={skeleton}>
                 {(items) =>
                     items.length > 0 ? (
                         <HeldItemList items={items} />

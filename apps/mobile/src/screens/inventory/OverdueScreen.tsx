@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { GoBackButton } from '../../components/controls/GoBackButton'
 import { MessageState } from '../../components/feedback/MessageState'
 import { ItemList } from '../../components/items/ItemList'
 import { Screen } from '../../components/layout/Screen'
@@ -18,7 +19,9 @@ export function OverdueScreen(): ReactNode {
                         tone="success"
                         title={t('inventory.nothingOverdue.title')}
                         hint={t('inventory.nothingOverdue.hint')}
-                    />
+                    >
+                        <GoBackButton />
+                    </MessageState>
                 }
             />
         </Screen>

@@ -12,6 +12,7 @@ import { ChipRow } from '../../components/controls/ChipRow'
 import { SegmentedControl } from '../../components/controls/SegmentedControl'
 import { MessageState } from '../../components/feedback/MessageState'
 import { QueryContent } from '../../components/feedback/QueryContent'
+import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { SiteChip } from '../../components/items/SiteChip'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { PagedList } from '../../components/layout/PagedList'
@@ -98,9 +99,16 @@ function ReportList({ filter, emptyState }: ReportListProps): ReactNode {
     const reports = query.data?.pages.flatMap((page) => page.rows) ?? []
 
     if (reports.length === 0) {
+        const skeleton = (
+            <SkeletonRows cardHeights={[120, 120, 120]} rowCount={0} />
+        )
         return (
-            <QueryContent query={query}>
-                {() => <AfterFirstSync>{emptyState}</AfterFirstSync>}
+            <QueryContent query={query} skeleton={skeleton}>
+                {() => (
+                    <AfterFirstSync skeleton={skeleton}>
+                        {emptyState}
+                    </AfterFirstSync>
+                )}
             </QueryContent>
         )
     }

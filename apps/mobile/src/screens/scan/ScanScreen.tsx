@@ -17,6 +17,7 @@ import { useTagNavigation } from '../../hooks/useTagNavigation'
 import { useTagReader } from '../../hooks/useTagReader'
 import { useAppDispatch } from '../../store/hooks'
 import { snackbarShown } from '../../store/slices/snackbar'
+import { OpenInventoryButton } from '../inventory/OpenInventoryButton'
 import { FirstSteps } from './FirstSteps'
 import { ItemSearch } from './ItemSearch'
 import { OverdueBanner } from './OverdueBanner'
@@ -34,6 +35,7 @@ export function ScanScreen(): ReactNode {
     })
     const isNfcUnavailable =
         availability === 'disabled' || availability === 'unsupported'
+    const readerHint = t(isListening ? 'scan.holdHint' : 'scan.pressHint')
 
     function handleScanPress(): void {
         startReading()
@@ -61,10 +63,11 @@ export function ScanScreen(): ReactNode {
         return (
             <TabScreen header={header}>
                 <ItemSearch>
-                    <NfcUnavailableState
-                        availability={availability}
-                        hasSearch
-                    />
+                    <NfcUnavailableState availability={availability} hasSearch>
+                        {availability === 'unsupported' && (
+                            <OpenInventoryButton />
+                        )}
+                    </NfcUnavailableState>
                 </ItemSearch>
             </TabScreen>
         )
@@ -91,7 +94,9 @@ export function ScanScreen(): ReactNode {
                         tone="muted"
                         style={styles.hint}
                     >
-                        {t(isListening ? 'scan.holdHint' : 'scan.pressHint')}
+                        {tagNavigation.isLookingUp
+                            ? t('scan.lookingUp')
+                            : readerHint}
                     </AppText>
                     <ScanModeChips />
                 </PageBlock>

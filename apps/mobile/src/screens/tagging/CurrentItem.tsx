@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { ProgressBar } from 'react-native-paper'
 import { AppText } from '../../components/AppText'
 import { TextButton } from '../../components/controls/TextButton'
+import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { ItemTile } from '../../components/items/ItemTile'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { SectionHeader } from '../../components/layout/SectionHeader'
@@ -56,7 +57,11 @@ export function CurrentItem({
                 <TonalCard style={styles.card}>
                     {!isNarrow && <ItemTile item={item} />}
                     <View style={styles.texts}>
-                        <AppText variant="headlineSmall" role="heading">
+                        <AppText
+                            variant="headlineSmall"
+                            role="heading"
+                            maxFontSizeMultiplier={1.3}
+                        >
                             {item.name}
                         </AppText>
                         {item.serial !== null && (
@@ -102,6 +107,10 @@ export function CurrentItem({
             ))}
         </ScrollView>
     )
+}
+
+export function CurrentItemSkeleton(): ReactNode {
+    return <SkeletonRows cardHeights={[132, 92]} rowCount={NEXT_ITEM_COUNT} />
 }
 
 const styles = StyleSheet.create({

@@ -6,11 +6,12 @@ import { SelectChip } from '../../components/controls/SelectChip'
 import { SiteChip } from '../../components/items/SiteChip'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { AfterFirstSync } from '../../components/sync/AfterFirstSync'
 import { ConnectionBadge } from '../../components/sync/ConnectionBadge'
-import { DirectoryPlaceholder } from '../../components/sync/DirectoryPlaceholder'
 import { useIsCacheIncomplete } from '../../hooks/useIsCacheIncomplete'
 import { useListCategoriesQuery } from '../../store/endpoints/itemApi'
 import type { TaggingFilter } from '../../store/endpoints/taggingApi'
+import { CurrentItemSkeleton } from './CurrentItem'
 import { TaggingSession } from './TaggingSession'
 
 export function TaggingScreen(): ReactNode {
@@ -46,7 +47,7 @@ export function TaggingScreen(): ReactNode {
     // An incomplete cache would omit items, and accept a tag that is in use.
     return isCacheIncomplete ? (
         <Screen header={header}>
-            <DirectoryPlaceholder />
+            <AfterFirstSync skeleton={<CurrentItemSkeleton />} />
         </Screen>
     ) : (
         <TaggingSession

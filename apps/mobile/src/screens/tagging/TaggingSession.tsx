@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { GoBackButton } from '../../components/controls/GoBackButton'
 import { FailureState } from '../../components/feedback/FailureState'
-import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { Screen } from '../../components/layout/Screen'
 import { NfcUnavailableState } from '../../components/nfc/NfcUnavailableState'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import type { TaggingFilter } from '../../store/endpoints/taggingApi'
-import { CurrentItem } from './CurrentItem'
+import { CurrentItem, CurrentItemSkeleton } from './CurrentItem'
 import { FinishedState } from './FinishedState'
 import { TaggingActionBar } from './TaggingActionBar'
 import { UntaggedItemSheet } from './UntaggedItemSheet'
@@ -39,7 +39,9 @@ export function TaggingSession({
     if (availability === 'disabled' || availability === 'unsupported') {
         return (
             <Screen header={header}>
-                <NfcUnavailableState availability={availability} />
+                <NfcUnavailableState availability={availability}>
+                    {availability === 'unsupported' && <GoBackButton />}
+                </NfcUnavailableState>
             </Screen>
         )
     }
@@ -50,7 +52,7 @@ export function TaggingSession({
                 {error ? (
                     <FailureState error={error} onRetry={refetch} />
                 ) : (
-                    <SkeletonRows />
+                    <CurrentItemSkeleton />
                 )}
             </Screen>
         )

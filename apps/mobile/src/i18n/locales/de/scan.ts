@@ -4,6 +4,7 @@ export const scan: typeof english = {
     tapTag: 'Tag scannen',
     holdHint: 'Halte die Handy-Rückseite an den Sticker',
     pressHint: 'Erst tippen, dann Handy an den Sticker halten',
+    lookingUp: 'Sticker gelesen. Gerät wird gesucht …',
     alreadyListening:
         'Bereit. Halte dein Handy einfach an den Sticker, ohne zu tippen.',
     systemPrompt: 'Halte die Oberkante deines iPhones an den Sticker.',

@@ -2,6 +2,7 @@ export const scan = {
     tapTag: 'Tap tag',
     holdHint: 'Hold the back of your phone to the sticker',
     pressHint: 'Press, then hold your phone to the sticker',
+    lookingUp: 'Tag read. Looking up the item…',
     alreadyListening:
         'Ready. Hold your phone to the sticker; no press is needed.',
     systemPrompt: 'Hold the top of your iPhone to the sticker.',
