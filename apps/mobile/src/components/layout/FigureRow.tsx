@@ -16,17 +16,29 @@ interface Figure {
 
 interface FigureRowProps {
     readonly figures: Figure[]
+    readonly hasTwoColumns?: boolean
 }
 
 /** Large numbers side by side, for use in a `TonalCard`. */
-export function FigureRow({ figures }: FigureRowProps): ReactNode {
+export function FigureRow({
+    figures,
+    hasTwoColumns,
+}: FigureRowProps): ReactNode {
     return (
         <View style={styles.row}>
             {figures.map((figure) => (
-                <FigureCell key={figure.label} {...figure} />
+                <FigureCell
+                    key={figure.label}
+                    {...figure}
+                    isHalfWidth={hasTwoColumns}
+                />
             ))}
         </View>
     )
+}
+
+interface FigureCellProps extends Readonly<Figure> {
+    readonly isHalfWidth?: boolean
 }
 
 function FigureCell({
@@ -35,7 +47,8 @@ function FigureCell({
     tone,
     isSelected,
     onPress,
-}: Readonly<Figure>): ReactNode {
+    isHalfWidth,
+}: FigureCellProps): ReactNode {
     const { colors } = useAppTheme()
     const language = useLanguage()
     const valueText = value?.toLocaleString(language) ?? '–'
@@ -47,6 +60,7 @@ function FigureCell({
             onPress={onPress}
             style={[
                 styles.cell,
+                isHalfWidth && styles.halfWidth,
                 isSelected && { backgroundColor: colors.secondaryContainer },
             ]}
         >
@@ -73,4 +87,5 @@ const styles = StyleSheet.create({
         padding: 4,
         borderRadius: RADIUS.tile,
     },
+    halfWidth: { width: '50%' },
 })

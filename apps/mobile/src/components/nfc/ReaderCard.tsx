@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { ProgressBar } from 'react-native-paper'
 import { useServices } from '../../context/ServicesContext'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import type { TagReader } from '../../hooks/useTagReader'
 import { RADIUS, useAppTheme } from '../../theme/theme'
 import { AppIcon } from '../AppIcon'
@@ -13,13 +15,20 @@ import { ReadProblemNotice } from './ReadProblemNotice'
 interface ReaderCardProps {
     readonly headline: string
     readonly reader: TagReader
+    /** From 0 to 1, if the number of tags is known. */
+    readonly progress?: number
 }
 
 /** The progress and state of a continuous scan. A press resumes a reader that has stopped. */
-export function ReaderCard({ headline, reader }: ReaderCardProps): ReactNode {
+export function ReaderCard({
+    headline,
+    reader,
+    progress,
+}: ReaderCardProps): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const { nfc } = useServices()
+    const isNarrow = useIsNarrow()
     const state = getReaderState(reader)
     const [backgroundColor, color] =
         state === 'listening'
@@ -48,16 +57,33 @@ export function ReaderCard({ headline, reader }: ReaderCardProps): ReactNode {
                             ? 'cellphone-nfc'
                             : 'cellphone-nfc-off'
                     }
-                    size={44}
+                    size={isNarrow ? 32 : 44}
                     color={color}
                 />
                 <View style={styles.texts}>
-                    <AppText variant="headlineSmall" style={{ color }}>
+                    <AppText
+                        variant={isNarrow ? 'titleLarge' : 'headlineSmall'}
+                        maxFontSizeMultiplier={1.3}
+                        style={{ color }}
+                    >
                         {headline}
                     </AppText>
-                    <AppText variant="bodyMedium" style={{ color }}>
+                    <AppText
+                        variant="bodyMedium"
+                        maxFontSizeMultiplier={1.5}
+                        style={{ color }}
+                    >
                         {t(`scan.readerStates.${state}`)}
                     </AppText>
+                    {progress !== undefined && (
+                        <View aria-hidden>
+                            <ProgressBar
+                                animatedValue={progress}
+                                color={color}
+                                style={styles.progress}
+                            />
+                        </View>
+                    )}
                 </View>
             </OptionalPressable>
             {/* iOS ends every session after a minute, which the card shows as paused. */}
@@ -88,4 +114,9 @@ const styles = StyleSheet.create({
         gap: 16,
     },
     texts: { flex: 1 },
+    progress: {
+        marginTop: 8,
+        borderRadius: 2,
+        backgroundColor: 'rgba(0, 0, 0, 0.2)',
+    },
 })

@@ -2,6 +2,7 @@ import { formatTagUid } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { UnresolvedTag } from '../../store/slices/stocktake'
+import { AppText } from '../AppText'
 import { IconAction } from '../controls/IconAction'
 import { IconCircle } from '../layout/IconCircle'
 import { ListRow } from '../layout/ListRow'
@@ -9,13 +10,13 @@ import { ListRow } from '../layout/ListRow'
 interface UnknownTagRowProps {
     readonly tag: UnresolvedTag
     readonly onRemove: (tagUid: string) => void
-    readonly onPress?: () => void
+    readonly onRegister?: () => void
 }
 
 export function UnknownTagRow({
     tag: { tagUid, status },
     onRemove,
-    onPress,
+    onRegister,
 }: UnknownTagRowProps): ReactNode {
     const { t } = useTranslation()
 
@@ -27,7 +28,14 @@ export function UnknownTagRow({
             leading={
                 <IconCircle icon="nfc-variant-off" tone="neutral" size={52} />
             }
-            onPress={onPress}
+            detail={
+                onRegister && (
+                    <AppText variant="labelLarge" tone="primary">
+                        {t('items.new.title')}
+                    </AppText>
+                )
+            }
+            onPress={onRegister}
             action={
                 <IconAction
                     icon="close"

@@ -3,9 +3,10 @@ import { hasPermission, type Item } from '@tapcrib/domain'
 import { router } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { IconAction } from '../../components/controls/IconAction'
 import { Badge } from '../../components/feedback/Badge'
-import { InlineHint } from '../../components/feedback/InlineHint'
+import { MessageState } from '../../components/feedback/MessageState'
 import { ItemRow } from '../../components/items/ItemRow'
 import { UnknownTagRow } from '../../components/nfc/UnknownTagRow'
 import { useMembership } from '../../context/MemberContext'
@@ -18,6 +19,14 @@ import {
 } from '../../store/slices/stocktake'
 import { openItem } from '../../utils/itemNavigation'
 import type { StockGroups, StockResult } from './classifyStock'
+
+const EMPTY_GROUP_STYLES = {
+    notFound: { icon: 'check', tone: 'success' },
+    found: { icon: 'cellphone-nfc' },
+    assigned: { icon: 'account-outline' },
+    elsewhere: { icon: 'truck-outline' },
+    unregistered: { icon: 'nfc-variant-off' },
+} as const
 
 interface StockListProps {
     readonly result: StockResult
@@ -81,7 +90,7 @@ export function StockList({ result, group }: StockListProps): ReactNode {
         return (
             <UnknownTagRow
                 tag={tag}
-                onPress={
+                onRegister={
                     hasPermission(member, 'createItems')
                         ? registerTag
                         : undefined
@@ -100,9 +109,17 @@ export function StockList({ result, group }: StockListProps): ReactNode {
                 'id' in entry ? renderItemRow(entry) : renderTagRow(entry)
             }
             maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
             ListEmptyComponent={
-                <InlineHint text={t(`stocktake.emptyGroups.${group}`)} />
+                <MessageState
+                    {...EMPTY_GROUP_STYLES[group]}
+                    title={t(`stocktake.emptyGroups.${group}`)}
+                />
             }
         />
     )
 }
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1 },
+})

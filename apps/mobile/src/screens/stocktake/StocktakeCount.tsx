@@ -32,9 +32,10 @@ export function StocktakeCount({ result }: StocktakeCountProps): ReactNode {
     const [shownGroup, setShownGroup] = useState<keyof StockGroups>('notFound')
     const { found, notFound, assigned, elsewhere, unregistered, seenItemIds } =
         result
+    const expectedCount = found.length + notFound.length
     const headline = t('stocktake.progress', {
         foundCount: found.length,
-        expectedCount: found.length + notFound.length,
+        expectedCount,
     })
 
     async function countTag(tagUid: string): Promise<void> {
@@ -77,7 +78,11 @@ export function StocktakeCount({ result }: StocktakeCountProps): ReactNode {
     return (
         <>
             <PageBlock style={styles.progress}>
-                <ReaderCard headline={headline} reader={reader} />
+                <ReaderCard
+                    headline={headline}
+                    reader={reader}
+                    progress={found.length / Math.max(expectedCount, 1)}
+                />
                 {!isNarrow && <ChipRow layout="wrap">{chips}</ChipRow>}
             </PageBlock>
             {isNarrow && <ChipRow>{chips}</ChipRow>}

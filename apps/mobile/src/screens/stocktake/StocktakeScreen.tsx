@@ -5,10 +5,12 @@ import { ActionButton } from '../../components/controls/ActionButton'
 import { OverflowMenu } from '../../components/controls/OverflowMenu'
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog'
 import { QueryContent } from '../../components/feedback/QueryContent'
+import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { ActionBar } from '../../components/layout/ActionBar'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { AfterFirstSync } from '../../components/sync/AfterFirstSync'
+import { ConnectionBadge } from '../../components/sync/ConnectionBadge'
 import { useMembership } from '../../context/MemberContext'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
@@ -36,6 +38,7 @@ function RunningStocktake({ siteId }: RunningStocktakeProps): ReactNode {
     const dispatch = useAppDispatch()
     const discardDialog = useDisclosure()
     const query = useStockResult(siteId)
+    const skeleton = <SkeletonRows cardHeights={[104]} />
 
     return (
         <Screen
@@ -44,6 +47,7 @@ function RunningStocktake({ siteId }: RunningStocktakeProps): ReactNode {
                     title={t('stocktake.title')}
                     subtitle={getSiteName(siteId)}
                 >
+                    <ConnectionBadge />
                     <OverflowMenu
                         entries={[
                             {
@@ -57,18 +61,20 @@ function RunningStocktake({ siteId }: RunningStocktakeProps): ReactNode {
                 </ScreenHeader>
             }
             footer={
-                <ActionBar>
-                    <ActionButton
-                        label={t('stocktake.finish')}
-                        onPress={() => {
-                            router.navigate('/stocktake/summary')
-                        }}
-                    />
-                </ActionBar>
+                query.data && (
+                    <ActionBar>
+                        <ActionButton
+                            label={t('stocktake.finish')}
+                            onPress={() => {
+                                router.navigate('/stocktake/summary')
+                            }}
+                        />
+                    </ActionBar>
+                )
             }
         >
-            <AfterFirstSync>
-                <QueryContent query={query}>
+            <AfterFirstSync skeleton={skeleton}>
+                <QueryContent query={query} skeleton={skeleton}>
                     {(result) => <StocktakeCount result={result} />}
                 </QueryContent>
             </AfterFirstSync>

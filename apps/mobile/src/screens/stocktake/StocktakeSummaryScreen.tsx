@@ -13,6 +13,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { TonalCard } from '../../components/layout/TonalCard'
 import { AfterFirstSync } from '../../components/sync/AfterFirstSync'
 import { useMembership } from '../../context/MemberContext'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { snackbarShown } from '../../store/slices/snackbar'
 import { stocktakeEnded } from '../../store/slices/stocktake'
@@ -87,6 +88,7 @@ interface SummaryCardsProps extends SiteSummaryProps {
 function SummaryCards({ siteId, result }: SummaryCardsProps): ReactNode {
     const { t } = useTranslation()
     const { member } = useMembership()
+    const isNarrow = useIsNarrow()
     const { found, notFound, assigned, elsewhere, unregistered, seenItemIds } =
         result
     const seenItems = [...found, ...assigned, ...elsewhere].filter(({ id }) =>
@@ -101,6 +103,7 @@ function SummaryCards({ siteId, result }: SummaryCardsProps): ReactNode {
         <FormScrollView>
             <TonalCard>
                 <FigureRow
+                    hasTwoColumns={isNarrow}
                     figures={[
                         {
                             label: t('stocktake.groups.found'),
