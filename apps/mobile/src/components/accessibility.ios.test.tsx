@@ -23,6 +23,14 @@ describe('VoiceOver announcements', () => {
         expect(getAnnouncements()).toContain('Jigsaw saved.')
     })
 
+    it('reads the title of a sheet', async () => {
+        const app = await openNewItem()
+
+        await app.pressButton('Site: Harbour Street')
+
+        expect(getAnnouncements()).toEqual(['Site'])
+    })
+
     it('reads the error of a field', async () => {
         const app = await openNewItem()
 

@@ -13,6 +13,7 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible'
 import { useIsShort } from '../../hooks/useIsShort'
 import { PAGE_MARGIN, RADIUS, useAppTheme } from '../../theme/theme'
@@ -53,6 +54,9 @@ export function SheetFrame({
     const slideStyle = useAnimatedStyle(() => ({
         transform: [{ translateY: offset.get() }],
     }))
+
+    // VoiceOver focuses the backdrop first, which does not name the sheet.
+    useAnnouncement(title)
 
     useEffect(() => {
         offset.set(withTiming(0, SLIDE_TIMING))
