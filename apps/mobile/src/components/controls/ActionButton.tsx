@@ -10,6 +10,9 @@ import {
 import { AppIcon, type IconName } from '../AppIcon'
 import { AppText } from '../AppText'
 
+const ICON_SIZE = 20
+const ICON_GAP = 8
+
 type ButtonVariant = 'primary' | 'tonal' | 'danger'
 
 interface ActionButtonProps {
@@ -32,7 +35,7 @@ export function ActionButton({
     onPress,
 }: ActionButtonProps): ReactNode {
     const theme = useAppTheme()
-    const isNarrow = useIsNarrow()
+    const shownIcon = useIsNarrow() ? undefined : icon
     const [backgroundColor, color] = getButtonColors(
         theme,
         isDisabled ? 'disabled' : variant,
@@ -50,10 +53,15 @@ export function ActionButton({
                 { backgroundColor, flexGrow: variant === 'tonal' ? 1 : 8 },
             ]}
         >
-            <View style={styles.content}>
-                {isBusy && <ActivityIndicator size={20} color={color} />}
-                {!isBusy && !isNarrow && icon && (
-                    <AppIcon name={icon} size={20} color={color} />
+            <View
+                style={[
+                    styles.content,
+                    isBusy && !shownIcon && styles.withAddedSpinner,
+                ]}
+            >
+                {isBusy && <ActivityIndicator size={ICON_SIZE} color={color} />}
+                {!isBusy && shownIcon && (
+                    <AppIcon name={shownIcon} size={ICON_SIZE} color={color} />
                 )}
                 <AppText
                     variant="titleMedium"
@@ -93,7 +101,9 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 8,
+        gap: ICON_GAP,
     },
+    // A wider button could wrap to a second row under the finger.
+    withAddedSpinner: { marginHorizontal: -(ICON_SIZE + ICON_GAP) / 2 },
     label: { flexShrink: 1, textAlign: 'center' },
 })

@@ -73,6 +73,7 @@ export function FormTextField<Values extends FieldValues, Output>({
                 onBlur={onBlur}
                 error={error !== undefined}
                 outlineStyle={styles.outline}
+                contentStyle={inputProps.multiline && styles.multiline}
                 style={[
                     isOnSheet && { backgroundColor: colors.elevation.level1 },
                     style,
@@ -84,4 +85,6 @@ export function FormTextField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
     outline: { borderRadius: RADIUS.field },
+    // Long text scrolls through its padding, so a margin keeps it off the label and the outline.
+    multiline: { marginVertical: 8, paddingTop: 6, paddingBottom: 6 },
 })

@@ -81,7 +81,6 @@ export function SelectField<Value extends string | null | undefined>({
 }
 
 const styles = StyleSheet.create({
-    belowLabel: { marginTop: 6 },
     field: {
         minHeight: 56,
         paddingHorizontal: 15,
@@ -91,6 +90,8 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
     },
+    // As in Paper's text field, the floating label takes its space from the outline.
+    belowLabel: { marginTop: 6, minHeight: 50 },
     value: { flex: 1 },
     label: { position: 'absolute', top: -2, left: 12, paddingHorizontal: 4 },
 })

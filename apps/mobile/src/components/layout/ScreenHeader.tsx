@@ -7,6 +7,8 @@ import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { AppText } from '../AppText'
 import { IconAction } from '../controls/IconAction'
 
+export const MAX_TITLE_FONT_SCALE = 1.3
+
 const NAVIGATION_ICONS = {
     back: 'arrow-left',
     close: 'close',
@@ -54,7 +56,7 @@ export function ScreenHeader({
                         variant="titleLarge"
                         role="heading"
                         numberOfLines={1}
-                        maxFontSizeMultiplier={1.3}
+                        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                     >
                         {title}
                     </AppText>
@@ -81,7 +83,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
     },
-    title: { marginHorizontal: 8, flexShrink: 1 },
+    title: { marginHorizontal: 8, marginVertical: 4, flexShrink: 1 },
     trailing: {
         flexGrow: 1,
         flexDirection: 'row',

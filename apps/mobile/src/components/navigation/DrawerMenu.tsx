@@ -42,10 +42,8 @@ export function DrawerMenu({ onClose }: DrawerMenuProps): ReactNode {
     return (
         <ScrollView
             aria-hidden={isClosed}
-            contentContainerStyle={[
-                styles.content,
-                { paddingTop: insets.top + 16, paddingBottom: insets.bottom },
-            ]}
+            style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+            contentContainerStyle={styles.content}
         >
             <AppText
                 variant="headlineSmall"
@@ -109,16 +107,15 @@ export function DrawerMenu({ onClose }: DrawerMenuProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    content: { flexGrow: 1, paddingHorizontal: 12 },
+    content: { flexGrow: 1, paddingHorizontal: 12, paddingTop: 8 },
     organisation: {
         paddingHorizontal: 16,
         paddingBottom: 4,
         fontWeight: '500',
     },
-    divider: { marginHorizontal: 16, marginVertical: 8 },
+    divider: { marginHorizontal: 16, marginVertical: 4 },
     legalLinks: {
         marginTop: 'auto',
-        paddingTop: 16,
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'center',

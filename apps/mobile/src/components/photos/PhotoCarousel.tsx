@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useIsShort } from '../../hooks/useIsShort'
 import { PAGE_MARGIN, RADIUS, useAppTheme } from '../../theme/theme'
 import { LargePhoto } from './LargePhoto'
 import { PhotoButton } from './PhotoButton'
-
-const ASPECT_RATIO = 16 / 9
 
 interface PhotoCarouselProps {
     readonly photoKeys: string[]
@@ -14,7 +13,8 @@ interface PhotoCarouselProps {
 export function PhotoCarousel({ photoKeys }: PhotoCarouselProps): ReactNode {
     const { colors } = useAppTheme()
     const width = useWindowDimensions().width - 2 * PAGE_MARGIN
-    const pageSize = { width, height: Math.round(width / ASPECT_RATIO) }
+    const aspectRatio = useIsShort() ? 2 : 16 / 9
+    const pageSize = { width, height: Math.round(width / aspectRatio) }
     const [pageIndex, setPageIndex] = useState(0)
 
     return (

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { FilterChip } from '../../components/controls/FilterChip'
 import { SiteChip } from '../../components/items/SiteChip'
+import { MAX_TITLE_FONT_SCALE } from '../../components/layout/ScreenHeader'
 import { useMembership } from '../../context/MemberContext'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { defaultsChanged } from '../../store/slices/recents'
 
-/** The header's menu button, title and margins. */
-const RESERVED_HEADER_WIDTH = 178
+/** The header's menu button and margins. */
+const RESERVED_HEADER_WIDTH = 84
+const TITLE_WIDTH = 94
 
 /** Returns the site that Inventory shows, or undefined for all sites. */
 export function useInventorySiteId(): string | undefined {
@@ -32,7 +34,9 @@ export function InventorySiteSelector(): ReactNode {
     const dispatch = useAppDispatch()
     const { member, getSiteName } = useMembership()
     const siteId = useInventorySiteId()
-    const maxWidth = useWindowDimensions().width - RESERVED_HEADER_WIDTH
+    const { width, fontScale } = useWindowDimensions()
+    const titleWidth = TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_FONT_SCALE)
+    const maxWidth = width - RESERVED_HEADER_WIDTH - titleWidth
 
     return (
         <View style={[styles.selector, { maxWidth }]}>

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { FailureNotice } from '../../components/feedback/FailureNotice'
 import { QueryContent } from '../../components/feedback/QueryContent'
 import { ItemUnavailableState } from '../../components/items/ItemUnavailableState'
@@ -37,10 +38,12 @@ export function ItemDetailScreen(): ReactNode {
                 item.status !== 'retired' && <ItemActionBar item={item} />
             }
         >
-            <PageBlock>
-                <ReadProblemNotice problem={problem} />
-                <FailureNotice failure={tagNavigation.failure} />
-            </PageBlock>
+            {(problem ?? tagNavigation.failure) && (
+                <PageBlock style={styles.notices}>
+                    <ReadProblemNotice problem={problem} />
+                    <FailureNotice failure={tagNavigation.failure} />
+                </PageBlock>
+            )}
             <QueryContent query={query} skeleton={<ItemOverviewSkeleton />}>
                 {(detail) =>
                     detail ? (
@@ -54,3 +57,7 @@ export function ItemDetailScreen(): ReactNode {
         </Screen>
     )
 }
+
+const styles = StyleSheet.create({
+    notices: { paddingTop: 4, paddingBottom: 8 },
+})

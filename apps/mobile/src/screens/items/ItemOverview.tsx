@@ -10,7 +10,6 @@ import { SkeletonBlock, SkeletonRows } from '../../components/feedback/Skeleton'
 import { StatusBadge } from '../../components/items/StatusBadge'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { SectionHeader } from '../../components/layout/SectionHeader'
-import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { RADIUS } from '../../theme/theme'
 import { joinParts } from '../../utils/joinParts'
@@ -25,7 +24,6 @@ interface ItemOverviewProps {
 export function ItemOverview({ detail }: ItemOverviewProps): ReactNode {
     const { t } = useTranslation()
     const pullToRefresh = usePullToRefresh()
-    const isNarrow = useIsNarrow()
     const { item, events } = detail
     const subtitle = joinParts([
         item.category,
@@ -39,11 +37,13 @@ export function ItemOverview({ detail }: ItemOverviewProps): ReactNode {
         >
             <PageBlock style={styles.summary}>
                 <ItemHero item={item} />
-                <View
-                    style={[styles.heading, isNarrow && styles.stackedHeading]}
-                >
+                <View style={styles.heading}>
                     <View style={styles.names}>
-                        <AppText variant="headlineSmall" role="heading">
+                        <AppText
+                            variant="headlineSmall"
+                            role="heading"
+                            maxFontSizeMultiplier={1.3}
+                        >
                             {item.name}
                         </AppText>
                         {subtitle !== '' && (
@@ -120,13 +120,14 @@ export function ItemOverviewSkeleton(): ReactNode {
 const styles = StyleSheet.create({
     content: { paddingTop: 4, paddingBottom: 16 },
     summary: { gap: 16 },
+    // The badge moves below a name that leaves no room for it.
     heading: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'flex-start',
         justifyContent: 'space-between',
         columnGap: 12,
     },
-    stackedHeading: { flexDirection: 'column' },
     names: { flexShrink: 1, maxWidth: '100%' },
     badge: { marginTop: 4 },
 })
