@@ -9,6 +9,6 @@ export {
 export { createApiClient } from './apiClient'
 export { test } from './fixtures'
 export type { Phone } from './Phone'
-export { captureScreen } from './screenshots/captureScreen'
+export { captureMenu, captureScreen } from './screenshots/captureScreen'
 export type { TestOrganisation } from './TestOrganisation'
 export * from './itemSteps'

@@ -7,6 +7,7 @@ import {
     tapItems,
     test,
 } from '../harness'
+import { disableOfflineStorage } from '../harness/syncSteps'
 
 test('handing out', async ({ demo, startPhone }) => {
     const availableItems = await fetchTaggedItems(
@@ -31,6 +32,11 @@ test('handing out', async ({ demo, startPhone }) => {
     await phone.pressButton(/^Assign \d/)
     await selectOption(phone, 'Lena Brandt')
     await captureScreen(phone, 'assign')
+
+    await phone.pressButton('Close')
+    await phone.pressButton(/^Move \d/)
+    await selectOption(phone, 'Mill Lane')
+    await captureScreen(phone, 'move')
 })
 
 test('taking back a selection', async ({ demo, startPhone }) => {
@@ -55,4 +61,25 @@ test('handing over all of a member’s tools', async ({ demo, startPhone }) => {
     await phone.openRoute(`/members/${demo.site.id}/hand-over`)
     await expect(phone.getByText(/now with/)).toBeVisible()
     await captureScreen(phone, 'hand-over-all')
+})
+
+test('a mixed batch with storage off', async ({ organisation, startPhone }) => {
+    const drill = await organisation.addItem()
+    const saw = await organisation.assignItem(
+        await organisation.addItem({
+            name: 'Cut-off saw with water kit and 350 mm diamond blade',
+        }),
+        organisation.owner,
+    )
+    const phone = await startPhone(organisation.owner)
+    await disableOfflineStorage(phone)
+    await phone.pressButton('Scan several')
+    await tapItems(phone, [drill, saw])
+    await expect(phone.getByText('2 scanned')).toBeVisible()
+    await captureScreen(phone, 'mixed')
+
+    await phone.controls.updateSettings({ nfcAvailability: 'disabled' })
+    await phone.setOnline(false)
+    await expect(phone.getByText(/enable offline storage/)).toBeVisible()
+    await captureScreen(phone, 'blocked-nfc-off')
 })

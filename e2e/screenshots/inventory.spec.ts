@@ -1,4 +1,7 @@
+import { DEFAULT_PAGE_SIZE } from '@tapcrib/domain'
 import { captureScreen, expect, selectOption, test } from '../harness'
+import { importCsv } from '../harness/imports'
+import { disableOfflineStorage } from '../harness/syncSteps'
 
 test('with items', async ({ demo, startPhone }) => {
     const phone = await startPhone(demo.admin)
@@ -47,4 +50,47 @@ test('without items', async ({ organisation, createPhone }) => {
     await captureScreen(phone, 'empty')
     await phone.pressTab('My tools')
     await captureScreen(phone, 'my-tools-empty')
+})
+
+test('a site worker without items', async ({ organisation, createPhone }) => {
+    const phone = await createPhone(await organisation.addMember('site'))
+    const stopFailing = await phone.network.failRequests('GET /sync')
+    const releaseRequests = await phone.network.holdRequests('GET /sync')
+    await phone.startApp('/my-tools')
+    await captureScreen(phone, 'my-tools-loading')
+
+    releaseRequests()
+    await expect(phone.getByRole('button', 'Retry')).toBeVisible()
+    await captureScreen(phone, 'my-tools-failed')
+
+    stopFailing()
+    await phone.startApp('/inventory')
+    await expect(phone.getByText('No items yet')).toBeVisible()
+    await captureScreen(phone, 'site-worker-empty')
+})
+
+test('a long list of long names', async ({ organisation, startPhone }) => {
+    const siteName = 'Riverside primary school extension'
+    const rows = Array.from(
+        { length: DEFAULT_PAGE_SIZE + 1 },
+        (_, index) =>
+            `Cut-off saw with water kit and diamond blade ${index + 100},${siteName}`,
+    )
+    await importCsv(organisation, ['Name,Site', ...rows].join('\n'))
+    const phone = await startPhone(organisation.owner)
+    await disableOfflineStorage(phone)
+    await phone.network.failRequests(/^GET \/items\?.*cursor=/)
+    await phone.pressTab('Inventory')
+    await phone.pressButton('Site: All sites')
+    await selectOption(phone, siteName)
+    await captureScreen(phone, 'long-names')
+
+    await phone.getByText(/ 100$/).hover()
+    await expect(async () => {
+        await phone.page.mouse.wheel(0, 10_000)
+        await expect(phone.getByRole('button', 'Retry')).toBeInViewport({
+            timeout: 500,
+        })
+    }).toPass()
+    await captureScreen(phone, 'next-page-failed')
 })

@@ -1,4 +1,6 @@
+import { MAX_NOTE_LENGTH } from '@tapcrib/domain'
 import {
+    captureMenu,
     captureScreen,
     expect,
     fetchTaggedItems,
@@ -6,6 +8,7 @@ import {
     selectOption,
     test,
 } from '../harness'
+import { disableOfflineStorage } from '../harness/syncSteps'
 
 test('assigning', async ({ demo, startPhone }) => {
     const [saw] = await fetchTaggedItems(demo.admin, 'search=Circular saw')
@@ -28,8 +31,15 @@ test('an assigned item', async ({ demo, startPhone }) => {
     await captureScreen(phone, 'return')
 
     await phone.pressButton('Not now')
-    await phone.pressButton('More actions')
-    await captureScreen(phone, 'menu')
+    await captureMenu(phone, 'menu')
+})
+
+test('the menu of an available item', async ({ demo, startPhone }) => {
+    const [saw] = await fetchTaggedItems(demo.admin, 'search=Circular saw')
+    const phone = await startPhone(demo.admin)
+    await phone.tapTag(saw.tagUid)
+    await expect(phone.getByRole('heading', saw.name)).toBeVisible()
+    await captureMenu(phone, 'menu-available')
 })
 
 const SHEETS = [
@@ -102,4 +112,71 @@ test('tags', async ({ organisation, startPhone }) => {
     await pressMenuItem(phone, 'Manage tag')
     await phone.pressText('Unlink tag')
     await captureScreen(phone, 'tag-unlink')
+})
+
+test('long names', async ({ organisation, startPhone }) => {
+    const displayName = 'Maximiliane Oberhauser-Featherstonehaugh'
+    const item = await organisation.addItem({
+        name: 'Diamond core drilling rig with vacuum base plate and water recycling unit',
+    })
+    await organisation.addMember('site', { displayName })
+    const phone = await startPhone(organisation.owner)
+    await phone.tapTag(item.tagUid)
+    await phone.pressButton('Assign')
+    await selectOption(phone, displayName)
+    await captureScreen(phone, 'assign-long-names')
+
+    await phone.pressButton(`Assign to ${displayName}`)
+    await phone.pressButton('Return')
+    await phone.fillField('Note (optional)', 'Worn. '.repeat(MAX_NOTE_LENGTH))
+    await phone.pressButton('Return')
+    await expect(phone.getByText(/^Use at most/)).toBeVisible()
+    await captureScreen(phone, 'return-invalid')
+})
+
+test('handing over without another member', async ({
+    organisation,
+    startPhone,
+}) => {
+    const drill = await organisation.assignItem(
+        await organisation.addItem(),
+        organisation.owner,
+    )
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute(`/items/${drill.id}`)
+    await pressMenuItem(phone, 'Hand over')
+    await expect(phone.getByText('Invite your crew')).toBeVisible()
+    await captureScreen(phone, 'transfer-no-member')
+})
+
+test('assigning with storage off', async ({ organisation, startPhone }) => {
+    const drill = await organisation.addItem()
+    const phone = await startPhone(organisation.owner)
+    await disableOfflineStorage(phone)
+    const stopFailing = await phone.network.failRequests(
+        `GET /items/${drill.id}`,
+    )
+    const releaseItem = await phone.network.holdRequests(
+        `GET /items/${drill.id}`,
+    )
+    await phone.openRoute(`/items/${drill.id}/assign`)
+    await captureScreen(phone, 'sheet-loading')
+    releaseItem()
+    await expect(phone.getByRole('button', 'Retry')).toBeVisible()
+    await captureScreen(phone, 'sheet-failed')
+
+    stopFailing()
+    await phone.startApp(`/items/${drill.id}`)
+    await phone.pressButton('Assign')
+    const releaseAction = await phone.network.holdRequests('POST /items')
+    await phone.pressButton(/^Assign to/)
+    await captureScreen(phone, 'assign-saving')
+    await organisation.assignItem(drill, organisation.owner)
+    releaseAction()
+    await expect(phone.getByText('It is already assigned.')).toBeVisible()
+    await captureScreen(phone, 'assign-conflict')
+
+    await phone.setOnline(false)
+    await expect(phone.getByText(/enable offline storage/)).toBeVisible()
+    await captureScreen(phone, 'assign-blocked')
 })

@@ -6,6 +6,7 @@ import {
     fetchTaggedItems,
     test,
 } from '../harness'
+import { disableOfflineStorage } from '../harness/syncSteps'
 
 const QUERY_BY_STATE = {
     overdue: 'search=Rotary hammer',
@@ -93,4 +94,40 @@ test('creating and editing', async ({ organisation, startPhone }) => {
     await captureScreen(phone, 'long-name')
     await phone.pressButton('Edit')
     await captureScreen(phone, 'edit')
+})
+
+test('as an office worker', async ({ demo, startPhone }) => {
+    const [saw] = await fetchTaggedItems(demo.office, 'search=Circular saw')
+    const phone = await startPhone(demo.office)
+    await phone.tapTag(saw.tagUid)
+    await expect(phone.getByRole('heading', saw.name)).toBeVisible()
+    await phone.tapTag(createTagUid(), 'unreadable')
+    await captureScreen(phone, 'read-problem')
+
+    await phone.pressButton('Edit')
+    await captureScreen(phone, 'edit-site-locked')
+})
+
+test('creating with storage and NFC off', async ({
+    organisation,
+    startPhone,
+}) => {
+    const phone = await startPhone(organisation.owner, {
+        settings: { nfcAvailability: 'disabled' },
+    })
+    await disableOfflineStorage(phone)
+    await phone.openRoute('/items/new')
+    await phone.fillField('Name', 'Cordless drill 18 V')
+    await phone.network.failRequests('POST /items', { code: 'unavailable' })
+    const releaseRequest = await phone.network.holdRequests('POST /items')
+    await phone.pressButton('Save')
+    await captureScreen(phone, 'new-saving')
+
+    releaseRequest()
+    await expect(phone.getByRole('progressbar')).toHaveCount(0)
+    await captureScreen(phone, 'new-failed')
+
+    await phone.setOnline(false)
+    await expect(phone.getByText(/enable offline storage/)).toBeVisible()
+    await captureScreen(phone, 'new-blocked')
 })

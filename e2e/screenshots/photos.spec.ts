@@ -27,6 +27,9 @@ test('a photo whose upload has not arrived', async ({
         phone.getByText('This photo has not arrived yet.'),
     ).toBeVisible()
     await captureScreen(phone, 'not-arrived')
+
+    await phone.setOnline(false)
+    await captureScreen(phone, 'not-stored')
 })
 
 test('taking and uploading photos', async ({ organisation, startPhone }) => {

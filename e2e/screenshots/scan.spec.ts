@@ -6,6 +6,7 @@ import {
     RANDOM_TAG_UID,
     test,
 } from '../harness'
+import { disableOfflineStorage } from '../harness/syncSteps'
 
 test('scanning and searching', async ({ demo, startPhone }) => {
     const [saw] = await fetchTaggedItems(demo.admin, 'search=Circular saw')
@@ -83,4 +84,26 @@ test('a new organisation', async ({ organisation, startPhone }) => {
     const phone = await startPhone(organisation.owner)
     await expect(phone.getByText('First steps')).toBeVisible()
     await captureScreen(phone, 'first-steps')
+})
+
+test('asking the server', async ({ organisation, startPhone }) => {
+    const phone = await startPhone(organisation.owner)
+    await disableOfflineStorage(phone)
+    await phone.network.failRequests(/by-tag|search=/, { code: 'unavailable' })
+    const releaseLookup = await phone.network.holdRequests(/by-tag/)
+    await phone.tapTag(createTagUid())
+    await expect(phone.getByRole('progressbar')).toBeVisible()
+    await captureScreen(phone, 'looking-up')
+    releaseLookup()
+    await expect(phone.getByRole('alert')).toBeVisible()
+    await captureScreen(phone, 'lookup-failed')
+
+    const releaseSearch = await phone.network.holdRequests(/search=/)
+    await phone.pressButton('Search')
+    await phone.fillField(/^Name, serial/, 'saw')
+    await expect(phone.getByRole('progressbar', 'Loading')).toBeVisible()
+    await captureScreen(phone, 'search-loading')
+    releaseSearch()
+    await expect(phone.getByRole('button', 'Retry')).toBeVisible()
+    await captureScreen(phone, 'search-failed')
 })

@@ -54,6 +54,8 @@ test('the states of the reader', async ({ organisation, startPhone }) => {
 
     await phone.pressButton('Search')
     await captureScreen(phone, 'search')
+    await phone.fillField('Name or serial number', 'crane')
+    await captureScreen(phone, 'search-no-results')
 
     await phone.controls.updateSettings({ nfcAvailability: 'disabled' })
     await expect(phone.getByText('NFC is switched off')).toBeVisible()
@@ -86,4 +88,11 @@ test('offline with storage off', async ({ organisation, startPhone }) => {
 
     await expect(phone.getByText(/enable offline storage/)).toBeVisible()
     await captureScreen(phone, 'storage-off')
+})
+
+test('without untagged items', async ({ organisation, startPhone }) => {
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute('/tagging')
+    await expect(phone.getByText('Nothing to tag')).toBeVisible()
+    await captureScreen(phone, 'empty')
 })

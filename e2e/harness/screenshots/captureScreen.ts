@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
-import { test } from '@playwright/test'
+import { expect, test } from '@playwright/test'
 import type { Phone } from '../Phone'
 import {
     getScreenshotPath,
@@ -15,14 +15,39 @@ const FRAME_INTERVAL_MS = 80
 const MAX_FRAME_COUNT = 6
 
 /** Saves the current screen in each variant. The spec file's name is the area. */
-export async function captureScreen(phone: Phone, name: string): Promise<void> {
+export function captureScreen(phone: Phone, name: string): Promise<void> {
+    return captureVariants(phone, name, () => clearHover(phone))
+}
+
+/** Opens the overflow menu in each variant, because it closes when the window's dimensions change. */
+export function captureMenu(phone: Phone, name: string): Promise<void> {
+    return captureVariants(phone, name, async () => {
+        const menuItem = phone.getByRole('menuitem').first()
+        await phone.page.keyboard.press('Escape')
+        await menuItem.waitFor({ state: 'hidden' })
+        await phone.pressButton(/^(More actions|Weitere Aktionen)$/)
+        await expect(menuItem).toBeFocused()
+        await menuItem.blur()
+        await clearHover(phone)
+    })
+}
+
+/** A phone has no hover state. */
+function clearHover({ page }: Phone): Promise<void> {
+    return page.mouse.move(-1, -1)
+}
+
+async function captureVariants(
+    phone: Phone,
+    name: string,
+    prepareScreen: () => Promise<void>,
+): Promise<void> {
     const { file, annotations } = test.info()
     const area = path.basename(file, '.spec.ts')
-    // A phone has no hover state.
-    await phone.page.mouse.move(-1, -1)
 
     for (const [variant, applyVariant] of getSelectedVariants()) {
         const revertVariant = await applyVariant(phone)
+        await prepareScreen()
         const image = await captureStableFrame(phone)
         await revertVariant()
 

@@ -3,18 +3,12 @@ import type { Page } from '@playwright/test'
 const FONT_SCALE = 1.3
 
 /**
- * Scales the font size and line height of the rendered text, as a phone's text size setting does.
+ * Scales the font size and line height of all text, as a phone's text size setting does.
  * Icons keep their size, and `maxFontSizeMultiplier` is ignored.
  */
 export async function enlargeText(page: Page): Promise<() => Promise<void>> {
-    const animations = await page.evaluateHandle(async (fontScale) => {
-        window.previewPhone.setFontScale(fontScale)
-        await new Promise(requestAnimationFrame)
-
-        // react-native-web sets `dir` on each outermost Text and on each TextInput.
-        const elements = document.querySelectorAll(
-            '[dir="auto"], [dir="auto"] span, input, textarea',
-        )
+    const restoreHandle = await page.evaluateHandle(async (fontScale) => {
+        const animationByElement = new Map<Element, Animation>()
 
         function scaleLength(length: string): string {
             return length.endsWith('px')
@@ -22,33 +16,51 @@ export async function enlargeText(page: Page): Promise<() => Promise<void>> {
                 : length
         }
 
-        // All sizes are read first, because nested text inherits them.
-        const measurements = [...elements].map((element) => {
-            const { fontFamily, fontSize, lineHeight } =
-                getComputedStyle(element)
-            return { element, fontFamily, fontSize, lineHeight }
-        })
-        // A finished animation overrides a style without changing the attribute that React manages.
-        return measurements
-            .filter(
-                ({ fontFamily }) => !fontFamily.includes('MaterialDesignIcons'),
+        function scaleNewText(): void {
+            // react-native-web sets `dir` on each outermost Text and on each TextInput.
+            const elements = document.querySelectorAll(
+                '[dir="auto"], [dir="auto"] span, input, textarea',
             )
-            .map(({ element, fontSize, lineHeight }) =>
-                element.animate(
+            // All sizes are read first, because nested text inherits them.
+            const measurements = [...elements]
+                .filter((element) => !animationByElement.has(element))
+                .map((element) => {
+                    const { fontFamily, fontSize, lineHeight } =
+                        getComputedStyle(element)
+                    return { element, fontFamily, fontSize, lineHeight }
+                })
+                .filter(
+                    ({ fontFamily }) =>
+                        !fontFamily.includes('MaterialDesignIcons'),
+                )
+            for (const { element, fontSize, lineHeight } of measurements) {
+                // A finished animation overrides a style without changing the attribute that React manages.
+                const animation = element.animate(
                     {
                         fontSize: scaleLength(fontSize),
                         lineHeight: scaleLength(lineHeight),
                     },
                     { fill: 'forwards' },
-                ),
-            )
-    }, FONT_SCALE)
+                )
+                animationByElement.set(element, animation)
+            }
+        }
 
-    return () =>
-        animations.evaluate((list) => {
+        window.previewPhone.setFontScale(fontScale)
+        await new Promise(requestAnimationFrame)
+        scaleNewText()
+        // A menu measures its text as soon as it opens.
+        const observer = new MutationObserver(scaleNewText)
+        observer.observe(document.body, { childList: true, subtree: true })
+
+        return () => {
+            observer.disconnect()
             window.previewPhone.setFontScale(1)
-            for (const animation of list) {
+            for (const animation of animationByElement.values()) {
                 animation.cancel()
             }
-        })
+        }
+    }, FONT_SCALE)
+
+    return () => restoreHandle.evaluate((restoreText) => restoreText())
 }
