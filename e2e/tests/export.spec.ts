@@ -9,7 +9,7 @@ async function exportFile(phone, buttonName = 'Export CSV') {
     return (await listFiles())[0]
 }
 
-test('the item export has names, and keeps formulas and serial numbers as text', async ({
+test('the item export keeps formulas and serial numbers as text', async ({
     organisation,
     startPhone,
 }) => {

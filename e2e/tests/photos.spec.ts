@@ -27,13 +27,15 @@ test('a photo taken in Edit item is uploaded at 1600 pixels', async ({
 })
 
 test.describe('the viewer', () => {
-    async function openViewer({ organisation, startPhone }): Promise<Phone> {
+    async function openViewer({ organisation, createPhone }): Promise<Phone> {
         const photoKeys = [
             await organisation.uploadPhoto(),
             await organisation.uploadPhoto(),
         ]
         const drill = await organisation.addItem({ photoKeys })
-        const phone = await startPhone(await organisation.addMember('site'))
+        const phone = await createPhone(await organisation.addMember('site'))
+        await phone.page.clock.install()
+        await phone.startApp()
         await phone.tapTag(drill.tagUid)
         await expect.poll(() => countLoadedPhotos(phone)).toBeGreaterThan(0)
         await phone.pressButton('Photo 1 of 2')
@@ -48,9 +50,9 @@ test.describe('the viewer', () => {
 
     test('shows the next photo after a drag', async ({
         organisation,
-        startPhone,
+        createPhone,
     }) => {
-        const phone = await openViewer({ organisation, startPhone })
+        const phone = await openViewer({ organisation, createPhone })
 
         await phone.page.mouse.move(370, 450)
         await phone.page.mouse.down()
@@ -60,15 +62,14 @@ test.describe('the viewer', () => {
         await expect(phone.getByRole('heading', 'Photo 2 of 2')).toBeVisible()
     })
 
-    test('zooms on a double tap', async ({ organisation, startPhone }) => {
-        const phone = await openViewer({ organisation, startPhone })
+    test('zooms on a double tap', async ({ organisation, createPhone }) => {
+        const phone = await openViewer({ organisation, createPhone })
 
-        // A slow machine can deliver the two taps too far apart.
-        await expect(async () => {
-            await phone.page.mouse.dblclick(195, 450)
-            await expect
-                .poll(() => getPhotoWidth(phone), { timeout: 3000 })
-                .toBeGreaterThan(390)
-        }).toPass()
+        // A paused clock keeps the gesture's timeout from expiring between the taps.
+        await phone.page.clock.pauseAt(Date.now() + 10_000)
+        await phone.page.mouse.dblclick(195, 450)
+        await phone.page.clock.resume()
+
+        await expect.poll(() => getPhotoWidth(phone)).toBeGreaterThan(390)
     })
 })
