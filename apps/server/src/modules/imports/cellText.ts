@@ -8,8 +8,8 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g
 /** The formula `="000420"` keeps leading zeros when Excel opens a CSV file. */
 const TEXT_FORMULA = /^="([^"]*)"$/
 
-/** Returns the text that a person sees in `cell`, on one line. */
-export function cleanCellText(cell: string): string {
+/** Returns the visible text of `cell`, on one line. */
+export function normaliseCellText(cell: string): string {
     return unescapeCsvCell(cell.trim().slice(0, MAX_CELL_LENGTH))
         .replace(INVISIBLE_CHARACTERS, '')
         .replace(TEXT_FORMULA, '$1')
@@ -19,10 +19,10 @@ export function cleanCellText(cell: string): string {
 }
 
 export function isEmptyCell(cell: string): boolean {
-    return cell === '' || cleanCellText(cell) === ''
+    return cell === '' || normaliseCellText(cell) === ''
 }
 
 /** A stored value and the cell that it was exported to have the same key. */
 export function buildMatchKey(text: string): string {
-    return cleanCellText(text).toLowerCase()
+    return normaliseCellText(text).toLowerCase()
 }

@@ -1,10 +1,10 @@
 import type { ColumnMapping, ImportField, ImportOptions } from '@tapcrib/domain'
 import { InvalidInputError } from '../../http/errors'
 import { buildMatchKey } from './cellText'
+import { findMaxBy } from './findMaxBy'
 import { matchHeader } from './headerNames'
-import { findBestScored } from './headerRow'
 
-/** Resolves `requestedMapping` to indexes into `headers`, or guesses the mapping if none is requested. */
+/** Resolves `requestedMapping` to indexes into `headers`, or detects the mapping if none is requested. */
 export function resolveColumnMapping(
     headers: string[],
     requestedMapping: ImportOptions['columnMapping'],
@@ -12,7 +12,7 @@ export function resolveColumnMapping(
     function resolveColumn(field: ImportField): number | null {
         return requestedMapping
             ? findRequestedColumn(headers, field, requestedMapping[field])
-            : guessColumn(headers, field)
+            : detectColumn(headers, field)
     }
 
     return {
@@ -24,12 +24,12 @@ export function resolveColumnMapping(
     }
 }
 
-function guessColumn(headers: string[], field: ImportField): number | null {
+function detectColumn(headers: string[], field: ImportField): number | null {
     const candidates = headers.flatMap((header, index) => {
         const match = matchHeader(header)
         return match?.field === field ? [{ index, rank: match.rank }] : []
     })
-    return findBestScored(candidates, ({ rank }) => -rank)?.index ?? null
+    return findMaxBy(candidates, ({ rank }) => -rank)?.index ?? null
 }
 
 function findRequestedColumn(

@@ -3,7 +3,7 @@ import {
     normaliseSearchText,
     type ImportField,
 } from '@tapcrib/domain'
-import { cleanCellText } from './cellText'
+import { normaliseCellText } from './cellText'
 
 /** If several columns match a field, the one whose header is listed first is used. */
 const HEADERS_BY_FIELD: Record<ImportField, string> = {
@@ -23,8 +23,8 @@ const HEADERS_BY_FIELD: Record<ImportField, string> = {
     tagUid: 'Tag UID, NFC UID, NFC tag UID, NFC tag ID, NFC tag, NFC ID, NFC, UID',
 }
 
-/** Headers that also occur as a name, category or site, and so are weak evidence of a header row. */
-const VALUE_LIKE_HEADERS = `Item, Tool, Asset, Equipment, Machine, Product, Model, Gerät, Werkzeug,
+/** Headers that also occur as a name, category or site, so a data row can contain them. */
+const AMBIGUOUS_HEADERS = `Item, Tool, Asset, Equipment, Machine, Product, Model, Gerät, Werkzeug,
     Maschine, Artikel, Betriebsmittel, Modell, Art, Site, Job site, Baustelle, Warehouse, Lager`
 
 const SHELF_OR_HOMEBOX_PREFIX = /^(?:cf:|hb\.)/
@@ -34,11 +34,11 @@ export interface HeaderMatch {
     field: ImportField
     /** Lower is preferred. */
     rank: number
-    isValueLike: boolean
+    isAmbiguous: boolean
 }
 
 function buildHeaderKey(header: string): string {
-    return normaliseSearchText(cleanCellText(header))
+    return normaliseSearchText(normaliseCellText(header))
         .replace(SHELF_OR_HOMEBOX_PREFIX, '')
         .replace(SHELF_TYPE_OR_REMARK, '')
         .replace(/[^\p{L}\p{N}]/gu, '')
@@ -49,13 +49,13 @@ function parseHeaderKeys(headerList: string): string[] {
     return headerList.split(',').map(buildHeaderKey)
 }
 
-const valueLikeKeys = new Set(parseHeaderKeys(VALUE_LIKE_HEADERS))
+const ambiguousKeys = new Set(parseHeaderKeys(AMBIGUOUS_HEADERS))
 
 const matchByKey = new Map<string, HeaderMatch>(
     IMPORT_FIELDS.flatMap((field) =>
         parseHeaderKeys(HEADERS_BY_FIELD[field]).map((key, rank) => [
             key,
-            { field, rank, isValueLike: valueLikeKeys.has(key) },
+            { field, rank, isAmbiguous: ambiguousKeys.has(key) },
         ]),
     ),
 )

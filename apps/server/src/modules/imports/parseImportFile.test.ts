@@ -59,7 +59,7 @@ describe('a file that differs from a clean one', () => {
     })
 })
 
-describe('the guessed columns', () => {
+describe('the detected columns', () => {
     it.each(
         Object.entries({
             German: 'BEZEICHNUNG;Kategorie ;Serien-Nr.;Baustelle\nSaw;Power;S1;Yard',
@@ -69,7 +69,7 @@ describe('the guessed columns', () => {
             Homebox:
                 'HB.name,HB.tags,HB.category,HB.location,HB.serial_number\nSaw,a;b;c;d;e;f;g,Power,Yard,S1',
         }),
-    )('suit %s headers', async (_source, text) => {
+    )('match %s headers', async (_source, text) => {
         expect(await parseItems(text)).toEqual([['Saw', 'Power', 'S1', 'Yard']])
     })
 
@@ -92,7 +92,7 @@ describe('the guessed columns', () => {
         expect(file.columnMapping.name).toBeNull()
     })
 
-    it('come with their letters and sample values', async () => {
+    it('include their letters and sample values', async () => {
         const file = await parseText('Name,,Site\nA,,\nB,,Yard\nC,,Yard\nD,,')
 
         expect(file.columnDetails).toEqual([
@@ -117,7 +117,10 @@ describe('a requested mapping', () => {
             columnMapping: { name: 0 },
         }
 
-        expect(await parseItems('Drill,1\nSaw,2', options)).toHaveLength(2)
+        expect(await parseItems('Drill,1\nSaw,2', options)).toEqual([
+            ['Drill', '', null, null],
+            ['Saw', '', null, null],
+        ])
     })
 
     it.each([4, -1, 0.5, 'Colour'])('refuses the column %s', async (name) => {

@@ -3,7 +3,7 @@ import {
     type ImportOptions,
     type ImportPreview,
 } from '@tapcrib/domain'
-import { cleanCellText, isEmptyCell } from './cellText'
+import { normaliseCellText, isEmptyCell } from './cellText'
 import { resolveColumnMapping } from './columnMapping'
 import { InvalidFileError } from './errors'
 import { readDelimitedText } from './files/readDelimitedText'
@@ -54,7 +54,7 @@ function listLeadingRows({ rows }: Sheet): ParsedFile['leadingRows'] {
     const rowCount = Math.min(HEADER_SEARCH_ROW_COUNT, rows.length - 1)
     return rows.slice(0, rowCount).map(({ rowNumber, cells }) => ({
         rowNumber,
-        text: cleanCellText(
+        text: normaliseCellText(
             cells.filter((cell) => !isEmptyCell(cell)).join(' · '),
         ),
     }))

@@ -11,7 +11,7 @@ import {
     type ImportRow,
     type InvalidRowReason,
 } from '@tapcrib/domain'
-import { buildMatchKey, cleanCellText, isEmptyCell } from './cellText'
+import { buildMatchKey, normaliseCellText, isEmptyCell } from './cellText'
 import type { SheetRow } from './files/sheet'
 import type { Table } from './table'
 
@@ -55,13 +55,13 @@ function parseRow(
         return (column && cells[column.cellIndex]) ?? ''
     }
 
-    const tagText = cleanCellText(getCell('tagUid'))
+    const tagText = normaliseCellText(getCell('tagUid'))
     const row: ImportRow = {
         rowNumber,
-        name: cleanCellText(getCell('name')),
-        category: cleanCellText(getCell('category')),
-        serial: cleanCellText(getCell('serial')) || null,
-        siteName: cleanCellText(getCell('siteName')) || null,
+        name: normaliseCellText(getCell('name')),
+        category: normaliseCellText(getCell('category')),
+        serial: normaliseCellText(getCell('serial')) || null,
+        siteName: normaliseCellText(getCell('siteName')) || null,
         tagUid: PUNCTUATION_ONLY.test(tagText)
             ? null
             : normaliseTagUid(tagText),

@@ -5,10 +5,12 @@ import {
     type ImportOptions,
 } from '@tapcrib/domain'
 import { InvalidInputError } from '../../http/errors'
-import { cleanCellText } from './cellText'
+import { normaliseCellText } from './cellText'
 import { InvalidFileError, RowLimitError } from './errors'
-import { formatColumnLetter, type Sheet, type SheetRow } from './files/sheet'
-import { findBestScored, findHeaderRow, scoreHeaderRow } from './headerRow'
+import { formatColumnLetter } from './files/columnLetters'
+import type { Sheet, SheetRow } from './files/sheet'
+import { findMaxBy } from './findMaxBy'
+import { findHeaderRow, scoreHeaderRow } from './headerRow'
 
 const SAMPLE_VALUE_COUNT = 3
 
@@ -49,7 +51,7 @@ export function findTable(sheets: Sheet[], options: ImportOptions): Table {
 function selectSheet(sheets: Sheet[], sheetName: string | undefined): Sheet {
     const sheet =
         sheetName === undefined
-            ? findBestScored(sheets, ({ rows }) =>
+            ? findMaxBy(sheets, ({ rows }) =>
                   scoreHeaderRow(findHeaderRow(rows)?.cells ?? []),
               )
             : sheets.find(({ name }) => name === sheetName)
@@ -84,7 +86,7 @@ function listColumns(headers: string[], dataRows: SheetRow[]): TableColumn[] {
     )
     return Array.from({ length }, (_value, cellIndex) => ({
         cellIndex,
-        header: cleanCellText(headers[cellIndex] ?? ''),
+        header: normaliseCellText(headers[cellIndex] ?? ''),
         letter: formatColumnLetter(cellIndex),
         sampleValues: listSampleValues(dataRows, cellIndex),
     })).filter(({ header, sampleValues }) => header || sampleValues.length > 0)
@@ -93,7 +95,7 @@ function listColumns(headers: string[], dataRows: SheetRow[]): TableColumn[] {
 function listSampleValues(dataRows: SheetRow[], cellIndex: number): string[] {
     const values: string[] = []
     for (const { cells } of dataRows) {
-        const value = cells[cellIndex] && cleanCellText(cells[cellIndex])
+        const value = cells[cellIndex] && normaliseCellText(cells[cellIndex])
         if (value) {
             values.push(value)
         }

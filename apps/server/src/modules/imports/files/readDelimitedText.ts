@@ -19,7 +19,8 @@ const SEPARATOR_LINE = /^"?sep=([,;\t|])[^\n]*\n/i
 export function readDelimitedText(bytes: Uint8Array): Sheet {
     const fileText = decodeText(bytes).replace(/\r\n?/g, '\n')
     const text = fileText.replace(SEPARATOR_LINE, '').trimEnd()
-    const delimiter = SEPARATOR_LINE.exec(fileText)?.[1] ?? guessDelimiter(text)
+    const delimiter =
+        SEPARATOR_LINE.exec(fileText)?.[1] ?? detectDelimiter(text)
     const rows: SheetRow[] = []
     let rowNumber = 0
     Papa.parse<string[]>(trimBeforeQuotes(text, delimiter), {
@@ -65,29 +66,29 @@ function trimBeforeQuotes(text: string, delimiter: string): string {
     return text.replace(quotedCell, '$1')
 }
 
-/** Papa Parse's own guess counts cells only, which a title row or a list inside a cell misleads. */
-function guessDelimiter(text: string): string {
+/** Papa Parse's own detection only counts cells, and so fails on a title row or a list inside a cell. */
+function detectDelimiter(text: string): string {
     const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH)
     const [best] = DELIMITERS.map((delimiter) =>
-        rateDelimiter(sample, delimiter),
+        scoreDelimiter(sample, delimiter),
     ).toSorted(
         (left, right) =>
             right.headerScore - left.headerScore ||
             Number(right.hasSeveralColumns) - Number(left.hasSeveralColumns) ||
-            right.regularRowCount - left.regularRowCount,
+            right.consistentRowCount - left.consistentRowCount,
     )
     return best?.delimiter ?? DELIMITERS[0]
 }
 
-interface DelimiterRating {
+interface DelimiterScore {
     delimiter: string
     headerScore: number
     hasSeveralColumns: boolean
     /** The number of rows with as many cells as the header. */
-    regularRowCount: number
+    consistentRowCount: number
 }
 
-function rateDelimiter(sample: string, delimiter: string): DelimiterRating {
+function scoreDelimiter(sample: string, delimiter: string): DelimiterScore {
     const rows = Papa.parse<string[]>(trimBeforeQuotes(sample, delimiter), {
         delimiter,
         newline: '\n',
@@ -100,7 +101,7 @@ function rateDelimiter(sample: string, delimiter: string): DelimiterRating {
         delimiter,
         headerScore: scoreHeaderRow(headers),
         hasSeveralColumns: headers.length > 1,
-        regularRowCount: rows.filter(
+        consistentRowCount: rows.filter(
             ({ cells }) => cells.length === headers.length,
         ).length,
     }

@@ -6,8 +6,6 @@ import { FileLimitError, RowLimitError } from '../errors'
 export const HEADER_SEARCH_ROW_COUNT = 30
 export const MAX_COLUMN_COUNT = 500
 
-const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'
-
 export interface SheetRow {
     rowNumber: number
     cells: string[]
@@ -43,20 +41,4 @@ export function assertSheetSize(rowCount: number, columnCount: number): void {
             `${MAX_COLUMN_COUNT} columns`,
         )
     }
-}
-
-/** Returns `A` for index 0 and `AA` for index 26. */
-export function formatColumnLetter(index: number): string {
-    const prefixIndex = Math.floor(index / ALPHABET.length) - 1
-    const prefix = prefixIndex < 0 ? '' : formatColumnLetter(prefixIndex)
-    return prefix + ALPHABET.charAt(index % ALPHABET.length)
-}
-
-/** Returns 1 for `A` and 27 for `AA`. */
-export function parseColumnNumber(letters: string): number {
-    return Array.from(letters).reduce(
-        (number, letter) =>
-            number * ALPHABET.length + ALPHABET.indexOf(letter) + 1,
-        0,
-    )
 }

@@ -4,7 +4,8 @@ import {
 } from '@tapcrib/domain'
 import { strFromU8, unzipSync } from 'fflate'
 import { FileLimitError, RowLimitError } from '../errors'
-import { assertSheetSize, MAX_COLUMN_COUNT, parseColumnNumber } from './sheet'
+import { parseColumnNumber } from './columnLetters'
+import { assertSheetSize, MAX_COLUMN_COUNT } from './sheet'
 
 /** read-excel-file allocates every cell up to a sheet's last row and column, also the empty ones. */
 const MAX_ALLOCATED_CELL_COUNT = MAX_IMPORT_ROW_COUNT * MAX_COLUMN_COUNT
@@ -55,7 +56,7 @@ function sumUncompressedBytes(bytes: Uint8Array): number {
 }
 
 function countAllocatedCells(sheetXml: string): number {
-    const filledRowNumbers = new Set<number>()
+    const nonEmptyRowNumbers = new Set<number>()
     let lastRowNumber = 0
     let columnCount = 0
     for (const [, address = '', tagEnd = ''] of sheetXml.matchAll(
@@ -68,13 +69,13 @@ function countAllocatedCells(sheetXml: string): number {
         lastRowNumber = Math.max(lastRowNumber, Number(digits))
         // A self-closing cell has a style but no value.
         if (letters && !tagEnd.endsWith('/')) {
-            filledRowNumbers.add(Number(digits))
+            nonEmptyRowNumbers.add(Number(digits))
             columnCount = Math.max(columnCount, parseColumnNumber(letters))
-            assertSheetSize(filledRowNumbers.size, columnCount)
+            assertSheetSize(nonEmptyRowNumbers.size, columnCount)
         }
     }
     return Math.max(
         lastRowNumber,
-        Math.max(0, ...filledRowNumbers) * columnCount,
+        Math.max(0, ...nonEmptyRowNumbers) * columnCount,
     )
 }

@@ -1,5 +1,5 @@
 import { strToU8, zipSync } from 'fflate'
-import { formatColumnLetter } from '../files/sheet'
+import { formatColumnLetter } from '../files/columnLetters'
 
 const RELATIONSHIPS_NAMESPACE =
     'http://schemas.openxmlformats.org/officeDocument/2006/relationships'
