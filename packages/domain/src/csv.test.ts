@@ -2,8 +2,27 @@ import { describe, expect, it } from 'vitest'
 import { escapeCsvCell, unescapeCsvCell } from './csv'
 
 const FORMULAS = ['=1+1', '+49 30', '-A1', '@SUM(A1)', '\t=1', '=1\n+2']
-const LOSSY_NUMBERS = ['000420', '12E3', '1234567890123456']
-const PLAIN_TEXTS = ['', 'Drill A', '0', '1182', '2027-01-08', "'90s saw"]
+const LOSSY_NUMBERS = [
+    '000420',
+    '12E3',
+    '12E-3',
+    '1234567890123456',
+    '4711.10',
+    '4711,10',
+    '12-3',
+    '03/2019',
+    '2019-03',
+]
+const PLAIN_TEXTS = [
+    '',
+    'Drill A',
+    '0',
+    '1182',
+    '0048-221',
+    '2027-01-08',
+    '10:30',
+    "'90s saw",
+]
 
 describe('escapeCsvCell', () => {
     it.each([...FORMULAS, ...LOSSY_NUMBERS])('escapes %j', (text) => {
