@@ -93,3 +93,27 @@ test('a workbook with two sheets', async ({ organisation, startPhone }) => {
     await phone.pressButton('Sheet: Tools')
     await captureScreen(phone, 'sheet-options')
 })
+
+test('a workbook with invalid rows', async ({ organisation, startPhone }) => {
+    const workbook = buildWorkbook({
+        Tools: {
+            rows: [
+                ['Name', 'Serial no.'],
+                ['POWER TOOLS'],
+                ['Jigsaw', '3.56938E+14'],
+                ['Drill'],
+            ],
+            mergedRanges: ['A2:B2'],
+        },
+    })
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute('/import')
+    await chooseImportFile(phone, workbook.subarray(0, 200), 'Damaged.xlsx')
+    await expect(phone.getByText(/The file cannot be read/)).toBeVisible()
+    await captureScreen(phone, 'unreadable-workbook')
+
+    await chooseImportFile(phone, workbook, 'Inventory.xlsx')
+    await phone.pressButton('Continue')
+    await phone.pressButton('Invalid: 2')
+    await captureScreen(phone, 'invalid-workbook-rows')
+})

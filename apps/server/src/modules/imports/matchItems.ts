@@ -1,5 +1,5 @@
 import type { Item } from '@tapcrib/domain'
-import { buildMatchKey } from './cellText'
+import { buildMatchKey, omitPlaceholder } from './cellText'
 
 type Identity = Pick<Item, 'name' | 'serial' | 'tagUid'>
 
@@ -82,5 +82,5 @@ function createItemPool(
 }
 
 function buildItemKey({ name, serial }: Identity): string {
-    return `${buildMatchKey(name)}\n${buildMatchKey(serial ?? '')}`
+    return `${buildMatchKey(name)}\n${buildMatchKey(omitPlaceholder(serial ?? ''))}`
 }

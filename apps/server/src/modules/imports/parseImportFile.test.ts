@@ -146,9 +146,12 @@ describe('a row', () => {
     it.each([
         ['name_missing', ',Power'],
         ['name_missing', '-----'],
+        ['name_missing', '#REF!'],
         ['name_too_long', 'n'.repeat(121)],
         ['category_too_long', `Saw,${'c'.repeat(81)}`],
         ['serial_too_long', `Saw,,${'s'.repeat(81)}`],
+        ['serial_rounded', 'Saw,,3.56938E+14'],
+        ['serial_rounded', 'Saw,,"3,57E+14"'],
         ['site_name_too_long', `Saw,,,${'s'.repeat(1000)}`],
         ['invalid_characters', 'S\ufffdge'],
         ['invalid_characters', 'Saw\0'],
@@ -168,6 +171,28 @@ describe('a row', () => {
         ])
     })
 })
+
+it.each(['-', '?', 'n/a', 'k. A.', '#N/A', '#NV', '#DIV/0!', '#NAME?'])(
+    'reads the category, serial number and tag UID %j as empty',
+    async (text) => {
+        const { rows } = await parseText(
+            `Name,Category,Serial,Tag UID\nSaw,${text},${text},${text}`,
+        )
+
+        expect(rows).toMatchObject([
+            { category: '', serial: null, tagUid: null, status: 'new' },
+        ])
+    },
+)
+
+it.each(['#12', 'NA', 'KA', '12E3'])(
+    'keeps the serial number %j',
+    async (serial) => {
+        const { rows } = await parseText(`Name,Serial\nSaw,${serial}`)
+
+        expect(rows).toMatchObject([{ serial, status: 'new' }])
+    },
+)
 
 describe('a file', () => {
     it.each([

@@ -11,7 +11,13 @@ import {
     type ImportRow,
     type InvalidRowReason,
 } from '@tapcrib/domain'
-import { buildMatchKey, normaliseCellText, isEmptyCell } from './cellText'
+import {
+    buildMatchKey,
+    normaliseCellText,
+    isEmptyCell,
+    isPlaceholder,
+    omitPlaceholder,
+} from './cellText'
 import type { SheetRow } from './files/sheet'
 import type { Table } from './table'
 
@@ -24,8 +30,8 @@ const LENGTH_LIMITS: [ImportField, number, InvalidRowReason][] = [
 
 /** A control character, an unpaired surrogate, or the replacement character of an earlier bad conversion. */
 const INVALID_CHARACTER = /[\p{Cc}\p{Cs}\ufffd]/u
-/** Nothing, or a placeholder or rule such as "-", "?" or "====". */
-const PUNCTUATION_ONLY = /^[\p{P}`= ]*$/u
+/** Excel writes a number of 12 or more digits to CSV in this form, without its last digits. */
+const ROUNDED_NUMBER = /^\d(?:[.,]\d+)?E\+\d{2}$/
 const TOTAL_LABEL = /^(?:(?:grand |sub)?total|sum|summe|gesamt(?:summe)?):?$/i
 
 /** Returns each data row as `new`, or as `invalid` if the file alone shows that it cannot be imported. */
@@ -47,37 +53,44 @@ export function parseRows(table: Table, mapping: ColumnMapping): ImportRow[] {
 function parseRow(
     table: Table,
     mapping: ColumnMapping,
-    { rowNumber, cells }: SheetRow,
+    sheetRow: SheetRow,
 ): ImportRow {
-    function getCell(field: ImportField): string {
+    function findCellIndex(field: ImportField): number | undefined {
         const index = mapping[field]
-        const column = index === null ? undefined : table.columns[index]
-        return (column && cells[column.cellIndex]) ?? ''
+        return index === null ? undefined : table.columns[index]?.cellIndex
     }
 
-    const tagText = normaliseCellText(getCell('tagUid'))
+    function getText(field: ImportField): string {
+        const index = findCellIndex(field)
+        return index === undefined
+            ? ''
+            : normaliseCellText(sheetRow.cells[index] ?? '')
+    }
+
     const row: ImportRow = {
-        rowNumber,
-        name: normaliseCellText(getCell('name')),
-        category: normaliseCellText(getCell('category')),
-        serial: normaliseCellText(getCell('serial')) || null,
-        siteName: normaliseCellText(getCell('siteName')) || null,
-        tagUid: PUNCTUATION_ONLY.test(tagText)
-            ? null
-            : normaliseTagUid(tagText),
+        rowNumber: sheetRow.rowNumber,
+        name: getText('name'),
+        category: omitPlaceholder(getText('category')),
+        serial: omitPlaceholder(getText('serial')) || null,
+        siteName: getText('siteName') || null,
+        tagUid: normaliseTagUid(omitPlaceholder(getText('tagUid'))) || null,
         status: 'new',
     }
+    const importedIndexes = IMPORT_FIELDS.flatMap(
+        (field) => findCellIndex(field) ?? [],
+    )
     const reason =
-        checkStructure(table, cells, IMPORT_FIELDS.map(getCell)) ??
+        checkStructure(table, sheetRow, importedIndexes) ??
         checkText(row) ??
+        checkMergedCells(sheetRow, importedIndexes) ??
         checkTagUid(row.tagUid)
     return reason ? { ...row, status: 'invalid', reason } : row
 }
 
 function checkStructure(
     { headerRow, sheet: { delimiter } }: Table,
-    cells: string[],
-    importedCells: string[],
+    { cells }: SheetRow,
+    importedIndexes: number[],
 ): InvalidRowReason | null {
     if (!headerRow) {
         return null
@@ -87,14 +100,15 @@ function checkStructure(
     if (!cells.slice(headers.length).every(isEmptyCell)) {
         return 'extra_cells'
     }
+    const importedCells = importedIndexes.map((index) => cells[index] ?? '')
     // An inch mark in a later row closes a stray quote, and the rows between become one cell.
-    const hasMergedRows = importedCells.some(
+    const hasJoinedRows = importedCells.some(
         (cell) =>
             delimiter !== null &&
             cell.trim().includes('\n') &&
             cell.split(delimiter).length >= headers.length,
     )
-    if (hasMergedRows) {
+    if (hasJoinedRows) {
         return 'unclosed_quote'
     }
     const isHeader = headers.every(
@@ -104,12 +118,30 @@ function checkStructure(
     return isHeader ? 'repeated_header' : null
 }
 
+/** Refuses a subheading that spans several fields, and a row whose values all belong to the row above. */
+function checkMergedCells(
+    { cells, mergedFlags = [] }: SheetRow,
+    importedIndexes: number[],
+): InvalidRowReason | null {
+    const isEmpty = (index: number): boolean => isEmptyCell(cells[index] ?? '')
+    const isSubheading = importedIndexes.some(
+        (index) => mergedFlags[index] && isEmpty(index),
+    )
+    const isContinuation = importedIndexes.every(
+        (index) => mergedFlags[index] || isEmpty(index),
+    )
+    return isSubheading || isContinuation ? 'merged_cells' : null
+}
+
 function checkText(row: ImportRow): InvalidRowReason | null {
-    if (PUNCTUATION_ONLY.test(row.name)) {
+    if (isPlaceholder(row.name)) {
         return 'name_missing'
     }
     if (TOTAL_LABEL.test(row.name)) {
         return 'total_row'
+    }
+    if (ROUNDED_NUMBER.test(row.serial ?? '')) {
+        return 'serial_rounded'
     }
     for (const [field, maxLength, reason] of LENGTH_LIMITS) {
         const text = row[field] ?? ''

@@ -5,7 +5,7 @@ import type { MemberContext } from '../../context'
 import type { Database } from '../../db/database'
 import { events, items } from '../../db/schema'
 import { assertSiteAvailable, listSites } from '../sites/queries'
-import { buildMatchKey } from './cellText'
+import { buildMatchKey, isPlaceholder } from './cellText'
 import { findExistingCandidates, type StoredItem } from './matchItems'
 
 export interface PlannedRow extends ImportRow {
@@ -89,7 +89,10 @@ function listMovedItems(db: Database): Promise<StoredItem[]> {
         .orderBy(events.itemId, events.at)
 }
 
-/** Maps each site name in `rows` to a stored site, or else to an unsaved one with its first spelling. */
+/**
+ * Maps each site name in `rows` to a stored site, or else to an unsaved one with its first spelling.
+ * A placeholder that names no stored site is omitted.
+ */
 function resolveSites(
     rows: ImportRow[],
     storedSites: Site[],
@@ -104,15 +107,20 @@ function resolveSites(
     const siteByName = new Map<string | null, Site>()
     for (const name of new Set(rows.flatMap((row) => row.siteName ?? []))) {
         const key = buildSpellingKey(name)
-        const site = siteByKey.get(key) ?? {
-            id: randomUUID(),
-            orgId,
-            name,
-            archived: false,
+        if (!siteByKey.has(key) && !isPlaceholder(name)) {
+            siteByKey.set(key, {
+                id: randomUUID(),
+                orgId,
+                name,
+                archived: false,
+            })
         }
-        siteByKey.set(key, site)
-        // Two stored sites can share a spelling key, so the one with this exact name wins.
-        siteByName.set(name, storedSiteByName.get(buildMatchKey(name)) ?? site)
+        // Two stored sites can share a spelling key, so the one with this exact name takes precedence.
+        const site =
+            storedSiteByName.get(buildMatchKey(name)) ?? siteByKey.get(key)
+        if (site) {
+            siteByName.set(name, site)
+        }
     }
     return siteByName
 }

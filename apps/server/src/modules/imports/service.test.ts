@@ -60,7 +60,7 @@ describe('POST /imports/preview', () => {
     })
 
     it.each(['Yard.', 'Ｙａｒｄ'])(
-        'takes %s for the site Yard',
+        'resolves %s to the site Yard',
         async (name) => {
             const owner = await createOwner(server)
 
@@ -69,6 +69,28 @@ describe('POST /imports/preview', () => {
             expect(rows).toMatchObject([{ siteName: 'Yard' }])
         },
     )
+
+    it.each(['-', '#N/A'])(
+        'plans no site for the placeholder %j',
+        async (name) => {
+            const owner = await createOwner(server)
+
+            expect(await readPreview(owner, `Saw,,${name}`)).toMatchObject({
+                rows: [{ siteName: null, status: 'new' }],
+                newSiteNames: [],
+            })
+        },
+    )
+
+    it('matches a stored serial number and site that are placeholders', async () => {
+        const owner = await createOwner(server)
+        const siteId = await createSite(owner, '?')
+        await createItem(owner, { name: 'Saw', serial: '?', siteId })
+
+        expect(
+            await readStatuses(owner, 'Saw,?,?', { siteId: owner.siteId }),
+        ).toEqual(['existing'])
+    })
 
     it('matches an item by tag, whatever its name', async () => {
         const owner = await createOwner(server)

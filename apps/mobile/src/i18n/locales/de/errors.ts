@@ -86,7 +86,7 @@ export const errors: typeof english = {
         file_not_utf8:
             'Die Textkodierung der Datei wird nicht unterstützt. Speichere sie als „CSV UTF-8“ oder .xlsx.',
         file_unreadable:
-            'Die Datei ist nicht lesbar. Speichere sie als „CSV UTF-8“ oder .xlsx.',
+            'Die Datei ist nicht lesbar. Speichere sie ohne Kennwort als „CSV UTF-8“ oder .xlsx.',
         file_empty: 'Die Datei enthält keine Zeilen zum Importieren.',
         too_many_rows:
             'Die Datei hat mehr als 20.000 Zeilen. Teile sie in mehrere Dateien auf.',

@@ -82,6 +82,8 @@ export const itemImport: typeof english = {
         name_too_long: 'Der Name hat mehr als 120 Zeichen.',
         category_too_long: 'Die Kategorie hat mehr als 80 Zeichen.',
         serial_too_long: 'Die Seriennummer hat mehr als 80 Zeichen.',
+        serial_rounded:
+            'Die Tabelle hat die Seriennummer gerundet. Importiere die ursprüngliche .xlsx-Datei oder gib die Nummer neu als Text ein.',
         site_name_too_long: 'Der Standort hat mehr als 80 Zeichen.',
         invalid_characters:
             'Sie enthält ein unlesbares Zeichen. Gib es neu ein.',
@@ -92,6 +94,8 @@ export const itemImport: typeof english = {
             'Der Standort ist archiviert. Stelle ihn in den Einstellungen wieder her.',
         extra_cells:
             'Sie hat mehr Zellen als Überschriften. Setze Werte mit Komma oder Semikolon in Anführungszeichen.',
+        merged_cells:
+            'Sie hat verbundene Zellen. Trenne sie, wenn die Zeile ein Gerät ist.',
         unclosed_quote:
             'Ein offenes Anführungszeichen verbindet sie mit den Zeilen darunter.',
         repeated_header: 'Sie wiederholt die Überschriften.',

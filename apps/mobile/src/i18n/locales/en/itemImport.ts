@@ -79,6 +79,8 @@ export const itemImport = {
         name_too_long: 'The name has more than 120 characters.',
         category_too_long: 'The category has more than 80 characters.',
         serial_too_long: 'The serial number has more than 80 characters.',
+        serial_rounded:
+            'The spreadsheet rounded the serial number. Import the original .xlsx file, or type it again as text.',
         site_name_too_long: 'The site has more than 80 characters.',
         invalid_characters: 'It has an unreadable character. Type it again.',
         tag_invalid: 'The tag UID must look like 04 A2 3F 1B 6C 80 91.',
@@ -87,6 +89,7 @@ export const itemImport = {
         site_archived: 'The site is archived. Restore it in Settings.',
         extra_cells:
             'It has more cells than there are headings. Put quotation marks around a value that has a comma or semicolon.',
+        merged_cells: 'It has merged cells. Unmerge them if the row is a tool.',
         unclosed_quote:
             'An unclosed quotation mark joins it with the rows below.',
         repeated_header: 'It repeats the headings.',

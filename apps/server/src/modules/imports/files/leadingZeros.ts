@@ -3,7 +3,8 @@
 const ZERO_PADDED_FORMAT = /formatCode="(0{2,80})"/
 const FORMAT_ID = /numFmtId="(\d+)"/
 /** Captures the start of a numeric cell up to its value, the cell's style index, and the value. */
-const INTEGER_CELL = /(<c r="\w+" s="(\d+)"(?: t="n")?><v>)(\d+)(?=<)/g
+const INTEGER_CELL =
+    /(<c r="\w+" s="(\d+)"(?: t="n")?>(?:<f[^<]*(?:<\/f>)?)?<v>)(\d+)(?=<)/g
 
 /** Returns, by style index, the digit count of a format such as `000000`, or 0 for other formats. */
 export function listPaddedLengths(stylesXml: string): number[] {

@@ -18,6 +18,14 @@ describe('a workbook', () => {
         ['000420', '000420'],
         [{ number: '420' }, '420'],
         [{ number: '420', styleIndex: ZERO_PADDED_STYLE_INDEX }, '000420'],
+        [
+            {
+                number: '421',
+                formula: '420+1',
+                styleIndex: ZERO_PADDED_STYLE_INDEX,
+            },
+            '000421',
+        ],
         [{ number: '1.23456789012E+11' }, '123456789012'],
         [{ number: '12345678901234567890' }, '12345678901234567890'],
         [{ number: '4.2000000000000002' }, '4.2'],
@@ -61,6 +69,15 @@ describe('a workbook', () => {
         })
     })
 
+    it.each([
+        ['a hidden sheet', { rows: TOOLS, state: 'hidden' }],
+        ['a chart sheet', { type: 'chartsheet' }],
+    ])('ignores %s', async (_description, sheet) => {
+        const bytes = buildWorkbook({ Other: sheet, Tools: TOOLS })
+
+        expect((await parseImportFile(bytes)).sheetNames).toEqual(['Tools'])
+    })
+
     it('uses the requested sheet', async () => {
         const bytes = buildWorkbook({
             Tools: TOOLS,
@@ -86,6 +103,12 @@ describe('a workbook', () => {
         expect(await readRefusalReason(buildWorkbook({ Tools: rows }))).toBe(
             'too_many_rows',
         )
+    })
+
+    it('is refused as unreadable if it is an .xls or encrypted file', async () => {
+        const bytes = Buffer.from('d0cf11e0a1b11ae1', 'hex')
+
+        expect(await readRefusalReason(bytes)).toBe('file_unreadable')
     })
 
     it('is refused if it is truncated', async () => {

@@ -3,10 +3,14 @@ import readXlsxFile from 'read-excel-file/universal'
 import { HttpError } from '../../../http/errors'
 import { InvalidFileError } from '../errors'
 import { addLeadingZeros, listPaddedLengths } from './leadingZeros'
+import { expandMergedCells } from './mergedCells'
 import { appendRow, type Sheet, type SheetRow } from './sheet'
-import { unpackWorkbook, type XmlEntry } from './unpackWorkbook'
+import { unpackWorkbook } from './unpackWorkbook'
+import { listVisibleSheetXml } from './visibleSheets'
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04')
+/** An .xls file or an encrypted .xlsx file. Neither can be read, but neither is text. */
+const OLE_SIGNATURE = Buffer.from('d0cf11e0', 'hex')
 
 /** Excel shows 15 significant digits. The file can have an exponent or binary rounding errors. */
 const numberFormat = new Intl.NumberFormat('en', {
@@ -15,31 +19,38 @@ const numberFormat = new Intl.NumberFormat('en', {
 })
 
 export function isWorkbook(bytes: Buffer): boolean {
-    return bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)
+    return [ZIP_SIGNATURE, OLE_SIGNATURE].some((signature) =>
+        bytes.subarray(0, signature.length).equals(signature),
+    )
 }
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     try {
-        const archive = packWithLeadingZeros(unpackWorkbook(bytes))
-        const sheets = await readXlsxFile(archive, {
+        const xmlByPath = unpackWorkbook(bytes)
+        const sheets = await readXlsxFile(packWithLeadingZeros(xmlByPath), {
             parseNumber: formatNumber,
         })
-        return sheets.map(({ sheet, data }) => toSheet(sheet, data))
+        const visibleSheetXml = listVisibleSheetXml(xmlByPath)
+        return sheets.flatMap(({ sheet, data }, index) => {
+            const xml = visibleSheetXml[index]
+            return xml ? toSheet(sheet, data, xml) : []
+        })
     } catch (error) {
         throw error instanceof HttpError
             ? error
             : new InvalidFileError(
                   'file_unreadable',
-                  'file is not a readable .xlsx workbook; save it as CSV UTF-8 or .xlsx',
+                  'file is not a readable .xlsx workbook; save it as CSV UTF-8 or .xlsx without a password',
               )
     }
 }
 
-function packWithLeadingZeros(entries: XmlEntry[]): Uint8Array {
-    const styles = entries.find(({ path }) => path === 'xl/styles.xml')
-    const paddedLengths = listPaddedLengths(styles?.xml ?? '')
+function packWithLeadingZeros(xmlByPath: Map<string, string>): Uint8Array {
+    const paddedLengths = listPaddedLengths(
+        xmlByPath.get('xl/styles.xml') ?? '',
+    )
     const files = Object.fromEntries(
-        entries.map(({ path, xml }) => [
+        Array.from(xmlByPath, ([path, xml]) => [
             path,
             strToU8(addLeadingZeros(xml, paddedLengths)),
         ]),
@@ -47,12 +58,12 @@ function packWithLeadingZeros(entries: XmlEntry[]): Uint8Array {
     return zipSync(files, { level: 0 })
 }
 
-function toSheet(name: string, data: unknown[][]): Sheet {
+function toSheet(name: string, data: unknown[][], xml: string): Sheet {
     const rows: SheetRow[] = []
     data.forEach((values, index) => {
         appendRow(rows, { rowNumber: index + 1, cells: values.map(formatCell) })
     })
-    return { name, delimiter: null, rows }
+    return { name, delimiter: null, rows: expandMergedCells(rows, xml) }
 }
 
 function formatNumber(storedText: string): string {

@@ -9,6 +9,8 @@ export const MAX_COLUMN_COUNT = 500
 export interface SheetRow {
     rowNumber: number
     cells: string[]
+    /** Parallel to `cells`. True if the cell is merged with one above or to its left. */
+    mergedFlags?: boolean[]
 }
 
 export interface Sheet {

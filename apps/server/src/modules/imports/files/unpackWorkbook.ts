@@ -14,13 +14,8 @@ const MAX_ALLOCATED_CELL_COUNT = MAX_IMPORT_ROW_COUNT * MAX_COLUMN_COUNT
 const ADDRESS_ATTRIBUTE = /\sr\s*=\s*["']([^"'<]*)["']([^<>]*)/g
 const ADDRESS = /^([A-Z]{0,3})(\d{1,7})$/
 
-export interface XmlEntry {
-    path: string
-    xml: string
-}
-
-/** Returns the archive's XML files. Throws if inflating or parsing them would exceed a limit. */
-export function unpackWorkbook(bytes: Uint8Array): XmlEntry[] {
+/** Returns the archive's XML files by path. Throws if inflating or parsing them would exceed a limit. */
+export function unpackWorkbook(bytes: Uint8Array): Map<string, string> {
     if (sumUncompressedBytes(bytes) > MAX_IMPORT_UNCOMPRESSED_BYTES) {
         throw new FileLimitError(
             'file_too_large',
@@ -30,17 +25,19 @@ export function unpackWorkbook(bytes: Uint8Array): XmlEntry[] {
     const files = unzipSync(bytes, {
         filter: ({ name }) => /\.xml(?:\.rels)?$/.test(name),
     })
-    const entries = Object.entries(files).map(([path, content]) => ({
-        path,
-        xml: strFromU8(content),
-    }))
-    const cellCount = entries
-        .filter(({ xml }) => xml.includes('sheetData'))
-        .reduce((count, { xml }) => count + countAllocatedCells(xml), 0)
+    const xmlByPath = new Map(
+        Object.entries(files).map(([path, content]) => [
+            path,
+            strFromU8(content),
+        ]),
+    )
+    const cellCount = [...xmlByPath.values()]
+        .filter((xml) => xml.includes('sheetData'))
+        .reduce((count, xml) => count + countAllocatedCells(xml), 0)
     if (cellCount > MAX_ALLOCATED_CELL_COUNT) {
         throw new RowLimitError()
     }
-    return entries
+    return xmlByPath
 }
 
 /** Reads only the archive's directory. fflate never outputs more than an entry's declared size. */

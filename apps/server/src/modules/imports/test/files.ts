@@ -24,50 +24,62 @@ export function buildImportForm(content, fields = {}) {
     return form
 }
 
-/** A string becomes a text cell, `{ number, styleIndex? }` a numeric cell, and null a styled empty cell. */
+/** A string becomes a text cell, `{ number, styleIndex?, formula? }` a numeric cell, and null a styled empty cell. */
 function buildCellXml(value, address) {
     if (value === null) {
         return `<c r="${address}"/>`
     }
-    return typeof value === 'string'
-        ? `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`
-        : `<c r="${address}" s="${value.styleIndex ?? 0}"><v>${value.number}</v></c>`
+    if (typeof value === 'string') {
+        return `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`
+    }
+    const { number, styleIndex = 0, formula } = value
+    const formulaXml = formula ? `<f>${formula}</f>` : ''
+    return `<c r="${address}" s="${styleIndex}">${formulaXml}<v>${number}</v></c>`
 }
 
-/** `rows` and their cells can be sparse arrays. */
-function buildSheetXml(rows) {
+/** `rows` and their cells can be sparse arrays. A merged range has the form `B2:B4`. */
+function buildSheetXml({ rows = [], mergedRanges = [] }) {
     const rowElements = rows.map((cells, rowIndex) => {
         const cellElements = cells.map((value, index) =>
             buildCellXml(value, `${formatColumnLetter(index)}${rowIndex + 1}`),
         )
         return `<row r="${rowIndex + 1}">${cellElements.join('')}</row>`
     })
-    return `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`
+    const rangeElements = mergedRanges.map(
+        (range) => `<mergeCell ref="${range}"/>`,
+    )
+    return `<worksheet>
+        <sheetData>${rowElements.join('')}</sheetData>
+        <mergeCells>${rangeElements.join('')}</mergeCells>
+    </worksheet>`
 }
 
-/** Returns an .xlsx file with the sheets of `rowsBySheetName`. */
-export function buildWorkbook(rowsBySheetName, extraEntries = {}) {
-    const names = Object.keys(rowsBySheetName)
-    const sheets = names.map(
-        (name, index) => `<sheet name="${name}" r:id="rId${index}"/>`,
+/** Returns an .xlsx file. A sheet is an array of rows, or `{ rows?, mergedRanges?, state?, type? }`. */
+export function buildWorkbook(sheetByName, extraEntries = {}) {
+    const sheets = Object.entries(sheetByName).map(([name, sheet]) =>
+        Array.isArray(sheet) ? { name, rows: sheet } : { name, ...sheet },
     )
-    const relationships = names.map(
-        (_name, index) =>
-            `<Relationship Id="rId${index}" Type="${RELATIONSHIPS_NAMESPACE}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
+    const sheetElements = sheets.map(
+        ({ name, state = 'visible' }, index) =>
+            `<sheet name="${name}" state="${state}" r:id="rId${index}"/>`,
+    )
+    const relationships = sheets.map(
+        ({ type = 'worksheet' }, index) =>
+            `<Relationship Id="rId${index}" Type="${RELATIONSHIPS_NAMESPACE}/${type}" Target="worksheets/sheet${index}.xml"/>`,
     )
     const entries = [
         ['xl/styles.xml', STYLES_XML],
         [
             'xl/workbook.xml',
-            `<workbook xmlns:r="${RELATIONSHIPS_NAMESPACE}"><sheets>${sheets.join('')}</sheets></workbook>`,
+            `<workbook xmlns:r="${RELATIONSHIPS_NAMESPACE}"><sheets>${sheetElements.join('')}</sheets></workbook>`,
         ],
         [
             'xl/_rels/workbook.xml.rels',
             `<Relationships>${relationships.join('')}</Relationships>`,
         ],
-        ...Object.values(rowsBySheetName).map((rows, index) => [
+        ...sheets.map((sheet, index) => [
             `xl/worksheets/sheet${index}.xml`,
-            buildSheetXml(rows),
+            buildSheetXml(sheet),
         ]),
     ].map(([path, xml]) => [path, strToU8(xml)])
     return Buffer.from(
