@@ -6,7 +6,7 @@ export const itemImport: typeof english = {
     rowCount_one: '{{count}} Zeile',
     rowCount_other: '{{count, number}} Zeilen',
     file: {
-        title: 'Bring deine Liste mit',
+        title: 'Geräteliste übernehmen',
         text: 'Nimm die Tabelle, die du schon hast, mit einem Gerät pro Zeile.',
         choose: 'Datei wählen',
         example: [
@@ -25,7 +25,7 @@ export const itemImport: typeof english = {
         },
         preview: {
             title: 'Du prüfst zuerst',
-            text: 'Nichts wird ohne dein Okay angelegt, und nichts doppelt.',
+            text: 'Angelegt wird erst nach deiner Bestätigung, und nie doppelt.',
         },
     },
     fields: {
@@ -60,11 +60,11 @@ export const itemImport: typeof english = {
         existing: {
             label: 'Vorhanden',
             note: 'Diese Geräte gibt es schon in Tapcrib. Sie bleiben, wie sie sind.',
-            empty: 'Keines dieser Geräte gibt es schon in Tapcrib.',
+            empty: 'Bisher ist keines dieser Geräte in Tapcrib.',
         },
         invalid: {
             label: 'Ungültig',
-            note: 'Diese Zeilen werden ausgelassen. Du kannst sie korrigieren und die Datei erneut importieren.',
+            note: 'Diese Zeilen werden übersprungen. Du kannst sie korrigieren und die Datei erneut importieren.',
             empty: 'Alle Zeilen sind lesbar.',
         },
         unusedColumns: 'Nicht importiert: {{columns}}',
@@ -83,28 +83,28 @@ export const itemImport: typeof english = {
         category_too_long: 'Die Kategorie hat mehr als 80 Zeichen.',
         serial_too_long: 'Die Seriennummer hat mehr als 80 Zeichen.',
         serial_rounded:
-            'Die Tabelle hat die Seriennummer gerundet. Importiere die ursprüngliche .xlsx-Datei oder gib die Nummer neu als Text ein.',
+            'Das Tabellenprogramm hat die Seriennummer gerundet. Importiere die ursprüngliche .xlsx-Datei oder gib die Nummer neu als Text ein.',
         site_name_too_long: 'Der Standort hat mehr als 80 Zeichen.',
         invalid_characters:
-            'Sie enthält ein unlesbares Zeichen. Gib es neu ein.',
+            'Die Zeile enthält ein unlesbares Zeichen. Gib den Text neu ein.',
         tag_invalid: 'Die Tag-UID muss aussehen wie 04 A2 3F 1B 6C 80 91.',
         tag_random: 'Diese Tag-UID ändert sich bei jedem Scan.',
         tag_repeated: 'Eine frühere Zeile hat dieselbe Tag-UID.',
         site_archived:
             'Der Standort ist archiviert. Stelle ihn in den Einstellungen wieder her.',
         extra_cells:
-            'Sie hat mehr Zellen als Überschriften. Setze Werte mit Komma oder Semikolon in Anführungszeichen.',
+            'Die Zeile hat mehr Zellen als Überschriften. Setze Werte mit Komma oder Semikolon in Anführungszeichen.',
         merged_cells:
-            'Sie hat verbundene Zellen. Trenne sie, wenn die Zeile ein Gerät ist.',
+            'Die Zeile hat verbundene Zellen. Trenne sie, falls dort ein Gerät steht.',
         unclosed_quote:
-            'Ein offenes Anführungszeichen verbindet sie mit den Zeilen darunter.',
-        repeated_header: 'Sie wiederholt die Überschriften.',
+            'Ein nicht geschlossenes Anführungszeichen verbindet die Zeile mit den folgenden.',
+        repeated_header: 'Die Zeile wiederholt die Überschriften.',
         total_row: 'Das ist eine Summe, kein Gerät.',
     },
     progress: {
         importing: 'Deine Liste wird importiert',
         syncing: 'Die neuen Geräte werden geladen',
-        hint: 'Eine lange Liste kann eine Minute dauern. Lass die App geöffnet.',
+        hint: 'Eine lange Liste kann eine Minute dauern. Lass die App offen.',
     },
     result: {
         created_zero: 'Die Liste ist schon importiert',
@@ -112,10 +112,11 @@ export const itemImport: typeof english = {
         created_other: '{{count, number}} Geräte importiert',
         existing_one: '{{count}} Gerät gab es schon.',
         existing_other: '{{count, number}} Geräte gab es schon.',
-        invalid_one: '{{count}} ungültige Zeile wurde ausgelassen.',
-        invalid_other: '{{count, number}} ungültige Zeilen wurden ausgelassen.',
-        untagged_one: '{{count}} Gerät hat noch keinen Tag',
-        untagged_other: '{{count, number}} Geräte haben noch keinen Tag',
+        invalid_one: '{{count}} ungültige Zeile wurde übersprungen.',
+        invalid_other:
+            '{{count, number}} ungültige Zeilen wurden übersprungen.',
+        untagged_one: '{{count}} Gerät ohne NFC-Tag',
+        untagged_other: '{{count, number}} Geräte ohne NFC-Tag',
         taggingHint: 'Geh sie durch und scanne jeweils einen Sticker.',
         startTagging: 'Jetzt taggen',
     },
