@@ -97,6 +97,10 @@ function listMaintenanceReports(
                 isFilterMatch(query.siteId, report.siteId) &&
                 isFilterMatch(query.state, report.state),
         )
-        .sort((left, right) => compareText(right.createdAt, left.createdAt))
+        .sort(
+            (left, right) =>
+                compareText(right.createdAt, left.createdAt) ||
+                compareText(right.id, left.id),
+        )
     return getPage(reports, query)
 }
