@@ -21,7 +21,7 @@ export interface DateFormat {
     /** Formats `date` with a date-fns `pattern` in the current language. */
     formatPattern: (date: Date, pattern: string) => string
     formatDate: (date: IsoDate, style?: DateStyle) => string
-    formatTime: (timestamp: IsoTimestamp) => string
+    formatTimeOfDay: (timestamp: IsoTimestamp) => string
     formatDateTime: (timestamp: IsoTimestamp) => string
 }
 
@@ -51,18 +51,18 @@ export function useDateFormat(): DateFormat {
         )
     }
 
-    function formatTime(timestamp: IsoTimestamp): string {
+    function formatTimeOfDay(timestamp: IsoTimestamp): string {
         return formatPattern(new Date(timestamp), 'HH:mm')
     }
 
     function formatDateTime(timestamp: IsoTimestamp): string {
-        return `${formatDate(formatIsoDate(new Date(timestamp)))}, ${formatTime(timestamp)}`
+        return `${formatDate(formatIsoDate(new Date(timestamp)))}, ${formatTimeOfDay(timestamp)}`
     }
 
     return {
         formatPattern,
         formatDate,
-        formatTime,
+        formatTimeOfDay,
         formatDateTime,
     }
 }

@@ -31,9 +31,9 @@ export function ChangeRow({
 }: ChangeRowProps): ReactNode {
     const { clock } = useServices()
     const isNarrow = useIsNarrow()
-    const { formatTime, formatDateTime } = useDateFormat()
+    const { formatTimeOfDay, formatDateTime } = useDateFormat()
     const isToday = isSameDay(at, clock.getNow())
-    const time = isToday ? formatTime(at) : formatDateTime(at)
+    const time = isToday ? formatTimeOfDay(at) : formatDateTime(at)
     const isTimeTrailing = isToday && !isNarrow
 
     return (

@@ -53,14 +53,14 @@ export function useSyncStatus(): SyncStatus {
 function useLastSyncText(): string | null {
     const { t } = useTranslation()
     const { clock } = useServices()
-    const { formatTime, formatDateTime } = useDateFormat()
+    const { formatTimeOfDay, formatDateTime } = useDateFormat()
     const syncedAt = useAppSelector((state) => state.sync.syncedAt)
 
     if (syncedAt === null) {
         return null
     }
     return isSameDay(syncedAt, clock.getNow())
-        ? t('sync.lastSyncToday', { time: formatTime(syncedAt) })
+        ? t('sync.lastSyncToday', { time: formatTimeOfDay(syncedAt) })
         : t('sync.lastSync', { time: formatDateTime(syncedAt) })
 }
 
