@@ -1,8 +1,7 @@
 import type { IsoTimestamp } from '@tapcrib/domain'
-import { isSameDay } from 'date-fns/isSameDay'
 import type { ReactNode } from 'react'
-import { useServices } from '../../context/ServicesContext'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
+import { useIsToday } from '../../hooks/useIsToday'
 import { useDateFormat } from '../../i18n/useDateFormat'
 import type { Tone } from '../../theme/theme'
 import { joinParts } from '../../utils/joinParts'
@@ -29,10 +28,9 @@ export function ChangeRow({
     details = [],
     at,
 }: ChangeRowProps): ReactNode {
-    const { clock } = useServices()
     const isNarrow = useIsNarrow()
     const { formatTimeOfDay, formatDateTime } = useDateFormat()
-    const isToday = isSameDay(at, clock.getNow())
+    const isToday = useIsToday(at)
     const time = isToday ? formatTimeOfDay(at) : formatDateTime(at)
     const isTimeTrailing = isToday && !isNarrow
 

@@ -1,7 +1,6 @@
-import { isSameDay } from 'date-fns/isSameDay'
 import { useTranslation } from 'react-i18next'
 import type { IconName } from '../../components/AppIcon'
-import { useServices } from '../../context/ServicesContext'
+import { useIsToday } from '../../hooks/useIsToday'
 import { useDateFormat } from '../../i18n/useDateFormat'
 import { useCountItemsQuery } from '../../store/endpoints/itemApi'
 import { useAppSelector } from '../../store/hooks'
@@ -52,14 +51,14 @@ export function useSyncStatus(): SyncStatus {
 
 function useLastSyncText(): string | null {
     const { t } = useTranslation()
-    const { clock } = useServices()
     const { formatTimeOfDay, formatDateTime } = useDateFormat()
     const syncedAt = useAppSelector((state) => state.sync.syncedAt)
+    const isToday = useIsToday(syncedAt)
 
     if (syncedAt === null) {
         return null
     }
-    return isSameDay(syncedAt, clock.getNow())
+    return isToday
         ? t('sync.lastSyncToday', { time: formatTimeOfDay(syncedAt) })
         : t('sync.lastSync', { time: formatDateTime(syncedAt) })
 }
