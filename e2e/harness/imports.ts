@@ -8,7 +8,11 @@ export async function chooseImportFile(
     content: string | Uint8Array<ArrayBuffer>,
     fileName = 'Tool list 2027.csv',
 ): Promise<void> {
-    await phone.controls.setNextDocument(fileName, content)
+    // Playwright transfers a plain `Uint8Array`, but not a `Buffer`.
+    await phone.controls.setNextDocument(
+        fileName,
+        typeof content === 'string' ? content : new Uint8Array(content),
+    )
     await phone.pressButton('Choose file')
 }
 
