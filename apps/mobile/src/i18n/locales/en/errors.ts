@@ -79,7 +79,7 @@ export const errors = {
         file_not_utf8:
             'The file’s text encoding is not supported. Save it as “CSV UTF-8” or .xlsx.',
         file_unreadable:
-            'The file cannot be read. Save it as “CSV UTF-8” or .xlsx, without a password.',
+            'The file cannot be read. Save it without a password as “CSV UTF-8” or .xlsx.',
         file_empty: 'The file has no rows to import.',
         too_many_rows:
             'The file has more than 20,000 rows. Split it into several files.',
