@@ -9,13 +9,22 @@ const LOSSY_NUMBERS = [
     '1234567890123456',
     '4711.10',
     '4711,10',
+    '(12)',
+]
+const DATES = [
     '12-3',
     '03/2019',
     '2019-03',
+    '1.2.19',
+    'MAR-12',
+    '12 Okt',
+    '3-Dec-19',
 ]
 const PLAIN_TEXTS = [
     '',
     'Drill A',
+    'Jan',
+    'Marker 12',
     '0',
     '1182',
     '0048-221',
@@ -25,7 +34,7 @@ const PLAIN_TEXTS = [
 ]
 
 describe('escapeCsvCell', () => {
-    it.each([...FORMULAS, ...LOSSY_NUMBERS])('escapes %j', (text) => {
+    it.each([...FORMULAS, ...LOSSY_NUMBERS, ...DATES])('escapes %j', (text) => {
         expect(escapeCsvCell(text)).toBe(`'${text}`)
     })
 
@@ -35,10 +44,14 @@ describe('escapeCsvCell', () => {
 })
 
 describe('unescapeCsvCell', () => {
-    it.each([...FORMULAS, ...LOSSY_NUMBERS, ...PLAIN_TEXTS, "'=1", "''007"])(
-        'restores %j',
-        (text) => {
-            expect(unescapeCsvCell(escapeCsvCell(text))).toBe(text)
-        },
-    )
+    it.each([
+        ...FORMULAS,
+        ...LOSSY_NUMBERS,
+        ...DATES,
+        ...PLAIN_TEXTS,
+        "'=1",
+        "''007",
+    ])('restores %j', (text) => {
+        expect(unescapeCsvCell(escapeCsvCell(text))).toBe(text)
+    })
 })
