@@ -7,7 +7,12 @@ import {
     StyleSheet,
     useWindowDimensions,
 } from 'react-native'
-import { Button, Dialog, useTheme } from 'react-native-paper'
+import {
+    Button,
+    Dialog,
+    Modal as PaperModal,
+    useTheme,
+} from 'react-native-paper'
 import type { DatePickerProps } from '../../system'
 import { getPickerDates } from './getPickerDates'
 
@@ -37,8 +42,21 @@ export function IosDatePicker({
     // A native Modal shows above a transparentModal route; the root Portal does not.
     return (
         <Modal transparent animationType="fade" onRequestClose={onDismiss}>
-            <Dialog visible onDismiss={onDismiss} style={[styles.dialog, size]}>
-                <Dialog.Title numberOfLines={1} adjustsFontSizeToFit>
+            <PaperModal
+                visible
+                overlayAccessibilityLabel={cancelLabel}
+                onDismiss={onDismiss}
+                contentContainerStyle={[
+                    styles.dialog,
+                    size,
+                    { backgroundColor: theme.colors.elevation.level3 },
+                ]}
+            >
+                <Dialog.Title
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    style={styles.title}
+                >
                     {dates.value.toLocaleDateString(language, {
                         weekday: 'short',
                         day: 'numeric',
@@ -78,14 +96,15 @@ export function IosDatePicker({
                         {confirmLabel}
                     </Button>
                 </Dialog.Actions>
-            </Dialog>
+            </PaperModal>
         </Modal>
     )
 }
 
 const styles = StyleSheet.create({
-    // The calendar needs a width of 320, which the default margins do not leave on small phones.
-    dialog: { alignSelf: 'center', marginHorizontal: 0 },
+    // The calendar needs a width of 320, which leaves no margin on small phones.
+    dialog: { alignSelf: 'center', borderRadius: 28 },
+    title: { marginTop: 24 },
     scrollArea: { paddingHorizontal: 0, marginBottom: 8 },
     calendar: { alignItems: 'center' },
     actions: { flexWrap: 'wrap', paddingHorizontal: 12, paddingBottom: 12 },
