@@ -152,6 +152,14 @@ describe('Inventory', () => {
         expect(taggingLink).not.toBeOnTheScreen()
     })
 
+    it('says when it was last loaded while offline', async () => {
+        const app = await openInventory()
+
+        await app.updateSettings({ isOnline: false })
+
+        expect(screen.getByText(/^Offline\. Last loaded/)).toBeVisible()
+    })
+
     it('starts a selection with a long press', async () => {
         const app = await openInventory()
 

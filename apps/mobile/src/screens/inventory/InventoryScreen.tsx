@@ -11,7 +11,6 @@ import { PageBlock } from '../../components/layout/PageBlock'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { TabScreen } from '../../components/layout/TabScreen'
 import { AfterFirstSync } from '../../components/sync/AfterFirstSync'
-import { WriteBlockedNotice } from '../../components/sync/WriteBlockedNotice'
 import { useMembership } from '../../context/MemberContext'
 import { useAndroidBack } from '../../hooks/useAndroidBack'
 import { useIsWriteBlocked } from '../../hooks/useIsWriteBlocked'
@@ -25,6 +24,7 @@ import { batchEnded, selectIsSelecting } from '../../store/slices/batch'
 import { BatchActionBar } from '../batch/BatchActionBar'
 import { EmptyInventory } from './EmptyInventory'
 import { InventoryChips } from './InventoryChips'
+import { InventoryOfflineNotice } from './InventoryOfflineNotice'
 import {
     InventorySiteSelector,
     useInventorySiteId,
@@ -68,7 +68,7 @@ export function InventoryScreen(): ReactNode {
     const listHeader = (
         <View style={styles.listHeader}>
             <PageBlock>
-                <WriteBlockedNotice />
+                <InventoryOfflineNotice />
                 <StatusSummary
                     counts={counts}
                     selectedStatus={filter.status}
