@@ -11,6 +11,7 @@ import { joinParts } from '../../utils/joinParts'
 import { AppText } from '../AppText'
 import { TextButton } from '../controls/TextButton'
 import { ItemRow } from './ItemRow'
+import { ItemTile } from './ItemTile'
 import { StatusBadge } from './StatusBadge'
 import { useDueText } from './useDueText'
 
@@ -55,6 +56,7 @@ export function HeldItemRow({ item }: HeldItemRowProps): ReactNode {
         <ItemRow
             item={item}
             subtitle={renderSubtitle()}
+            leading={!isNarrow && <ItemTile item={item} />}
             badge={isMissing ? <StatusBadge item={item} /> : null}
             onPress={() => {
                 openItem(item.id)

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useItemSearchQuery } from '../../hooks/useSearchQuery'
 import { SearchField } from '../controls/SearchField'
-import { InlineHint } from '../feedback/InlineHint'
+import { NoMatchesState } from '../feedback/NoMatchesState'
 import { ModalSheet } from '../layout/ModalSheet'
 import { PageBlock } from '../layout/PageBlock'
 import { ItemList } from './ItemList'
@@ -46,7 +46,13 @@ export function ItemSearchSheet({
                 <ItemList
                     filter={{ ...filter, search }}
                     header={header}
-                    emptyState={<InlineHint text={t('common.noMatches')} />}
+                    emptyState={
+                        <NoMatchesState
+                            title={t('inventory.noResults.title')}
+                            hint={t('scan.noResultsHint')}
+                            onSearchChange={setSearchText}
+                        />
+                    }
                     renderRow={renderRow}
                 />
             </View>

@@ -20,30 +20,36 @@ export function DetailHeading({
 }: DetailHeadingProps): ReactNode {
     const isNarrow = useIsNarrow()
 
+    // Beside the picture, a narrow screen would break an email address in the middle.
+    const subtitleText = subtitle ? (
+        <AppText variant="bodyMedium" tone="muted" selectable>
+            {subtitle}
+        </AppText>
+    ) : null
+
     return (
         <View style={styles.heading}>
-            {picture}
-            <View style={styles.texts}>
-                <AppText
-                    variant={isNarrow ? 'titleLarge' : 'headlineSmall'}
-                    role="heading"
-                    maxFontSizeMultiplier={1.3}
-                >
-                    {title}
-                </AppText>
-                {subtitle ? (
-                    <AppText variant="bodyMedium" tone="muted" selectable>
-                        {subtitle}
+            <View style={styles.row}>
+                {picture}
+                <View style={styles.texts}>
+                    <AppText
+                        variant={isNarrow ? 'titleLarge' : 'headlineSmall'}
+                        role="heading"
+                        maxFontSizeMultiplier={1.3}
+                    >
+                        {title}
                     </AppText>
-                ) : null}
+                    {!isNarrow && subtitleText}
+                </View>
             </View>
+            {isNarrow && subtitleText}
         </View>
     )
 }
 
 const styles = StyleSheet.create({
-    heading: {
-        paddingBottom: 8,
+    heading: { paddingBottom: 8, gap: 8 },
+    row: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: 16,
