@@ -85,12 +85,12 @@ test('a long list of long names', async ({ organisation, startPhone }) => {
     await selectOption(phone, siteName)
     await captureScreen(phone, 'long-names')
 
-    await phone.getByText(/ 100$/).hover()
-    await expect(async () => {
-        await phone.page.mouse.wheel(0, 10_000)
-        await expect(phone.getByRole('button', 'Retry')).toBeInViewport({
-            timeout: 500,
-        })
-    }).toPass()
-    await captureScreen(phone, 'next-page-failed')
+    const retryButton = phone.getByRole('button', /^(Retry|Erneut versuchen)$/)
+    await captureScreen(phone, 'next-page-failed', () =>
+        expect(async () => {
+            await phone.page.mouse.move(100, 400)
+            await phone.page.mouse.wheel(0, 10_000)
+            await expect(retryButton).toBeInViewport({ ratio: 1, timeout: 500 })
+        }).toPass(),
+    )
 })

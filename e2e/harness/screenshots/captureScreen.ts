@@ -14,40 +14,32 @@ const FRAME_INTERVAL_MS = 80
 /** A progress indicator never stops moving. */
 const MAX_FRAME_COUNT = 6
 
-/** Saves the current screen in each variant. The spec file's name is the area. */
-export function captureScreen(phone: Phone, name: string): Promise<void> {
-    return captureVariants(phone, name, () => clearHover(phone))
-}
-
 /** Opens the overflow menu in each variant, because it closes when the window's dimensions change. */
 export function captureMenu(phone: Phone, name: string): Promise<void> {
-    return captureVariants(phone, name, async () => {
+    return captureScreen(phone, name, async () => {
         const menuItem = phone.getByRole('menuitem').first()
         await phone.page.keyboard.press('Escape')
         await menuItem.waitFor({ state: 'hidden' })
         await phone.pressButton(/^(More actions|Weitere Aktionen)$/)
         await expect(menuItem).toBeFocused()
         await menuItem.blur()
-        await clearHover(phone)
     })
 }
 
-/** A phone has no hover state. */
-function clearHover({ page }: Phone): Promise<void> {
-    return page.mouse.move(-1, -1)
-}
-
-async function captureVariants(
+/** Saves the current screen in each variant, after `prepareScreen`. The spec file's name is the area. */
+export async function captureScreen(
     phone: Phone,
     name: string,
-    prepareScreen: () => Promise<void>,
+    prepareScreen?: () => Promise<void>,
 ): Promise<void> {
     const { file, annotations } = test.info()
     const area = path.basename(file, '.spec.ts')
 
     for (const [variant, applyVariant] of getSelectedVariants()) {
         const revertVariant = await applyVariant(phone)
-        await prepareScreen()
+        await prepareScreen?.()
+        // A phone has no hover state.
+        await phone.page.mouse.move(-1, -1)
         const image = await captureStableFrame(phone)
         await revertVariant()
 
