@@ -23,7 +23,7 @@ export function FormScreen<Values extends FieldValues>({
     title,
     intro,
     submitLabel,
-    form: { control, task, submitForm },
+    form: { control, task, failure, submitForm },
     children,
 }: FormScreenProps<Values>): ReactNode {
     const { isDirty } = useFormState({ control })
@@ -32,7 +32,7 @@ export function FormScreen<Values extends FieldValues>({
         <Screen
             header={<ScreenHeader title={title} />}
             footer={
-                <ActionBar notice={<FailureNotice failure={task.failure} />}>
+                <ActionBar notice={<FailureNotice failure={failure} />}>
                     <ActionButton
                         label={submitLabel}
                         isBusy={task.isRunning}

@@ -51,6 +51,12 @@ export function FormTextField<Values extends FieldValues, Output>({
         if (errorType === 'max' && maxLength !== undefined) {
             return t('errors.tooLong', { count: maxLength })
         }
+        if (
+            errorType === 'invite_not_valid' ||
+            errorType === 'site_name_used'
+        ) {
+            return t(`errors.reasons.${errorType}`)
+        }
         return errorType === 'characters'
             ? t('errors.badCharacters')
             : (invalidMessage ?? t('errors.required'))

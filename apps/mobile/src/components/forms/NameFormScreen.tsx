@@ -39,6 +39,7 @@ export function NameFormScreen({
     const form = useRequestForm({
         resolver: yupResolver(schema),
         defaultValues: { name: initialName },
+        fieldByReason: { site_name_used: 'name' },
         sendRequest: async ({ name }) => {
             await onSave(name)
             dispatch(snackbarShown(t('settings.nameSaved', { name })))
@@ -63,7 +64,7 @@ export function NameFormScreen({
                 enterKeyHint="done"
                 onSubmitEditing={form.submitForm}
             />
-            {!form.task.failure && <RequestNotice />}
+            {!form.failure && <RequestNotice />}
         </FormScreen>
     )
 }

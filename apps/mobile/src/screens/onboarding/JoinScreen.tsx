@@ -23,6 +23,7 @@ export function JoinScreen(): ReactNode {
     const form = useRequestForm({
         resolver: yupResolver(formSchema),
         defaultValues: { code: '', displayName: '' },
+        fieldByReason: { invite_not_valid: 'code' },
         sendRequest: (input) => dispatch(redeemInvite(input)),
     })
 

@@ -49,6 +49,15 @@ it('explains an unknown code', async () => {
     expect(screen.getByText(/This invite code is not valid/)).toBeVisible()
 })
 
+it('removes the refusal when the code is edited', async () => {
+    const { app, code } = await renderInvitedUser()
+    await submitCode(app, 'ZZZZ-ZZZZ')
+
+    await app.fillField('Invite code', code)
+
+    expect(screen.queryByText(/This invite code is not valid/)).toBeNull()
+})
+
 it('joins on the retry after a lost response', async () => {
     const { app, server, code } = await renderInvitedUser()
     server.failRequests('POST /invites/redeem', 'lost_response', { count: 1 })
