@@ -16,8 +16,16 @@ test('the item export', async ({ demo, startPhone }) => {
 test('nothing to export', async ({ organisation, startPhone }) => {
     const phone = await startPhone(organisation.owner)
     await phone.openRoute('/export')
-    await expect(phone.getByText('0 items')).toBeVisible()
+    await expect(phone.getByText('Nothing to export yet')).toBeVisible()
     await captureScreen(phone, 'items-empty')
+})
+
+test('loading', async ({ organisation, createPhone }) => {
+    const phone = await createPhone(organisation.owner)
+    await phone.network.holdRequests('GET /sync')
+    await phone.startApp('/export')
+    await expect(phone.getByRole('progressbar')).toBeVisible()
+    await captureScreen(phone, 'items-loading')
 })
 
 test('progress and failure', async ({ organisation, startPhone }) => {

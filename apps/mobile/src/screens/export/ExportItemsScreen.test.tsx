@@ -1,6 +1,7 @@
 import { MAX_PAGE_SIZE } from '@tapcrib/domain'
 import { screen } from '@testing-library/react-native'
-import { advanceTime, createTeam, renderApp } from '../../test/renderApp'
+import { router } from 'expo-router'
+import { createTeam, renderApp } from '../../test/renderApp'
 import { listSharedRows } from '../../test/listSharedRows'
 
 const STORAGE_OFF = { preferences: { isOfflineStorageOn: false } }
@@ -32,8 +33,7 @@ it('exports only the chosen site', async () => {
     team.addItem({ name: 'Saw B', siteId: site.id })
     const app = await openExport(team)
     await app.pressButton('Site: All sites')
-    await app.user.press(screen.getByRole('radio', { name: 'Mill Lane' }))
-    await advanceTime()
+    await app.selectOption('Mill Lane')
 
     await app.pressButton('Export CSV')
 
@@ -68,6 +68,17 @@ it('exports the cached items while offline', async () => {
     await app.pressButton('Export CSV')
 
     expect(listSharedRows(app)).toMatchObject([{ Name: 'Drill A' }])
+})
+
+it('needs a connection with offline storage off', async () => {
+    const team = createTeam()
+    team.addItem()
+    const app = await openExport(team, STORAGE_OFF)
+
+    await app.updateSettings({ isOnline: false })
+
+    expect(screen.getByText(/This needs a connection/)).toBeVisible()
+    expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled()
 })
 
 it('starts a German file with the headers that the import recognises', async () => {
@@ -113,8 +124,25 @@ it('shares the file when Retry follows a failure', async () => {
     expect(listSharedRows(app)).toMatchObject([{ Name: 'Drill A' }])
 })
 
-it('disables the export without items', async () => {
-    await openExport(createTeam())
+it('leads to Inventory if the organisation has no items', async () => {
+    const team = createTeam()
+    const app = await renderApp(team, { member: team.officeWorker })
+    await app.runControl(() => router.navigate('/export'))
+
+    await app.pressButton('Open Inventory')
+
+    expect(app.getPathname()).toBe('/inventory')
+    expect(router.canDismiss()).toBe(false)
+})
+
+it('disables the export of a site without items', async () => {
+    const team = createTeam()
+    team.addItem()
+    team.server.addSite(team.owner, 'Mill Lane')
+    const app = await openExport(team)
+
+    await app.pressButton('Site: All sites')
+    await app.selectOption('Mill Lane')
 
     expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled()
 })

@@ -8,8 +8,10 @@ import { ActionButton } from '../../components/controls/ActionButton'
 import { buildItemColumns } from '../../components/export/columns'
 import { ExportDialog } from '../../components/export/ExportDialog'
 import { useCsvExport } from '../../components/export/useCsvExport'
+import { MessageState } from '../../components/feedback/MessageState'
 import { Notice } from '../../components/feedback/Notice'
 import { QueryContent } from '../../components/feedback/QueryContent'
+import { RequestNotice } from '../../components/feedback/RequestNotice'
 import { SelectField } from '../../components/forms/SelectField'
 import { STATUS_STYLES } from '../../components/items/StatusBadge'
 import { toSiteOptions } from '../../components/items/toSiteOptions'
@@ -22,11 +24,13 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { TonalCard } from '../../components/layout/TonalCard'
 import { AfterFirstSync } from '../../components/sync/AfterFirstSync'
 import { useMembership } from '../../context/MemberContext'
+import { useIsOffline } from '../../hooks/useIsOffline'
 import { useCountItemsQuery } from '../../store/endpoints/itemApi'
 import { useAppSelector } from '../../store/hooks'
 import { createItemLoader } from '../../store/thunks/csvExport'
 import { PAGE_MARGIN } from '../../theme/theme'
 import { sumItemCounts } from '../../utils/sumItemCounts'
+import { OpenInventoryButton } from '../inventory/OpenInventoryButton'
 
 export function ExportItemsScreen(): ReactNode {
     const { t } = useTranslation()
@@ -35,8 +39,11 @@ export function ExportItemsScreen(): ReactNode {
     const [siteId, setSiteId] = useState<string>()
     const countsQuery = useCountItemsQuery({ siteId })
     const counts = countsQuery.currentData
-    const isCacheOffline = useAppSelector(
-        (state) => !state.sync.isOnline && state.preferences.isOfflineStorageOn,
+    const itemCount = counts && sumItemCounts(counts)
+    const isInventoryEmpty = siteId === undefined && itemCount === 0
+    const isOffline = useIsOffline()
+    const isStorageOn = useAppSelector(
+        (state) => state.preferences.isOfflineStorageOn,
     )
 
     const form = (
@@ -57,40 +64,56 @@ export function ExportItemsScreen(): ReactNode {
                 onChange={setSiteId}
             />
             <FileSummary counts={counts} />
-            {isCacheOffline && (
-                <Notice
-                    tone="neutral"
-                    icon="cloud-off-outline"
-                    title={t('common.offline')}
-                    text={t('csvExport.items.offline')}
-                />
-            )}
         </ScrollView>
+    )
+
+    const emptyState = (
+        <MessageState
+            icon="file-table-outline"
+            title={t('csvExport.items.noItems.title')}
+            hint={t('csvExport.items.noItems.hint')}
+        >
+            <OpenInventoryButton />
+        </MessageState>
+    )
+    const footer = (
+        <ActionBar
+            notice={
+                isOffline && isStorageOn ? (
+                    <Notice
+                        tone="neutral"
+                        icon="cloud-off-outline"
+                        title={t('common.offline')}
+                        text={t('csvExport.items.offline')}
+                    />
+                ) : (
+                    <RequestNotice />
+                )
+            }
+        >
+            <ActionButton
+                icon="share-variant-outline"
+                label={t('csvExport.action')}
+                isDisabled={!itemCount || (isOffline && !isStorageOn)}
+                onPress={() =>
+                    csvExport.startExport({
+                        title: t('navigation.inventory'),
+                        buildColumns: buildItemColumns,
+                        loadPage: createItemLoader(siteId),
+                    })
+                }
+            />
+        </ActionBar>
     )
 
     return (
         <Screen
             header={<ScreenHeader title={t('navigation.exportItems')} />}
-            footer={
-                <ActionBar>
-                    <ActionButton
-                        icon="share-variant-outline"
-                        label={t('csvExport.action')}
-                        isDisabled={!counts || sumItemCounts(counts) === 0}
-                        onPress={() =>
-                            csvExport.startExport({
-                                title: t('navigation.inventory'),
-                                buildColumns: buildItemColumns,
-                                loadPage: createItemLoader(siteId),
-                            })
-                        }
-                    />
-                </ActionBar>
-            }
+            footer={!isInventoryEmpty && footer}
         >
             <AfterFirstSync>
                 <QueryContent query={countsQuery} skeleton={form}>
-                    {() => form}
+                    {() => (isInventoryEmpty ? emptyState : form)}
                 </QueryContent>
             </AfterFirstSync>
             <ExportDialog csvExport={csvExport} />

@@ -1,7 +1,7 @@
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/controls/ActionButton'
+import { openTab } from '../../utils/openTab'
 
 export function OpenInventoryButton(): ReactNode {
     const { t } = useTranslation()
@@ -10,7 +10,7 @@ export function OpenInventoryButton(): ReactNode {
         <ActionButton
             label={t('inventory.myTools.openInventory')}
             onPress={() => {
-                router.navigate('/inventory')
+                openTab('/inventory')
             }}
         />
     )

@@ -1,7 +1,7 @@
-import { router } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '../../context/ServicesContext'
+import { openTab } from '../../utils/openTab'
 import { useReminderSchedule } from '../reminders/useReminderSchedule'
 import { TagLinkHandler } from './TagLinkHandler'
 
@@ -25,12 +25,4 @@ export function LaunchHandler(): ReactNode {
     useEffect(() => notifications.onOpen(openTab), [notifications])
 
     return <TagLinkHandler />
-}
-
-function openTab(href: string): void {
-    if (router.canDismiss()) {
-        router.dismissTo(href)
-    } else {
-        router.navigate(href)
-    }
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { MessageState } from '../../components/feedback/MessageState'
+import { OpenInventoryButton } from '../inventory/OpenInventoryButton'
 
 interface EmptyReportProps {
     readonly type: ReportType
@@ -28,12 +29,14 @@ export function EmptyReport({
             title={t(`reports.emptyTitles.${type}`)}
             hint={isFiltered ? t('reports.filteredHint') : unfilteredHint}
         >
-            {isFiltered && (
+            {isFiltered ? (
                 <ActionButton
                     variant="tonal"
                     label={t('common.clearFilters')}
                     onPress={onClearFilters}
                 />
+            ) : (
+                <OpenInventoryButton />
             )}
         </MessageState>
     )

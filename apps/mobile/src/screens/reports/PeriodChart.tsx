@@ -76,8 +76,9 @@ export function PeriodChart({ buckets, unit }: PeriodChartProps): ReactNode {
                 yTickCount={TICK_COUNT}
                 showHorizontalGridLines={hasAxis}
                 // The library reserves the width of these labels even if they are hidden.
+                // The label of 0 would touch the first date.
                 formatYLabel={(count) =>
-                    hasAxis ? count.toLocaleString(language) : ''
+                    hasAxis && count > 0 ? count.toLocaleString(language) : ''
                 }
                 formatXLabel={(date) =>
                     formatPattern(parseIsoDate(String(date)), datePattern)

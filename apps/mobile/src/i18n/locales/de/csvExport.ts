@@ -13,6 +13,10 @@ export const csvExport: typeof english = {
         intro: 'Eine Zeile pro Gerät, mit Kategorie, Seriennummer, Standort, NFC-Tag, Status, Person und Frist.',
         format: 'CSV-Datei für Excel und andere Tabellenprogramme',
         empty: 'Hier gibt es noch nichts zu exportieren',
+        noItems: {
+            title: 'Noch nichts zu exportieren',
+            hint: 'Sobald dein Team Geräte angelegt hat, kannst du sie hier als Tabelle exportieren.',
+        },
         offline:
             'Die Datei enthält die Geräte so, wie sie auf diesem Handy gespeichert sind.',
     },

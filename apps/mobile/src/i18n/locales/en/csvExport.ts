@@ -11,6 +11,10 @@ export const csvExport = {
         intro: 'One row for each item, with its category, serial number, site, tag, status, holder and due date.',
         format: 'CSV file for Excel and other spreadsheets',
         empty: 'There is nothing to export here yet',
+        noItems: {
+            title: 'Nothing to export yet',
+            hint: 'Once your team has added items, you can export them here as a spreadsheet.',
+        },
         offline:
             'The file will have the items as they are saved on this phone.',
     },
