@@ -69,6 +69,7 @@ export function EventRow({
     return (
         <ListRow
             title={isLog ? title : shortTitle}
+            hasFullTitle
             subtitle={subtitle}
             detail={
                 <>

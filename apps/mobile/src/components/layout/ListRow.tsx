@@ -11,6 +11,8 @@ export interface ListRowProps {
     readonly title: string
     readonly titleVariant?: 'titleMedium' | 'bodyLarge'
     readonly titleTone?: TextTone
+    /** Removes the line limit of `title`. */
+    readonly hasFullTitle?: boolean
     readonly subtitle?: ReactNode
     /** Shown below the subtitle. */
     readonly detail?: ReactNode
@@ -30,6 +32,7 @@ export function ListRow({
     title,
     titleVariant = 'bodyLarge',
     titleTone,
+    hasFullTitle,
     subtitle,
     detail,
     leading,
@@ -73,7 +76,9 @@ export function ListRow({
                         <AppText
                             variant={titleVariant}
                             tone={titleTone}
-                            numberOfLines={maxLineCount}
+                            numberOfLines={
+                                hasFullTitle ? undefined : maxLineCount
+                            }
                             style={styles.title}
                         >
                             {title}
