@@ -14,11 +14,14 @@ import { ItemFilterChip } from './ItemFilterChip'
 
 interface AuditFilterChipsProps {
     readonly filter: EventFilter
+    /** Keeps a filter that a link has set within the visible part of the row. */
+    readonly isItemFirst: boolean
     readonly onChange: (filter: EventFilter) => void
 }
 
 export function AuditFilterChips({
     filter,
+    isItemFirst,
     onChange,
 }: AuditFilterChipsProps): ReactNode {
     const { t } = useTranslation()
@@ -32,14 +35,18 @@ export function AuditFilterChips({
         onChange({ ...filter, ...changes })
     }
 
+    const itemChip = (
+        <ItemFilterChip
+            itemId={filter.itemId}
+            onChange={(itemId) => {
+                updateFilter({ itemId })
+            }}
+        />
+    )
+
     return (
         <ChipRow>
-            <ItemFilterChip
-                itemId={filter.itemId}
-                onChange={(itemId) => {
-                    updateFilter({ itemId })
-                }}
-            />
+            {isItemFirst && itemChip}
             <SelectChip
                 label={t('audit.type')}
                 allLabel={t('audit.allTypes')}
@@ -89,6 +96,7 @@ export function AuditFilterChips({
                     })
                 }}
             />
+            {!isItemFirst && itemChip}
         </ChipRow>
     )
 }

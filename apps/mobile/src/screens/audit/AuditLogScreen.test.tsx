@@ -72,6 +72,15 @@ describe('filters', () => {
         expect(screen.getByText(/ created$/)).toHaveTextContent('Saw B created')
     })
 
+    it('ignores a malformed item id in the link', async () => {
+        const team = createTeam()
+        team.addItem()
+
+        await openLog(team, { url: '/audit-log?itemId=abc' })
+
+        expect(screen.getByText('Drill A created')).toBeVisible()
+    })
+
     it('clears a search without results', async () => {
         const team = createTeam()
         team.addItem()

@@ -1,25 +1,26 @@
-import { hasPermission, type EventFilter } from '@tapcrib/domain'
+import {
+    hasPermission,
+    idField,
+    parseInput,
+    type EventFilter,
+} from '@tapcrib/domain'
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { ActionButton } from '../../components/controls/ActionButton'
-import { IconAction } from '../../components/controls/IconAction'
-import { SearchField } from '../../components/controls/SearchField'
 import { FailureState } from '../../components/feedback/FailureState'
-import { MessageState } from '../../components/feedback/MessageState'
 import { Notice } from '../../components/feedback/Notice'
 import { SkeletonRows } from '../../components/feedback/Skeleton'
 import { PageBlock } from '../../components/layout/PageBlock'
 import { Screen } from '../../components/layout/Screen'
-import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { StoredDataNotice } from '../../components/sync/StoredDataNotice'
 import { useMembership } from '../../context/MemberContext'
-import { useAndroidBack } from '../../hooks/useAndroidBack'
 import { useServerSearchQuery } from '../../hooks/useSearchQuery'
 import { useListEventsInfiniteQuery } from '../../store/endpoints/eventApi'
 import { useListPendingEventsQuery } from '../../store/endpoints/itemApi'
 import { AuditFilterChips } from './AuditFilterChips'
+import { AuditLogHeader } from './AuditLogHeader'
+import { EmptyLog } from './EmptyLog'
 import { EventList } from './EventList'
 import { ExportAuditLogAction } from './ExportAuditLogAction'
 import { mergeWaitingEvents } from './mergeWaitingEvents'
@@ -28,8 +29,9 @@ export function AuditLogScreen(): ReactNode {
     const { t } = useTranslation()
     const membership = useMembership()
     const params = useLocalSearchParams<{ itemId?: string }>()
+    const linkedItem = parseInput(idField.required(), params.itemId)
     const [chipFilter, setChipFilter] = useState<EventFilter>({
-        itemId: params.itemId,
+        itemId: linkedItem.isValid ? linkedItem.value : undefined,
     })
     // Null while the search field is hidden.
     const [searchText, setSearchText] = useState<string | null>(null)
@@ -46,10 +48,6 @@ export function AuditLogScreen(): ReactNode {
         filter,
         membership,
     )
-
-    useAndroidBack(searchText !== null, () => {
-        setSearchText(null)
-    })
 
     function clearFilters(): void {
         setChipFilter({})
@@ -100,73 +98,29 @@ export function AuditLogScreen(): ReactNode {
         <Screen
             hasSearch
             header={
-                <ScreenHeader title={t('navigation.auditLog')}>
-                    <IconAction
-                        icon={searchText === null ? 'magnify' : 'close'}
-                        label={t(
-                            searchText === null
-                                ? 'common.search'
-                                : 'audit.closeSearch',
-                        )}
-                        onPress={() => {
-                            setSearchText(searchText === null ? '' : null)
-                        }}
-                    />
+                <AuditLogHeader
+                    searchText={searchText}
+                    onSearchChange={setSearchText}
+                >
                     {hasPermission(membership.member, 'runReports') && (
                         <ExportAuditLogAction
                             filter={filter}
                             isDisabled={events.length === 0}
                         />
                     )}
-                </ScreenHeader>
+                </AuditLogHeader>
             }
         >
-            {searchText !== null && (
-                <PageBlock style={styles.search}>
-                    <SearchField
-                        placeholder={t('audit.search')}
-                        value={searchText}
-                        autoFocus
-                        onChange={setSearchText}
-                    />
-                </PageBlock>
-            )}
-            <AuditFilterChips filter={chipFilter} onChange={setChipFilter} />
+            <AuditFilterChips
+                filter={chipFilter}
+                isItemFirst={linkedItem.isValid}
+                onChange={setChipFilter}
+            />
             {renderContent()}
         </Screen>
     )
 }
 
-interface EmptyLogProps {
-    readonly isFiltered: boolean
-    readonly onClearFilters: () => void
-}
-
-function EmptyLog({ isFiltered, onClearFilters }: EmptyLogProps): ReactNode {
-    const { t } = useTranslation()
-
-    return isFiltered ? (
-        <MessageState
-            icon="magnify-close"
-            title={t('audit.noResults.title')}
-            hint={t('audit.noResults.hint')}
-        >
-            <ActionButton
-                variant="tonal"
-                label={t('common.clearFilters')}
-                onPress={onClearFilters}
-            />
-        </MessageState>
-    ) : (
-        <MessageState
-            icon="history"
-            title={t('audit.empty.title')}
-            hint={t('audit.empty.hint')}
-        />
-    )
-}
-
 const styles = StyleSheet.create({
-    search: { paddingVertical: 4 },
     notice: { paddingVertical: 8 },
 })

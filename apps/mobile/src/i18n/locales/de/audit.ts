@@ -2,7 +2,6 @@ import type { audit as english } from '../en/audit'
 
 export const audit: typeof english = {
     search: 'Gerät oder Person',
-    closeSearch: 'Suche schließen',
     item: 'Gerät',
     allItems: 'Alle Geräte',
     type: 'Art',

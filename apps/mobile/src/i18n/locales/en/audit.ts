@@ -1,6 +1,5 @@
 export const audit = {
     search: 'Item or person',
-    closeSearch: 'Close search',
     item: 'Item',
     allItems: 'All items',
     type: 'Type',
