@@ -81,6 +81,16 @@ describe('code entry', () => {
         expect(screen.getByText('Code not valid')).toBeVisible()
     })
 
+    it('does not offer to send a refused code again', async () => {
+        const team = createTeam()
+        const app = await requestCode(team)
+        team.server.failRequests('POST /auth/verify', { code: 'unauthorized' })
+
+        await app.fillField('Sign-in code', '123456')
+
+        expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled()
+    })
+
     it('starts a new code when a digit is typed after a refused one', async () => {
         const team = createTeam()
         const app = await requestCode(team)

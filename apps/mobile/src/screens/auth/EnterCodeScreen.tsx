@@ -5,6 +5,7 @@ import {
 import { Redirect, useLocalSearchParams } from 'expo-router'
 import { useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { TextButton } from '../../components/controls/TextButton'
@@ -93,7 +94,9 @@ export function EnterCodeScreen(): ReactNode {
                         label={t(
                             verifyFailure ? 'common.retry' : 'auth.signIn',
                         )}
-                        isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+                        isDisabled={
+                            code.length < SIGN_IN_CODE_LENGTH || isCodeInvalid
+                        }
                         isBusy={verifyTask.isRunning}
                         onPress={() => submitCode(code)}
                     />
@@ -114,14 +117,14 @@ export function EnterCodeScreen(): ReactNode {
                     onChange={handleCodeChange}
                 />
                 {isCodeInvalid && (
-                    <AppText
-                        variant="titleSmall"
-                        tone="danger"
-                        role="alert"
-                        aria-live="polite"
-                    >
-                        {t('auth.codeInvalid')}
-                    </AppText>
+                    <View role="alert" aria-live="polite">
+                        <AppText variant="titleSmall" tone="danger">
+                            {t('auth.codeInvalid')}
+                        </AppText>
+                        <AppText variant="bodyMedium" tone="muted">
+                            {t('auth.codeInvalidHint')}
+                        </AppText>
+                    </View>
                 )}
                 {remainingSeconds > 0 ? (
                     <InlineHint

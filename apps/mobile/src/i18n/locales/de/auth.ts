@@ -13,6 +13,7 @@ export const auth: typeof english = {
     codeText:
         'Gib den Code ein, den wir an {{email}} geschickt haben. Er gilt {{minutes}} Minuten.',
     codeInvalid: 'Code ungültig',
+    codeInvalidHint: 'Gib den Code aus der neuesten E-Mail ein.',
     resend: 'Neuen Code senden',
     resendIn: 'Neuer Code in {{seconds}} s',
     codeResent: 'Ein neuer Code ist unterwegs.',

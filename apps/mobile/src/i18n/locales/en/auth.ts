@@ -11,6 +11,7 @@ export const auth = {
     codeText:
         'Enter the code that we sent to {{email}}. It is valid for {{minutes}} minutes.',
     codeInvalid: 'Code not valid',
+    codeInvalidHint: 'Type the code from the newest email.',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{seconds}} s',
     codeResent: 'A new code is on its way.',
