@@ -6,6 +6,7 @@ import {
 } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { SelectField } from '../../components/forms/SelectField'
 import { PageBlock } from '../../components/layout/PageBlock'
@@ -71,7 +72,9 @@ export function ColumnFields({
     return (
         <>
             <SectionHeader title={t('itemImport.columns.mapping')} />
-            <PageBlock>{IMPORT_FIELDS.map(renderField)}</PageBlock>
+            <PageBlock style={styles.fields}>
+                {IMPORT_FIELDS.map(renderField)}
+            </PageBlock>
             {unusedLabels.length > 0 && (
                 <>
                     <SectionHeader title={t('itemImport.columns.unused')} />
@@ -85,3 +88,7 @@ export function ColumnFields({
         </>
     )
 }
+
+const styles = StyleSheet.create({
+    fields: { paddingTop: 8 },
+})

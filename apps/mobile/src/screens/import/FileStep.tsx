@@ -31,7 +31,11 @@ export function FileStep({ flow }: FileStepProps): ReactNode {
                 <RequestBar
                     task={flow.task}
                     icon="folder-open-outline"
-                    label={t('itemImport.file.choose')}
+                    label={t(
+                        flow.task.isRunning
+                            ? 'itemImport.file.reading'
+                            : 'itemImport.file.choose',
+                    )}
                     onPress={flow.chooseFile}
                 />
             }

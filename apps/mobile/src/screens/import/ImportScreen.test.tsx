@@ -254,6 +254,30 @@ describe('navigation during the review', () => {
     })
 })
 
+describe('an import whose screen was closed', () => {
+    async function closeDuringImport({ team, app }) {
+        const resumeRequests = team.server.pauseRequests('POST /imports')
+        await app.pressButton('Import 1 item')
+        await app.pressButton('Close')
+        await app.runControl(resumeRequests)
+    }
+
+    it('reports its result', async () => {
+        await closeDuringImport(await openReview())
+
+        expect(screen.getByText('1 item imported')).toBeOnTheScreen()
+    })
+
+    it('reports its failure', async () => {
+        const { team, app } = await openReview()
+        team.server.failRequests('POST /imports', { code: 'unavailable' })
+
+        await closeDuringImport({ team, app })
+
+        expect(screen.getByText(/^The import failed/)).toBeOnTheScreen()
+    })
+})
+
 describe('the result', () => {
     it('leads to tagging the imported items', async () => {
         const { app } = await openReview()

@@ -6,7 +6,6 @@ import { IconCircle } from '../../components/layout/IconCircle'
 import { ListRow } from '../../components/layout/ListRow'
 import { ModalSheet } from '../../components/layout/ModalSheet'
 import { useDisclosure } from '../../hooks/useDisclosure'
-import { joinParts } from '../../utils/joinParts'
 
 const MAX_INLINE_NAME_COUNT = 3
 
@@ -18,6 +17,7 @@ interface NewSitesNoticeProps {
 export function NewSitesNotice({ siteNames }: NewSitesNoticeProps): ReactNode {
     const { t } = useTranslation()
     const sheet = useDisclosure()
+    const inlineNames = siteNames.slice(0, MAX_INLINE_NAME_COUNT).join(', ')
     const hasMore = siteNames.length > MAX_INLINE_NAME_COUNT
 
     return (
@@ -28,10 +28,7 @@ export function NewSitesNotice({ siteNames }: NewSitesNoticeProps): ReactNode {
                 title={t('itemImport.review.newSiteCount', {
                     count: siteNames.length,
                 })}
-                text={joinParts([
-                    ...siteNames.slice(0, MAX_INLINE_NAME_COUNT),
-                    hasMore && `+${siteNames.length - MAX_INLINE_NAME_COUNT}`,
-                ])}
+                text={hasMore ? `${inlineNames}…` : inlineNames}
                 onPress={hasMore ? sheet.onOpen : undefined}
             />
             {sheet.isOpen && (

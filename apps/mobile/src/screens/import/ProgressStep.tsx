@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator } from 'react-native-paper'
+import { StyleSheet, View } from 'react-native'
+import { ProgressBar } from 'react-native-paper'
 import { MessageState } from '../../components/feedback/MessageState'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 
 const PHASE_ICONS = {
     importing: 'cloud-upload-outline',
@@ -18,6 +20,8 @@ export function ProgressStep({ phase }: ProgressStepProps): ReactNode {
     const { t } = useTranslation()
     const title = t(`itemImport.progress.${phase}`)
 
+    useAnnouncement(title)
+
     return (
         <Screen header={<ScreenHeader navigation="close" />}>
             <MessageState
@@ -25,8 +29,18 @@ export function ProgressStep({ phase }: ProgressStepProps): ReactNode {
                 title={title}
                 hint={t('itemImport.progress.hint')}
             >
-                <ActivityIndicator size={32} aria-label={title} />
+                <View>
+                    <ProgressBar
+                        indeterminate
+                        aria-label={title}
+                        style={styles.bar}
+                    />
+                </View>
             </MessageState>
         </Screen>
     )
 }
+
+const styles = StyleSheet.create({
+    bar: { borderRadius: 2 },
+})

@@ -8,6 +8,7 @@ import { Notice } from '../../components/feedback/Notice'
 import { ActionBar } from '../../components/layout/ActionBar'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useCountItemsQuery } from '../../store/endpoints/itemApi'
 
 interface ResultStepProps {
@@ -19,6 +20,7 @@ export function ResultStep({ result }: ResultStepProps): ReactNode {
     const untaggedCount = useCountItemsQuery({}).data?.untagged ?? 0
     const hasUntaggedItems = untaggedCount > 0
     const { createdCount, existingCount, invalidCount } = result
+    const title = t('itemImport.result.created', { count: createdCount })
     const hint = [
         existingCount > 0 &&
             t('itemImport.result.existing', { count: existingCount }),
@@ -27,6 +29,8 @@ export function ResultStep({ result }: ResultStepProps): ReactNode {
     ]
         .filter(Boolean)
         .join('\n')
+
+    useAnnouncement(title)
 
     const taggingNotice = hasUntaggedItems && (
         <Notice
@@ -65,7 +69,7 @@ export function ResultStep({ result }: ResultStepProps): ReactNode {
             <MessageState
                 icon="check"
                 tone="success"
-                title={t('itemImport.result.created', { count: createdCount })}
+                title={title}
                 hint={hint || undefined}
             />
         </Screen>

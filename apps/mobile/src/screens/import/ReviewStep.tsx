@@ -53,6 +53,7 @@ export function ReviewStep({ flow, draft }: DraftStepProps): ReactNode {
                     subtitle={t('itemImport.stepNumber', { number: 2 })}
                 />
             }
+            isFooterTinted={newCount > 0}
             footer={
                 newCount > 0 ? (
                     <RequestBar

@@ -4,14 +4,19 @@ import type {
     ImportPreview,
     ImportResult,
 } from '@tapcrib/domain'
+import { useNavigation } from 'expo-router'
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { shallowEqual } from 'react-redux'
+import { toFailure } from '../../api/ApiError'
 import { useServices } from '../../context/ServicesContext'
 import { useAsyncTask, type AsyncTask } from '../../hooks/useAsyncTask'
 import { useNewItemSiteId } from '../../hooks/useNewItemSiteId'
+import { describeFailure } from '../../i18n/describeFailure'
 import type { PickedDocument } from '../../services/documents'
 import { useAppDispatch } from '../../store/hooks'
 import { defaultsChanged } from '../../store/slices/recents'
+import { snackbarShown } from '../../store/slices/snackbar'
 import { importItems, previewImport } from '../../store/thunks/imports'
 import { invalidateAllQueries } from '../../store/thunks/invalidation'
 import { requestSyncAndWait } from '../../store/thunks/sync'
@@ -46,7 +51,9 @@ export interface DraftStepProps {
 }
 
 export function useImportFlow(): ImportFlow {
+    const { t } = useTranslation()
     const dispatch = useAppDispatch()
+    const navigation = useNavigation()
     const { documents, haptics } = useServices()
     const defaultSiteId = useNewItemSiteId()
     const task = useAsyncTask()
@@ -86,12 +93,24 @@ export function useImportFlow(): ImportFlow {
         }
     }
 
+    /** The import continues if the user closes its screen. */
+    function showOutcomeIfClosed(text: string): void {
+        if (!navigation.isFocused()) {
+            dispatch(snackbarShown(text))
+        }
+    }
+
     async function runImport(draft: ImportDraft): Promise<void> {
         const { document, options } = draft
         setStep({ name: 'importing' })
         const result = await dispatch(importItems(document, options)).catch(
             (error: unknown) => {
                 setStep({ name: 'review', draft })
+                showOutcomeIfClosed(
+                    t('itemImport.progress.failed', {
+                        reason: describeFailure(t, toFailure(error)),
+                    }),
+                )
                 throw error
             },
         )
@@ -104,6 +123,9 @@ export function useImportFlow(): ImportFlow {
         dispatch(invalidateAllQueries())
         haptics.playPattern('success')
         setStep({ name: 'result', result })
+        showOutcomeIfClosed(
+            t('itemImport.result.created', { count: result.createdCount }),
+        )
     }
 
     return {

@@ -9,6 +9,7 @@ export const itemImport: typeof english = {
         title: 'Geräteliste übernehmen',
         text: 'Nimm die Tabelle, die du schon hast, mit einem Gerät pro Zeile.',
         choose: 'Datei wählen',
+        reading: 'Datei wird gelesen',
         example: [
             ['Name', 'Serien-Nr.', 'Standort'],
             ['Bohrhammer', '0048-221', 'Bauhof'],
@@ -105,6 +106,7 @@ export const itemImport: typeof english = {
         importing: 'Deine Liste wird importiert',
         syncing: 'Die neuen Geräte werden geladen',
         hint: 'Eine lange Liste kann eine Minute dauern. Lass die App offen.',
+        failed: 'Der Import ist fehlgeschlagen. {{reason}}',
     },
     result: {
         created_zero: 'Die Liste ist schon importiert',

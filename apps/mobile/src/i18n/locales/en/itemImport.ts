@@ -7,6 +7,7 @@ export const itemImport = {
         title: 'Bring in your tool list',
         text: 'Use the spreadsheet that you already have, with one tool in each row.',
         choose: 'Choose file',
+        reading: 'Reading the file',
         example: [
             ['Name', 'Serial no.', 'Site'],
             ['Rotary hammer', '0048-221', 'Main yard'],
@@ -99,6 +100,7 @@ export const itemImport = {
         importing: 'Importing your list',
         syncing: 'Loading the new items',
         hint: 'A long list can take a minute. Keep the app open.',
+        failed: 'The import failed. {{reason}}',
     },
     result: {
         created_zero: 'The list is already imported',
