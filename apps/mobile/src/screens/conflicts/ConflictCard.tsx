@@ -5,6 +5,8 @@ import {
 } from '@tapcrib/domain'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Divider } from 'react-native-paper'
 import { describeEvent } from '../../components/events/describeEvent'
 import { useEventWording } from '../../components/events/EventWording'
 import { FailureNotice } from '../../components/feedback/FailureNotice'
@@ -66,14 +68,17 @@ export function ConflictCard({ conflict }: ConflictCardProps): ReactNode {
             {recordedEvent && <RecordedSection event={recordedEvent} />}
             <NotAppliedSection conflict={conflict} />
             {reviewedAt !== null && (
-                <ChangeRow
-                    icon="eye-check-outline"
-                    tone="neutral"
-                    title={t('conflicts.reviewedBy', {
-                        member: getMemberName(conflict.reviewedBy),
-                    })}
-                    at={reviewedAt}
-                />
+                <>
+                    <Divider horizontalInset style={styles.divider} />
+                    <ChangeRow
+                        icon="eye-check-outline"
+                        tone="neutral"
+                        title={t('conflicts.reviewedBy', {
+                            member: getMemberName(conflict.reviewedBy),
+                        })}
+                        at={reviewedAt}
+                    />
+                </>
             )}
             <PageBlock>
                 <FailureNotice failure={failure} />
@@ -137,3 +142,7 @@ function NotAppliedSection({ conflict }: ConflictCardProps): ReactNode {
         </>
     )
 }
+
+const styles = StyleSheet.create({
+    divider: { marginVertical: 8 },
+})

@@ -150,6 +150,8 @@ function InviteCodeCard({ invite }: InviteProps): ReactNode {
             <AppText
                 variant={isNarrow ? 'headlineLarge' : 'displayMedium'}
                 tone="primary"
+                // A screen reader would pronounce the code as two words.
+                aria-label={Array.from(invite.code).join(' ')}
                 selectable
                 allowFontScaling={false}
                 style={styles.code}

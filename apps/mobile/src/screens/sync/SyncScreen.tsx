@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { FailureNotice } from '../../components/feedback/FailureNotice'
 import { MessageState } from '../../components/feedback/MessageState'
+import { Notice } from '../../components/feedback/Notice'
 import { ActionBar } from '../../components/layout/ActionBar'
 import { Screen } from '../../components/layout/Screen'
 import { ScreenHeader } from '../../components/layout/ScreenHeader'
@@ -21,12 +22,15 @@ import { useSyncStatus } from './useSyncStatus'
 export function SyncScreen(): ReactNode {
     const { t } = useTranslation()
     const status = useSyncStatus()
+    const isStorageOn = useAppSelector(
+        (state) => state.preferences.isOfflineStorageOn,
+    )
     const hasUnsentWork = useUnsentCount() > 0
 
     return (
         <Screen
             header={<ScreenHeader title={t('navigation.sync')} />}
-            footer={<SyncActionBar />}
+            footer={isStorageOn ? <SyncNowBar /> : <EnableStorageBar />}
         >
             {hasUnsentWork ? (
                 <QueueList status={status} />
@@ -46,39 +50,53 @@ export function SyncScreen(): ReactNode {
     )
 }
 
-function SyncActionBar(): ReactNode {
+function SyncNowBar(): ReactNode {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
-    const isStorageOn = useAppSelector(
-        (state) => state.preferences.isOfflineStorageOn,
-    )
     const isOffline = useIsOffline()
     const failure = useAppSelector((state) => state.sync.failure)
     const { isRunning, hasSucceeded: hasFinished, runTask } = useAsyncTask()
-    // With storage on, being offline is an error only in answer to a press.
-    const isFailureShown = !isOffline || hasFinished || !isStorageOn
+    // Being offline is an error only in answer to a press.
+    const isFailureShown = !isOffline || hasFinished
 
     return (
         <ActionBar
             notice={isFailureShown && <FailureNotice failure={failure} />}
         >
-            {isStorageOn ? (
-                <ActionButton
-                    icon="sync"
-                    label={t('sync.syncNow')}
-                    isBusy={isRunning}
-                    onPress={() =>
-                        runTask(() => dispatch(requestSyncAndWait()))
-                    }
-                />
-            ) : (
-                <ActionButton
-                    label={t('sync.storage.enable')}
-                    onPress={() => {
-                        dispatch(enableOfflineStorage())
-                    }}
-                />
-            )}
+            <ActionButton
+                icon="sync"
+                label={t('sync.syncNow')}
+                isBusy={isRunning}
+                onPress={() => runTask(() => dispatch(requestSyncAndWait()))}
+            />
+        </ActionBar>
+    )
+}
+
+function EnableStorageBar(): ReactNode {
+    const { t } = useTranslation()
+    const dispatch = useAppDispatch()
+    const isOffline = useIsOffline()
+    const failure = useAppSelector((state) => state.sync.failure)
+    const notice = isOffline ? (
+        <Notice
+            tone="warning"
+            icon="cloud-off-outline"
+            title={t('sync.status.offline.title')}
+            text={t('sync.storage.enableOffline')}
+        />
+    ) : (
+        <FailureNotice failure={failure} />
+    )
+
+    return (
+        <ActionBar notice={notice}>
+            <ActionButton
+                label={t('sync.storage.enable')}
+                onPress={() => {
+                    dispatch(enableOfflineStorage())
+                }}
+            />
         </ActionBar>
     )
 }

@@ -73,6 +73,8 @@ export const sync: typeof english = {
         onHint: 'Speichert die Geräte auf dem Handy, für die Arbeit ohne Empfang',
         offHint: 'Du brauchst immer eine Verbindung',
         enable: 'Offline-Speicher einschalten',
+        enableOffline:
+            'Schalte den Speicher ein. Er füllt sich, sobald du Empfang hast.',
         disableTitle: 'Offline-Speicher ausschalten?',
         disableMessage:
             'Die auf diesem Handy gespeicherten Geräte und Fotos werden gelöscht. Auf dem Server bleiben sie erhalten, aber zum Ansehen und Ändern brauchst du dann eine Verbindung.',

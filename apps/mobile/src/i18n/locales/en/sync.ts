@@ -71,6 +71,8 @@ export const sync = {
         onHint: 'Items are saved on this phone, so you can work without signal',
         offHint: 'Everything needs a connection',
         enable: 'Turn on offline storage',
+        enableOffline:
+            'Turn on offline storage now, and the items are saved when you have signal.',
         disableTitle: 'Turn off offline storage?',
         disableMessage:
             'The items and photos saved on this phone will be deleted. They stay on the server, but you will need a connection to see or change them.',
