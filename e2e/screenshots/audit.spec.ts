@@ -71,3 +71,26 @@ test('offline', async ({ organisation, startPhone }) => {
     await expect(phone.getByText(/Last loaded/)).toBeVisible()
     await captureScreen(phone, 'offline')
 })
+
+test('one item in another time zone', async ({ organisation, startPhone }) => {
+    const item = await organisation.addItem({
+        name: 'Diamond core drilling rig with vacuum base plate and water collector 350 mm',
+    })
+    const holder = await organisation.addMember('site', {
+        displayName: 'Maximiliane Featherstonehaugh-Wolfeschlegel',
+    })
+    await organisation.assignItem(item, holder)
+    await organisation.owner.api.sendRequest(
+        'PATCH',
+        `/orgs/${organisation.id}`,
+        { timeZone: 'America/Los_Angeles' },
+    )
+    const phone = await startPhone(holder)
+    await phone.openRoute(`/audit-log?itemId=${item.id}`)
+    await expect(phone.getByText('Time zone: Los Angeles')).toBeVisible()
+    await captureScreen(phone, 'long-names-time-zone')
+
+    await phone.pressButton('Search')
+    await expect(phone.getField('Item or person')).toBeFocused()
+    await captureScreen(phone, 'search')
+})

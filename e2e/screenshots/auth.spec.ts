@@ -66,3 +66,20 @@ test('an expired session', async ({ organisation, startPhone }) => {
     await expect(phone.getByText('Your session has ended')).toBeVisible()
     await captureScreen(phone, 'session-expired')
 })
+
+test('a code that cannot be checked', async ({ startPhone }) => {
+    const phone = await startPhone()
+    await phone.network.failRequests('POST /auth/verify', {
+        code: 'unavailable',
+    })
+    const releaseRequests =
+        await phone.network.holdRequests('POST /auth/verify')
+    await phone.signIn(createEmail('sam'))
+    await expect(phone.getByRole('progressbar')).toBeVisible()
+    await captureScreen(phone, 'checking-code')
+
+    releaseRequests()
+    await phone.controls.updateSettings({ clockOffsetMs: 30_000 })
+    await expect(phone.getByRole('button', 'Send a new code')).toBeVisible()
+    await captureScreen(phone, 'check-failed')
+})

@@ -117,3 +117,46 @@ test('a workbook with invalid rows', async ({ organisation, startPhone }) => {
     await phone.pressButton('Invalid: 2')
     await captureScreen(phone, 'invalid-workbook-rows')
 })
+
+test('files without new rows', async ({ organisation, startPhone }) => {
+    await organisation.addItem({ name: 'Jigsaw', category: '', tagUid: null })
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute('/import')
+    await chooseImportFile(phone, 'Name,Site\n,Main yard')
+    await phone.pressButton('Continue')
+    await expect(phone.getByText('The name is missing.')).toBeVisible()
+    await captureScreen(phone, 'nothing-valid')
+
+    await phone.controls.setNextDocument(
+        'Tools.csv',
+        'Name,Site\nJigsaw,Main yard',
+    )
+    await phone.pressButton('Change file')
+    await phone.pressButton('Continue')
+    await expect(phone.getByText('Start tagging')).toBeVisible()
+    await captureScreen(phone, 'nothing-new-untagged')
+})
+
+test('a failed import', async ({ organisation, startPhone }) => {
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute('/import')
+    const releasePreview = await phone.network.holdRequests('POST /imports')
+    await chooseImportFile(phone, TOOL_LIST)
+    await expect(phone.getByRole('progressbar')).toBeVisible()
+    await captureScreen(phone, 'reading')
+
+    releasePreview()
+    await phone.pressButton('Continue')
+    await phone.network.failRequests('POST /imports', { code: 'unavailable' })
+    await phone.pressButton('Import 7 items')
+    await expect(phone.getByText(/^The server is not available/)).toBeVisible()
+    await captureScreen(phone, 'failed')
+})
+
+test('an office worker', async ({ demo, startPhone }) => {
+    const phone = await startPhone(demo.office)
+    await phone.openRoute('/import')
+
+    await expect(phone.getByText('Not available for your role')).toBeVisible()
+    await captureScreen(phone, 'not-permitted')
+})

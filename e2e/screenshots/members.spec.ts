@@ -34,10 +34,22 @@ test('the demo team', async ({ demo, startPhone }) => {
     await captureScreen(phone, 'home-site')
 })
 
+test('handing over all items', async ({ demo, startPhone }) => {
+    const phone = await startPhone(demo.office)
+    await phone.openRoute(`/members/${demo.site.id}`)
+    await phone.pressButton('Hand over all')
+
+    await expect(phone.getByRole('radio', /Lena Brandt/)).toBeVisible()
+    await captureScreen(phone, 'hand-over')
+})
+
 test('a role change', async ({ organisation, startPhone }) => {
     const admin = await organisation.addMember('admin', { homeSiteId: null })
     const phone = await startPhone(organisation.owner)
     await phone.openRoute(`/members/${admin.id}`)
+    await expect(phone.getByText(/holds no items/)).toBeVisible()
+    await captureScreen(phone, 'member-empty')
+
     await phone.pressButton(/^Admin/)
     await expect(phone.getByText('Change role')).toBeVisible()
     await captureScreen(phone, 'role')
@@ -101,6 +113,11 @@ test('invites', async ({ organisation, startPhone }) => {
     await captureScreen(phone, 'invite-revoke')
 
     await phone.pressButton('Cancel')
+    await phone.setOnline(false)
+    await expect(phone.getByText(/This needs a connection/)).toBeVisible()
+    await captureScreen(phone, 'invite-offline')
+
+    await phone.setOnline(true)
     await phone.pressButton('Back')
     await expect(phone.getByText('Invites · 2')).toBeVisible()
     await captureScreen(phone, 'invites')

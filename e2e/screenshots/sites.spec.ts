@@ -76,3 +76,22 @@ test('loading', async ({ organisation, createPhone }) => {
     await expect(phone.getByRole('progressbar')).toBeVisible()
     await captureScreen(phone, 'loading')
 })
+
+test('a failed first sync', async ({ organisation, createPhone }) => {
+    const phone = await createPhone(organisation.owner)
+    await phone.network.failRequests('GET /sync')
+    await phone.startApp('/sites')
+
+    await expect(phone.getByText('Could not load this')).toBeVisible()
+    await captureScreen(phone, 'failed')
+})
+
+test('moving all items', async ({ demo, startPhone }) => {
+    const phone = await startPhone(demo.admin)
+    await phone.openRoute('/sites')
+    await phone.pressText('Harbour Street')
+    await phone.pressButton('Move all items')
+
+    await expect(phone.getByRole('radio', /Mill Lane/)).toBeVisible()
+    await captureScreen(phone, 'move-items')
+})

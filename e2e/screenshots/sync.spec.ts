@@ -145,6 +145,12 @@ test('Conflicts', async ({ organisation, startPhone }) => {
     await captureScreen(phone, 'conflicts-offline')
 
     await phone.setOnline(true)
+    const restoreReviews = await phone.network.failRequests('POST /conflicts')
+    await phone.pressButton(/^Mark reviewed/)
+    await expect(phone.getByText(/^Something went wrong/)).toBeVisible()
+    await captureScreen(phone, 'conflicts-review-failed')
+
+    restoreReviews()
     await phone.pressButton(/^Mark reviewed/)
     await expect(phone.getByText('Nothing to review')).toBeVisible()
     await captureScreen(phone, 'conflicts-empty')
