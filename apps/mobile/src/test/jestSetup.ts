@@ -49,6 +49,9 @@ Object.assign(Platform.constants.reactNativeVersion, {
     minor: ReactNativeVersion.minor,
 })
 
+// Testing Library logs its own warnings through this module.
+jest.mock('node:console', () => console)
+
 const assertNoConsoleWarnings = recordConsoleWarnings()
 afterEach(assertNoConsoleWarnings)
 afterAll(assertNoConsoleWarnings)

@@ -1,5 +1,5 @@
 import { DEFAULT_PAGE_SIZE } from '@tapcrib/domain'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 import {
     advanceTime,
     createTeam,
@@ -8,6 +8,16 @@ import {
 } from '../../test/renderApp'
 
 const ITEM_NAMES = ['Drill', 'Ladder', 'Saw']
+
+/** The list has no role, and a scroll event does not bubble from its rows. */
+function getItemList() {
+    const [list] = screen.root.queryAll(
+        (element) =>
+            element.type === 'RCTScrollView' &&
+            within(element).queryAllByText('Drill A').length > 0,
+    )
+    return list
+}
 
 function listShownItemNames() {
     return ITEM_NAMES.filter((name) => screen.queryByText(name))
@@ -191,7 +201,7 @@ describe('Inventory', () => {
         })
         team.server.failRequests('GET /items', { code: 'unavailable' })
 
-        await fireEvent.scroll(screen.getAllByText('Drill A')[0], {
+        await fireEvent.scroll(getItemList(), {
             nativeEvent: { contentOffset: { x: 0, y: 3000 } },
         })
         await advanceTime()
