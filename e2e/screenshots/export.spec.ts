@@ -24,7 +24,7 @@ test('loading', async ({ organisation, createPhone }) => {
     const phone = await createPhone(organisation.owner)
     await phone.network.holdRequests('GET /sync')
     await phone.startApp('/export')
-    await expect(phone.getByRole('progressbar')).toBeVisible()
+    await expect(phone.getByText('Loading')).toBeVisible()
     await captureScreen(phone, 'items-loading')
 })
 

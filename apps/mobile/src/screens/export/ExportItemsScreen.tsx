@@ -24,6 +24,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { TonalCard } from '../../components/layout/TonalCard'
 import { AfterFirstSync } from '../../components/sync/AfterFirstSync'
 import { useMembership } from '../../context/MemberContext'
+import { useIsCacheIncomplete } from '../../hooks/useIsCacheIncomplete'
 import { useIsOffline } from '../../hooks/useIsOffline'
 import { useCountItemsQuery } from '../../store/endpoints/itemApi'
 import { useAppSelector } from '../../store/hooks'
@@ -38,7 +39,7 @@ export function ExportItemsScreen(): ReactNode {
     const csvExport = useCsvExport()
     const [siteId, setSiteId] = useState<string>()
     const countsQuery = useCountItemsQuery({ siteId })
-    const counts = countsQuery.currentData
+    const counts = useIsCacheIncomplete() ? undefined : countsQuery.currentData
     const itemCount = counts && sumItemCounts(counts)
     const isInventoryEmpty = siteId === undefined && itemCount === 0
     const isOffline = useIsOffline()
@@ -81,7 +82,7 @@ export function ExportItemsScreen(): ReactNode {
             notice={
                 isOffline && isStorageOn ? (
                     <Notice
-                        tone="neutral"
+                        tone="warning"
                         icon="cloud-off-outline"
                         title={t('common.offline')}
                         text={t('csvExport.items.offline')}
@@ -111,7 +112,7 @@ export function ExportItemsScreen(): ReactNode {
             header={<ScreenHeader title={t('navigation.exportItems')} />}
             footer={!isInventoryEmpty && footer}
         >
-            <AfterFirstSync>
+            <AfterFirstSync skeleton={form}>
                 <QueryContent query={countsQuery} skeleton={form}>
                     {() => (isInventoryEmpty ? emptyState : form)}
                 </QueryContent>
