@@ -94,4 +94,8 @@ test('moving all items', async ({ demo, startPhone }) => {
 
     await expect(phone.getByRole('radio', /Mill Lane/)).toBeVisible()
     await captureScreen(phone, 'move-items')
+
+    await phone.pressButton(/Will be left out/)
+    await expect(phone.getByText('Generator 3 kW')).toBeVisible()
+    await captureScreen(phone, 'move-items-excluded')
 })

@@ -6,14 +6,13 @@ import {
 } from '@tapcrib/domain'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView } from 'react-native'
 import { useMembership } from '../../context/MemberContext'
 import { InlineHint } from '../feedback/InlineHint'
-import { Notice } from '../feedback/Notice'
 import { QueryContent, type QueryResult } from '../feedback/QueryContent'
 import { SkeletonRows } from '../feedback/Skeleton'
-import { PageBlock } from '../layout/PageBlock'
 import { RouteSheet } from '../layout/RouteSheet'
+import { ExclusionNotice } from './ExclusionNotice'
 
 interface BatchActionGateProps {
     readonly actionType: ActionType
@@ -51,19 +50,10 @@ export function BatchActionGate({
     const exclusions = shownItems.flatMap((item) => {
         const reason = findActionBlocker(member, actionType, item)
         const reasonText = reason && t(`errors.reasons.${reason}`)
-        return reasonText ? [`${item.name}: ${reasonText}`] : []
+        return reasonText ? [{ item, reasonText }] : []
     })
     const notice = exclusions.length > 0 && (
-        <PageBlock style={styles.notice}>
-            <Notice
-                tone="warning"
-                icon="playlist-remove"
-                title={t('batch.sections.excluded', {
-                    count: exclusions.length,
-                })}
-                text={exclusions.join('\n')}
-            />
-        </PageBlock>
+        <ExclusionNotice exclusions={exclusions} />
     )
 
     if (lastUsable) {
@@ -85,7 +75,3 @@ export function BatchActionGate({
         </RouteSheet>
     )
 }
-
-const styles = StyleSheet.create({
-    notice: { paddingTop: 8 },
-})

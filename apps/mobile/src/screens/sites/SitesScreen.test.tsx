@@ -100,6 +100,21 @@ describe('moving all items', () => {
             screen.getByText('Jigsaw: It is already assigned.'),
         ).toBeVisible()
     })
+
+    it('lists more than three excluded items on a separate sheet', async () => {
+        const team = createTeam()
+        team.server.addSite(team.owner, 'Mill Lane')
+        team.addItem()
+        for (const name of ['Jigsaw', 'Ladder', 'Mixer', 'Pump']) {
+            team.addAssignedItem(team.siteWorker, { name })
+        }
+        const app = await renderSites(team, { url: `/sites/${team.site.id}` })
+        await app.pressButton(/Move all items/)
+
+        await app.pressButton(/Will be left out · 4/)
+
+        expect(screen.getByText('Pump')).toBeVisible()
+    })
 })
 
 describe('archiving', () => {
