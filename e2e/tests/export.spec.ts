@@ -98,8 +98,8 @@ test.describe("in another time zone than the phone's", () => {
         const { text } = await exportFile(phone)
 
         expect(text.split('\r\n')).toEqual([
-            '\uFEFFDate,Time,Item,Category,Serial number,Site,Holder,Due date,Status,Recorded by',
-            `${date},${time},Drill A,Power tools,,Main yard,Sam Porter,${organisation.getDate(-1)},Overdue,Olivia Grant`,
+            '\uFEFFDate,Time,Item,Category,Serial number,Site,Holder,Due date,Status,End date,Recorded by',
+            `${date},${time},Drill A,Power tools,,Main yard,Sam Porter,${organisation.getDate(-1)},Overdue,,Olivia Grant`,
             '',
         ])
     })

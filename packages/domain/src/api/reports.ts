@@ -64,6 +64,8 @@ export interface EventReportRow
     extends Omit<LocalEvent, keyof ReportedItem>, ReportedItem {
     /** For an `assigned` event whose assignment is still open, the due date after any extension. */
     openDueAt: IsoDate | null
+    /** For an `assigned` event, the local date of the return, handover or write-off that followed. */
+    endDate: IsoDate | null
 }
 
 export interface OverdueReportRow

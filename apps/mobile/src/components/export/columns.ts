@@ -59,6 +59,7 @@ export function buildAssignmentColumns(
         ...buildHeldItemColumns(context),
         [t('csvExport.columns.dueAt'), (row) => row.openDueAt ?? row.dueAt],
         [t('csvExport.columns.status'), describeStatus],
+        [t('csvExport.columns.endDate'), (row) => row.endDate],
         [t('csvExport.columns.actor'), (row) => getMemberName(row.actorId)],
     ]
 }

@@ -26,6 +26,7 @@ function buildEventRow(team, fields = {}) {
         localDate: getDateInDays(0),
         localTime: '07:48',
         openDueAt: null,
+        endDate: null,
         ...buildRow(team, fields),
     }
 }
@@ -214,6 +215,16 @@ describe('without the server', () => {
 })
 
 describe('the export', () => {
+    it('has the date on which an assignment ended', async () => {
+        const { app } = await openReportWithRow({ endDate: '2026-07-04' })
+
+        await app.pressButton('Export CSV')
+
+        expect(listSharedRows(app)).toMatchObject([
+            { 'End date': '2026-07-04' },
+        ])
+    })
+
     it('has the condition and note of a return', async () => {
         const { app } = await openReportWithRow({
             type: 'returned',

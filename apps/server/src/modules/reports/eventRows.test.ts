@@ -9,7 +9,7 @@ import {
     createOwner,
     createSite,
 } from '../../test/fixtures'
-import { createTestServer, NOW } from '../../test/testServer'
+import { createTestServer, NOW, TODAY } from '../../test/testServer'
 import { addAssignment, readReport } from './test/history'
 
 const server = await createTestServer()
@@ -80,6 +80,25 @@ describe('the assignments report', () => {
         const { rows } = await readReport(owner, 'assignments')
 
         expect(rows).toMatchObject([{ openDueAt: '2027-04-01' }])
+    })
+
+    it('has the local date on which each assignment ended', async () => {
+        const owner = await createOwner(server)
+        const item = await addAssignment(owner, {
+            assignedAt: '2026-07-01T08:00:00Z',
+            returnedAt: '2026-07-03T22:30:00Z',
+        })
+        await changeItem(owner, item, 'assign', buildAssignment(owner))
+        await changeItem(owner, item, 'return', { condition: 'ok' })
+        await changeItem(owner, item, 'assign', buildAssignment(owner))
+
+        const { rows } = await readReport(owner, 'assignments')
+
+        expect(rows.map(({ endDate }) => endDate)).toEqual([
+            null,
+            TODAY,
+            '2026-07-04',
+        ])
     })
 
     it('keeps a row at its site after the item moves', async () => {

@@ -1,7 +1,10 @@
 import {
     toLocalEvent,
+    type AuditEvent,
     type EventReportRow,
     type EventReportType,
+    type IsoDate,
+    type IsoTimestamp,
     type Page,
     type ReportFilter,
     type ReportQuery,
@@ -10,7 +13,7 @@ import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../../context'
 import { matchDateRange, matchValue } from '../../db/filters'
 import { events, items } from '../../db/schema'
-import { getUtcOffsetMinutes } from '../../timeZones'
+import { getLocalDate, getUtcOffsetMinutes } from '../../timeZones'
 import { timestampKeyset, toAuditEvent } from '../events/queries'
 import { selectItemValue } from '../items/selectItemValue'
 
@@ -21,18 +24,23 @@ const CONDITION_BY_REPORT_TYPE: Record<EventReportType, SQL> = {
     activity: isNotNull(events.itemId),
 }
 
-/** An item has a due date only while the assignment of its last `assigned` event is open. */
-const openDueAt = sql`case when ${events.type} = 'assigned' and not exists (
-    select from events later
+/** For an `assigned` event, the timestamp of the event that ended its assignment. */
+const assignmentEndTime = sql`case when ${events.type} = 'assigned' then (
+    select later.at from events later
     where later.item_id = ${events.itemId}
-        and later.type = 'assigned'
+        and later.type in ('returned', 'assignment_closed')
         and (later.revision, later.ordinal) > (${events.revision}, ${events.ordinal})
-) then ${items.dueAt} end`
+    order by later.revision, later.ordinal
+    limit 1
+) end`
 
-type ItemFields = Pick<
+interface ItemFields extends Pick<
     EventReportRow,
-    'itemId' | 'itemName' | 'category' | 'serial' | 'openDueAt'
->
+    'itemId' | 'itemName' | 'category' | 'serial'
+> {
+    currentDueAt: IsoDate | null
+    endedAt: IsoTimestamp | null
+}
 
 const itemFields = selectItemValue<ItemFields>(
     events,
@@ -41,7 +49,8 @@ const itemFields = selectItemValue<ItemFields>(
         'itemName', ${items.name},
         'category', ${items.category},
         'serial', ${items.serial},
-        'openDueAt', ${openDueAt}
+        'currentDueAt', ${items.dueAt},
+        'endedAt', ${assignmentEndTime}
     )`,
 )
 
@@ -73,15 +82,21 @@ export async function listReportEvents(
         )
         .orderBy(...timestampKeyset.orderBy)
         .limit(query.limit + 1)
-    return timestampKeyset.buildPage(
-        rows,
-        query.limit,
-        ({ item, ...event }) => ({
-            ...toLocalEvent(
-                toAuditEvent(event, item.itemName),
-                getUtcOffsetMinutes(event.at, timeZone),
-            ),
-            ...item,
-        }),
+    return timestampKeyset.buildPage(rows, query.limit, ({ item, ...event }) =>
+        toReportRow(toAuditEvent(event, item.itemName), item, timeZone),
     )
+}
+
+function toReportRow(
+    event: AuditEvent,
+    { currentDueAt, endedAt, ...item }: ItemFields,
+    timeZone: string,
+): EventReportRow {
+    const isOpenAssignment = event.type === 'assigned' && endedAt === null
+    return {
+        ...toLocalEvent(event, getUtcOffsetMinutes(event.at, timeZone)),
+        ...item,
+        openDueAt: isOpenAssignment ? currentDueAt : null,
+        endDate: endedAt && getLocalDate(endedAt, timeZone),
+    }
 }

@@ -29,6 +29,7 @@ export const csvExport: typeof english = {
         status: 'Status',
         holder: 'Ausgegeben an',
         dueAt: 'Frist',
+        endDate: 'Beendet am',
         missing: 'Vermisst',
         date: 'Datum',
         time: 'Uhrzeit',

@@ -27,6 +27,7 @@ export const csvExport = {
         status: 'Status',
         holder: 'Holder',
         dueAt: 'Due date',
+        endDate: 'End date',
         missing: 'Missing',
         date: 'Date',
         time: 'Time',
