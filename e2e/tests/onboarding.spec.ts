@@ -32,6 +32,23 @@ test('a new user signs up, registers an item, assigns it and returns it', async 
     await expect(phone.getByText('Waiting')).toHaveCount(0)
 })
 
+test('a tap on the first digit of a refused code starts a new code', async ({
+    startPhone,
+}) => {
+    const phone = await startPhone()
+    await phone.network.failRequests('POST /auth/verify', {
+        code: 'unauthorized',
+    })
+    await phone.signIn(createEmail())
+    await phone.getByText('Code not valid').waitFor()
+    const codeField = phone.getField('Sign-in code')
+
+    await codeField.click({ position: { x: 24, y: 32 } })
+    await phone.page.keyboard.type('98')
+
+    await expect(codeField).toHaveValue('98')
+})
+
 test.describe('the first steps of a new organisation', () => {
     test('lead to the import', async ({ organisation, startPhone }) => {
         const phone = await startPhone(organisation.owner)

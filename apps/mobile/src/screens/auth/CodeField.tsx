@@ -22,7 +22,7 @@ export function CodeField({
     const { colors } = useAppTheme()
 
     function handleTextChange(text: string): void {
-        // Input after a complete code starts a new one. Otherwise each digit would use up an attempt.
+        // Input after a complete code starts a new one. Otherwise each digit would consume an attempt.
         const isNewCode =
             code.length === SIGN_IN_CODE_LENGTH && text.startsWith(code)
         onChange(extractCode(isNewCode ? text.slice(code.length) : text))
@@ -79,6 +79,12 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    // iOS ignores touches on a view with an opacity of 0.01 or less.
-    input: { opacity: 0.02, color: 'transparent' },
+    input: {
+        // iOS ignores touches on a view with an opacity of 0.01 or less.
+        opacity: 0.02,
+        color: 'transparent',
+        // The text has almost no width, so a tap puts the caret after its last digit.
+        fontSize: 1,
+        padding: 0,
+    },
 })
