@@ -22,6 +22,7 @@ import { RouteSheet } from '../../components/layout/RouteSheet'
 import { TonalCard } from '../../components/layout/TonalCard'
 import { useActionSubmit } from '../../hooks/useActionSubmit'
 import { useCloseScreen } from '../../hooks/useCloseScreen'
+import { useFindItemQuery } from '../../store/endpoints/itemDetailApi'
 
 export function CloseReportSheet(): ReactNode {
     const { t } = useTranslation()
@@ -65,9 +66,19 @@ function CloseReportForm({
         faults.length === 1 ? faults.map(({ id }) => id) : [],
     )
     const reportIds = [reportId, ...faultIds]
+    const { data: currentDetail } = useFindItemQuery(item.id)
+    // After a partial failure, some reports are closed although `detail` lists them as open.
+    const openReportIds = reportIds.filter((id) =>
+        currentDetail?.maintenanceReports.some(
+            (report) => report.id === id && report.state === 'open',
+        ),
+    )
 
     const closeReport = handleSubmit(async (payload) => {
-        const requests = reportIds.map((id) => ({
+        // If none is open, the refusal tells the user that their note was not saved.
+        const requestedIds =
+            openReportIds.length > 0 ? openReportIds : [reportId]
+        const requests = requestedIds.map((id) => ({
             type: 'close_maintenance_report' as const,
             itemId: item.id,
             payload: { ...payload, reportId: id },

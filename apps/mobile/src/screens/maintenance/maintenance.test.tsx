@@ -169,7 +169,10 @@ describe('the page of a report', () => {
 })
 
 describe('closing a repair report', () => {
-    async function openCloseSheet(faultDescriptions: string[]) {
+    async function openCloseSheet(
+        faultDescriptions: string[],
+        preferences = {},
+    ) {
         const team = createTeam()
         const item = team.addItem()
         for (const description of faultDescriptions) {
@@ -183,10 +186,12 @@ describe('closing a repair report', () => {
         const app = await renderApp(team, {
             member: team.admin,
             url: `/items/${item.id}/maintenance/${repair.id}`,
+            preferences,
         })
         await app.pressButton('Close report')
         return {
             ...app,
+            server: team.server,
             listOpenDescriptions: () =>
                 team
                     .getItemDetail(item.id)
@@ -234,6 +239,36 @@ describe('closing a repair report', () => {
         await app.pressButton('Close report')
 
         expect(app.listOpenDescriptions()).toEqual(['Worn cable'])
+    })
+
+    describe('on a retry after one of two requests failed', () => {
+        async function closeWithRetry() {
+            const app = await openCloseSheet(['Chuck slips'], {
+                isOfflineStorageOn: false,
+            })
+            app.server.failRequests(
+                'POST /items/:id/maintenance/close',
+                { code: 'unavailable' },
+                { count: 1 },
+            )
+            await app.pressButton('Close report')
+            await app.pressButton('Close report')
+            return app
+        }
+
+        it('closes the remaining report', async () => {
+            const app = await closeWithRetry()
+
+            expect(app.listOpenDescriptions()).toEqual([])
+        })
+
+        it('shows the confirmation', async () => {
+            await closeWithRetry()
+
+            expect(
+                screen.getByText('Report for Drill A closed.'),
+            ).toBeOnTheScreen()
+        })
     })
 })
 
