@@ -6,15 +6,10 @@ import {
     type FieldPath,
     type FieldValues,
     type Resolver,
+    type UseFormSetFocus,
 } from 'react-hook-form'
-import type { TextInputProps } from 'react-native'
 import { toFailure, type Failure } from '../../api/ApiError'
 import { useAsyncTask, type AsyncTask } from '../../hooks/useAsyncTask'
-
-type EnterKeyProps = Pick<
-    TextInputProps,
-    'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'
->
 
 interface RequestFormOptions<Values extends FieldValues> {
     resolver: Resolver<Values>
@@ -26,13 +21,12 @@ interface RequestFormOptions<Values extends FieldValues> {
 
 export interface RequestForm<Values extends FieldValues> {
     control: Control<Values>
+    setFocus: UseFormSetFocus<Values>
     task: AsyncTask
     /** The failure of `task`, unless a field shows it. */
     failure: Failure | null
     /** Runs `sendRequest` as `task` if the values are valid. */
     submitForm: () => void
-    /** Returns the props of a field whose enter key focuses the field `name`. */
-    getNextKeyProps: (name: FieldPath<Values>) => EnterKeyProps
 }
 
 /** The state of a `FormScreen`. */
@@ -66,15 +60,9 @@ export function useRequestForm<Values extends FieldValues>({
 
     return {
         control,
+        setFocus,
         task,
         failure: isFailureAtField ? null : task.failure,
         submitForm: () => void submitValidInput(),
-        getNextKeyProps: (name) => ({
-            enterKeyHint: 'next',
-            submitBehavior: 'submit',
-            onSubmitEditing: () => {
-                setFocus(name)
-            },
-        }),
     }
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { ChipRow } from '../../components/controls/ChipRow'
 import { FilterChip } from '../../components/controls/FilterChip'
 import { FormTextField } from '../../components/forms/FormTextField'
+import { getNextKeyProps } from '../../components/forms/getNextKeyProps'
 import { useListCategoriesQuery } from '../../store/endpoints/itemApi'
 import { PAGE_MARGIN } from '../../theme/theme'
 import type { ItemForm } from './useItemForm'
@@ -43,11 +44,7 @@ export function CategoryField({
                 name="category"
                 label={t('items.fields.category')}
                 maxLength={MAX_NAME_LENGTH}
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => {
-                    setFocus('serial')
-                }}
+                {...getNextKeyProps(setFocus, 'serial')}
             />
             {suggestions.length > 0 && (
                 <View style={styles.suggestions}>

@@ -8,6 +8,7 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FormScrollView } from '../../components/forms/FormScrollView'
 import { FormTextField } from '../../components/forms/FormTextField'
+import { getNextKeyProps } from '../../components/forms/getNextKeyProps'
 import { SelectField } from '../../components/forms/SelectField'
 import { toSiteOptions } from '../../components/items/toSiteOptions'
 import { PhotoField } from '../../components/photos/PhotoField'
@@ -60,11 +61,7 @@ export function ItemFields({
                 maxLength={MAX_ITEM_NAME_LENGTH}
                 invalidMessage={t('items.nameRequired')}
                 autoFocus={itemId === undefined}
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => {
-                    setFocus('category')
-                }}
+                {...getNextKeyProps(setFocus, 'category')}
             />
             <CategoryField form={form} />
             <FormTextField

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormScreen } from '../../components/forms/FormScreen'
 import { FormTextField } from '../../components/forms/FormTextField'
+import { getNextKeyProps } from '../../components/forms/getNextKeyProps'
 import { useRequestForm } from '../../components/forms/useRequestForm'
 import { useServices } from '../../context/ServicesContext'
 import { useAppDispatch } from '../../store/hooks'
@@ -46,7 +47,7 @@ export function CreateOrganisationScreen(): ReactNode {
                 })}
                 autoFocus
                 autoCapitalize="words"
-                {...form.getNextKeyProps('siteName')}
+                {...getNextKeyProps(form.setFocus, 'siteName')}
             />
             <FormTextField
                 control={form.control}
@@ -54,7 +55,7 @@ export function CreateOrganisationScreen(): ReactNode {
                 label={t('onboarding.create.siteName')}
                 hint={t('onboarding.create.siteHint')}
                 maxLength={MAX_NAME_LENGTH}
-                {...form.getNextKeyProps('displayName')}
+                {...getNextKeyProps(form.setFocus, 'displayName')}
             />
             <DisplayNameField
                 control={form.control}

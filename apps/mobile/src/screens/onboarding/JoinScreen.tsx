@@ -8,6 +8,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormScreen } from '../../components/forms/FormScreen'
 import { FormTextField } from '../../components/forms/FormTextField'
+import { getNextKeyProps } from '../../components/forms/getNextKeyProps'
 import { useRequestForm } from '../../components/forms/useRequestForm'
 import { useAppDispatch } from '../../store/hooks'
 import { redeemInvite } from '../../store/thunks/membership'
@@ -45,7 +46,7 @@ export function JoinScreen(): ReactNode {
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}
-                {...form.getNextKeyProps('displayName')}
+                {...getNextKeyProps(form.setFocus, 'displayName')}
             />
             <DisplayNameField
                 control={form.control}
