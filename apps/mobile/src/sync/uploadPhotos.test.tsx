@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { renderItemForm, takePhotos } from '../test/photos'
 import { advanceTime } from '../test/renderApp'
+import { buildFaultReport, createPhoneFixture } from '../test/startPhone'
 
 const FIRST_RETRY_DELAY_MS = 2000
 const OFFLINE = { settings: { isOnline: false } }
@@ -73,6 +74,35 @@ describe('a photo whose action is unanswered', () => {
         await advanceTime()
 
         expect(listSentKeys(app)).toHaveLength(1)
+    })
+})
+
+describe('the photo of a queued report', () => {
+    async function queueReportWithPhoto() {
+        const fixture = await createPhoneFixture({ isOnline: false })
+        const { phone, item } = fixture
+        const photoKey = await phone.savePhoto()
+        await phone.submitAction(buildFaultReport(item, [photoKey]))
+        return { ...fixture, photoKey }
+    }
+
+    it('is uploaded after a restart', async () => {
+        const { phone, server, photoKey } = await queueReportWithPhoto()
+        await phone.restartApp()
+
+        await phone.setOnline(true)
+
+        expect(listSentKeys({ server })).toEqual([photoKey])
+    })
+
+    it('is uploaded for the conflict if the report is refused', async () => {
+        const { phone, server, photoKey } = await queueReportWithPhoto()
+        server.setConflict('retired')
+
+        await phone.setOnline(true)
+
+        expect(phone.listOutbox()).toMatchObject([{ status: 'refused' }])
+        expect(listSentKeys({ server })).toEqual([photoKey])
     })
 })
 
