@@ -67,6 +67,10 @@ test('a site worker without items', async ({ organisation, createPhone }) => {
     await phone.startApp('/inventory')
     await expect(phone.getByText('No items yet')).toBeVisible()
     await captureScreen(phone, 'site-worker-empty')
+
+    await phone.setOnline(false)
+    await expect(phone.getByRole('button', 'Check again')).toBeDisabled()
+    await captureScreen(phone, 'site-worker-empty-offline')
 })
 
 test('a long list of long names', async ({ organisation, startPhone }) => {

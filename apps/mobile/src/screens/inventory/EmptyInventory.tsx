@@ -6,48 +6,64 @@ import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../components/controls/ActionButton'
 import { TextButton } from '../../components/controls/TextButton'
 import { MessageState } from '../../components/feedback/MessageState'
+import { RequestNotice } from '../../components/feedback/RequestNotice'
 import { useMembership } from '../../context/MemberContext'
+import { useIsOffline } from '../../hooks/useIsOffline'
+import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { NewItemButton } from './NewItemButton'
 
 export function EmptyInventory(): ReactNode {
     const { t } = useTranslation()
     const { member } = useMembership()
-    const canCreate = hasPermission(member, 'createItems')
+
+    if (!hasPermission(member, 'createItems')) {
+        return <ReadOnlyEmptyInventory />
+    }
+    return (
+        <MessageState
+            icon="toolbox-outline"
+            title={t('inventory.empty.title')}
+            hint={t('inventory.empty.hint')}
+        >
+            <ActionButton
+                icon="cellphone-nfc"
+                label={t('scan.tapTag')}
+                onPress={() => {
+                    router.navigate('/')
+                }}
+            />
+            <View style={styles.alternatives}>
+                <TextButton
+                    label={t('inventory.empty.importList')}
+                    onPress={() => {
+                        router.navigate('/import')
+                    }}
+                />
+                <NewItemButton />
+            </View>
+        </MessageState>
+    )
+}
+
+function ReadOnlyEmptyInventory(): ReactNode {
+    const { t } = useTranslation()
+    const isOffline = useIsOffline()
+    const { refreshing, onRefresh } = usePullToRefresh()
 
     return (
         <MessageState
             icon="toolbox-outline"
-            title={t(
-                canCreate
-                    ? 'inventory.empty.title'
-                    : 'inventory.empty.readerTitle',
-            )}
-            hint={t(
-                canCreate
-                    ? 'inventory.empty.hint'
-                    : 'inventory.empty.readerHint',
-            )}
+            title={t('inventory.empty.readerTitle')}
+            hint={t('inventory.empty.readerHint')}
         >
-            {canCreate && (
-                <>
-                    <ActionButton
-                        icon="cellphone-nfc"
-                        label={t('scan.tapTag')}
-                        onPress={() => {
-                            router.navigate('/')
-                        }}
-                    />
-                    <View style={styles.alternatives}>
-                        <TextButton
-                            label={t('inventory.empty.importList')}
-                            onPress={() => {
-                                router.navigate('/import')
-                            }}
-                        />
-                        <NewItemButton />
-                    </View>
-                </>
-            )}
+            <RequestNotice />
+            <ActionButton
+                icon="refresh"
+                label={t('inventory.empty.checkAgain')}
+                isBusy={refreshing}
+                isDisabled={isOffline}
+                onPress={onRefresh}
+            />
         </MessageState>
     )
 }

@@ -228,6 +228,36 @@ describe('Inventory', () => {
     })
 })
 
+describe("a site worker's empty Inventory", () => {
+    it('loads a new item with "Check again"', async () => {
+        const team = createTeam()
+        const app = await renderApp(team, {
+            member: team.siteWorker,
+            url: '/inventory',
+        })
+        team.addItem({ name: 'Saw' })
+
+        await app.pressButton('Check again')
+
+        expect(listShownItemNames()).toEqual(['Saw'])
+    })
+
+    it('needs a connection to check again', async () => {
+        const team = createTeam()
+
+        await renderApp(team, {
+            member: team.siteWorker,
+            url: '/inventory',
+            settings: { isOnline: false },
+        })
+
+        expect(screen.getByText(/This needs a connection/)).toBeVisible()
+        expect(
+            screen.getByRole('button', { name: 'Check again' }),
+        ).toBeDisabled()
+    })
+})
+
 describe('My tools', () => {
     async function openMyTools() {
         const team = createTeam()

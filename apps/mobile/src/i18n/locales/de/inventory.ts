@@ -11,7 +11,8 @@ export const inventory: typeof english = {
         importList: 'Liste importieren',
         readerTitle: 'Noch keine Geräte',
         readerHint:
-            'Geräte erscheinen hier, sobald ein Admin sie anlegt oder hierher umlagert.',
+            'Bitte einen Admin, Geräte anzulegen oder hierher umzulagern.',
+        checkAgain: 'Erneut prüfen',
     },
     noResults: {
         title: 'Keine Geräte gefunden',

@@ -8,8 +8,8 @@ export const inventory = {
         hint: 'Stick a tag on a tool and hold your phone to it.',
         importList: 'Import a list',
         readerTitle: 'No items yet',
-        readerHint:
-            'Items appear here when an admin adds them or moves them to this site.',
+        readerHint: 'Ask an admin to add items or move them here.',
+        checkAgain: 'Check again',
     },
     noResults: {
         title: 'No items found',
