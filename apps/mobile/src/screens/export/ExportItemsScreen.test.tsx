@@ -135,6 +135,15 @@ it('leads to Inventory if the organisation has no items', async () => {
     expect(router.canDismiss()).toBe(false)
 })
 
+it('closes for Inventory if its deep link started the app', async () => {
+    const app = await openExport(createTeam())
+
+    await app.pressButton('Open Inventory')
+
+    expect(app.getPathname()).toBe('/inventory')
+    expect(router.canDismiss()).toBe(false)
+})
+
 it('disables the export of a site without items', async () => {
     const team = createTeam()
     team.addItem()

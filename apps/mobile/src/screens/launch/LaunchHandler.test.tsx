@@ -67,6 +67,16 @@ it('opens the tab of the shortcut that started the app', async () => {
     expect(app.getPathname()).toBe('/my-tools')
 })
 
+it('closes the deep link that started the app when a shortcut opens a tab', async () => {
+    const team = createTeam()
+    const app = await renderApp(team, { member: team.admin, url: '/export' })
+
+    await app.runControl(() => app.controls.openShortcut('/my-tools'))
+
+    expect(app.getPathname()).toBe('/my-tools')
+    expect(router.canDismiss()).toBe(false)
+})
+
 describe('reminders', () => {
     async function renderHolderApp(preferences = {}) {
         const team = createTeam()

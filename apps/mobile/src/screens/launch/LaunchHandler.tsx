@@ -1,3 +1,4 @@
+import { useNavigationContainerRef } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '../../context/ServicesContext'
@@ -8,6 +9,7 @@ import { TagLinkHandler } from './TagLinkHandler'
 /** Registers and handles the app's external entry points: tag links, reminders and launcher shortcuts. */
 export function LaunchHandler(): ReactNode {
     const { t } = useTranslation()
+    const container = useNavigationContainerRef()
     const { notifications, shortcuts } = useServices()
     useReminderSchedule()
 
@@ -21,8 +23,20 @@ export function LaunchHandler(): ReactNode {
             },
         ])
     }, [shortcuts, t])
-    useEffect(() => shortcuts.onOpen(openTab), [shortcuts])
-    useEffect(() => notifications.onOpen(openTab), [notifications])
+    useEffect(
+        () =>
+            shortcuts.onOpen((href) => {
+                openTab(container, href)
+            }),
+        [container, shortcuts],
+    )
+    useEffect(
+        () =>
+            notifications.onOpen((href) => {
+                openTab(container, href)
+            }),
+        [container, notifications],
+    )
 
     return <TagLinkHandler />
 }
