@@ -23,6 +23,38 @@ test('assigning', async ({ demo, startPhone }) => {
     await captureScreen(phone, 'assign-no-results')
 })
 
+test('a long snackbar', async ({ organisation, startPhone }) => {
+    const item = await organisation.addItem({
+        name: 'Benzin-Trennschleifer mit Wasseranschluss und Diamanttrennscheibe 350 mm',
+    })
+    const holder = await organisation.addMember('site', {
+        displayName: 'Maximiliane Schwarzenberger-Hohenstein',
+    })
+    const phone = await startPhone(organisation.owner)
+    await phone.tapTag(item.tagUid)
+    await expect(phone.getByRole('heading', item.name)).toBeVisible()
+    await phone.setOnline(false)
+
+    // A snackbar keeps the language in which it opened, so each variant assigns the item again.
+    let isAssigned = false
+    await captureScreen(phone, 'long-snackbar', async () => {
+        if (isAssigned) {
+            await phone.pressButton(/^(Return|Zurückgeben)$/)
+            await phone.getByText(/^(Return|Zurückgeben)\?$/).waitFor()
+            await phone.pressButton(/^(Return|Zurückgeben)$/)
+        }
+        await phone.pressButton(/^(Assign|Ausgeben)$/)
+        await selectOption(phone, holder.displayName)
+        await phone.pressButton(/^(Assign to|An) Maximiliane/)
+        await expect(
+            phone
+                .getByText(/(you are online|du online bist)\.$/)
+                .filter({ hasText: 'Maximiliane' }),
+        ).toBeInViewport({ ratio: 1 })
+        isAssigned = true
+    })
+})
+
 test('an assigned item', async ({ demo, startPhone }) => {
     const [hammer] = await fetchTaggedItems(demo.admin, 'search=Rotary hammer')
     const phone = await startPhone(demo.admin)
