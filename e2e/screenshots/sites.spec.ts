@@ -12,9 +12,8 @@ test('the demo sites', async ({ demo, startPhone }) => {
     await captureScreen(phone, 'site')
 
     await phone.pressButton('Archive site')
-    await phone.pressButton('Archive')
-    await expect(phone.getByText(/still has items/)).toBeVisible()
-    await captureScreen(phone, 'archive-refused')
+    await expect(phone.getByText(/still has \d+ items/)).toBeVisible()
+    await captureScreen(phone, 'archive-has-items')
 
     await phone.pressButton('Cancel')
     await phone.setOnline(false)
@@ -24,6 +23,20 @@ test('the demo sites', async ({ demo, startPhone }) => {
     await phone.pressButton('Back')
     await expect(phone.getByRole('button', 'Add site')).toBeDisabled()
     await captureScreen(phone, 'list-offline')
+})
+
+test('archiving the first site', async ({ organisation, startPhone }) => {
+    await organisation.addMember('site')
+    const phone = await startPhone(organisation.owner)
+    await phone.openRoute(`/sites/${organisation.site.id}`)
+    await phone.pressButton('Archive site')
+    await expect(phone.getByText(/last active site/)).toBeVisible()
+    await captureScreen(phone, 'archive-last-site')
+
+    await organisation.addSite('Mill Lane')
+    await phone.reopenApp()
+    await expect(phone.getByText(/home site of 2 members/)).toBeVisible()
+    await captureScreen(phone, 'archive-home-site')
 })
 
 test('archiving a site with a long name', async ({

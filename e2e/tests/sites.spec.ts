@@ -67,9 +67,9 @@ test('a site with an item cannot be archived', async ({
     await phone.openRoute(`/sites/${site.id}`)
 
     await phone.pressButton('Archive site')
-    await phone.pressButton('Archive')
 
-    await expect(phone.getByText(/^The site still has items/)).toBeVisible()
+    await expect(phone.getByText(/^It still has 1 item/)).toBeVisible()
+    await expect(phone.getByRole('button', 'Archive')).toBeHidden()
 })
 
 test("a site's page opens its inventory", async ({

@@ -1,8 +1,8 @@
 import {
     createSiteSchema,
+    findArchiveBlocker,
     listFieldChanges,
     updateSiteSchema,
-    type OrganisationErrorReason,
     type Page,
     type Site,
     type SiteSummary,
@@ -75,10 +75,7 @@ function updateSite(scope: MemberScope, request: RouteRequest): Site {
     const siteId = site.id
     requireUniqueName(tenant, editedSite)
     if (editedSite.archived && !site.archived) {
-        const reason = findArchiveBlocker(scope, site)
-        if (reason) {
-            throw new RequestError('conflict', { reason })
-        }
+        requireArchivable(scope, site)
         revokeInvites(scope, (invite) => invite.homeSiteId === siteId)
     }
     const changes = listFieldChanges(site, editedSite, ['name'])
@@ -102,21 +99,18 @@ function requireUniqueName(tenant: Tenant, { id, name }: Site): void {
     }
 }
 
-function findArchiveBlocker(
-    scope: MemberScope,
-    site: Site,
-): OrganisationErrorReason | null {
+function requireArchivable(scope: MemberScope, site: Site): void {
     const { members, sites } = scope.tenant
-    if (sites.every((other) => other === site || other.archived)) {
-        return 'last_active_site'
+    const reason = findArchiveBlocker({
+        activeSiteCount: sites.filter(({ archived }) => !archived).length,
+        unretiredItemCount: countUnretiredItems(scope, site),
+        memberCount: members.filter(
+            ({ active, homeSiteId }) => active && homeSiteId === site.id,
+        ).length,
+    })
+    if (reason) {
+        throw new RequestError('conflict', { reason })
     }
-    if (countUnretiredItems(scope, site) > 0) {
-        return 'site_has_items'
-    }
-    const isHomeSite = members.some(
-        ({ active, homeSiteId }) => active && homeSiteId === site.id,
-    )
-    return isHomeSite ? 'site_is_home_site' : null
 }
 
 function countUnretiredItems(scope: MemberScope, site: Site): number {

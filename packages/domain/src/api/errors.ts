@@ -1,6 +1,7 @@
 import type { Refusal, RefusalReason } from '../actions/refusal'
 import { MAX_DUE_DAYS } from '../limits'
 import type { FieldErrors } from '../schemas/parseInput'
+import type { ArchiveBlocker } from '../siteArchiving'
 
 export const STATUS_BY_ERROR_CODE = {
     invalid_input: 400,
@@ -18,14 +19,12 @@ export const STATUS_BY_ERROR_CODE = {
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE
 
 /** Why a change to members, invites or sites was refused. */
-export type OrganisationErrorReason =
+type OrganisationErrorReason =
     | 'already_member'
     | 'invite_not_valid'
     | 'last_owner'
     | 'site_name_used'
-    | 'site_has_items'
-    | 'site_is_home_site'
-    | 'last_active_site'
+    | ArchiveBlocker
 
 /** Why an uploaded photo or import file was refused. */
 export type FileErrorReason =

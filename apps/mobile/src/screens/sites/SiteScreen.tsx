@@ -4,7 +4,6 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
 import { InlineHint } from '../../components/feedback/InlineHint'
-import { RequestDialog } from '../../components/feedback/RequestDialog'
 import { RequestNotice } from '../../components/feedback/RequestNotice'
 import {
     DETAIL_PICTURE_SIZE,
@@ -19,7 +18,6 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader'
 import { SectionHeader } from '../../components/layout/SectionHeader'
 import { TonalCard } from '../../components/layout/TonalCard'
 import { MemberRow } from '../../components/members/MemberRow'
-import { useCloseScreen } from '../../hooks/useCloseScreen'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useIsCacheIncomplete } from '../../hooks/useIsCacheIncomplete'
 import { useIsOffline } from '../../hooks/useIsOffline'
@@ -28,9 +26,8 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useCountItemsQuery } from '../../store/endpoints/itemApi'
 import { useAppDispatch } from '../../store/hooks'
 import { defaultsChanged } from '../../store/slices/recents'
-import { snackbarShown } from '../../store/slices/snackbar'
-import { updateSite } from '../../store/thunks/directory'
 import { ArchivedSitePage } from './ArchivedSitePage'
+import { ArchiveSiteDialog } from './ArchiveSiteDialog'
 import { SiteGate } from './SiteGate'
 import { useSiteMembers } from './useSiteMembers'
 
@@ -124,7 +121,6 @@ function SiteFigures({ site }: SiteProps): ReactNode {
 function SiteActions({ site }: SiteProps): ReactNode {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
-    const closeScreen = useCloseScreen()
     const isOffline = useIsOffline()
     const isWriteBlocked = useIsWriteBlocked()
     const { data: counts } = useCountItemsQuery({ siteId: site.id })
@@ -133,12 +129,6 @@ function SiteActions({ site }: SiteProps): ReactNode {
     function openInventory(): void {
         dispatch(defaultsChanged({ inventorySiteId: site.id }))
         router.dismissTo('/inventory')
-    }
-
-    async function archiveSite(): Promise<void> {
-        await dispatch(updateSite(site.id, { archived: true }))
-        dispatch(snackbarShown(t('sites.archive.done', { name: site.name })))
-        closeScreen()
     }
 
     return (
@@ -169,11 +159,9 @@ function SiteActions({ site }: SiteProps): ReactNode {
                 onPress={archiveDialog.onOpen}
             />
             {archiveDialog.isOpen && (
-                <RequestDialog
-                    title={t('sites.archive.title', { name: site.name })}
-                    message={t('sites.archive.message')}
-                    confirmLabel={t('sites.archive.confirm')}
-                    onConfirm={archiveSite}
+                <ArchiveSiteDialog
+                    site={site}
+                    onOpenInventory={openInventory}
                     onClose={archiveDialog.onClose}
                 />
             )}

@@ -10,10 +10,9 @@ async function saveName(app, name) {
     await app.pressButton('Save')
 }
 
-async function archiveSite(app, namePattern) {
+async function openArchiveDialog(app, namePattern) {
     await app.pressButton(namePattern)
     await app.pressButton('Archive site')
-    await app.pressButton('Archive')
 }
 
 it('shows the member and item counts', async () => {
@@ -122,40 +121,91 @@ describe('archiving', () => {
         const team = createTeam()
         team.server.addSite(team.owner, 'Mill Lane')
         const app = await renderSites(team)
+        await openArchiveDialog(app, /Mill Lane/)
 
-        await archiveSite(app, /Mill Lane/)
+        await app.pressButton('Archive')
 
         expect(screen.getByRole('heading', { name: 'Archived' })).toBeVisible()
     })
 
-    it('is refused for the last active site', async () => {
-        const app = await renderSites(createTeam())
+    it('is refused for an item that was added since the last sync', async () => {
+        const team = createTeam()
+        const site = team.server.addSite(team.owner, 'Mill Lane')
+        const app = await renderSites(team)
+        await openArchiveDialog(app, /Mill Lane/)
+        team.addItem({ siteId: site.id })
 
-        await archiveSite(app, /Harbour Street/)
+        await app.pressButton('Archive')
 
-        expect(screen.getByText(/last active site/)).toBeOnTheScreen()
+        expect(screen.getByText(/still has 1 item\./)).toBeOnTheScreen()
     })
 
-    it('is refused for a site with an item', async () => {
+    it('ignores a retired item', async () => {
+        const team = createTeam()
+        const site = team.server.addSite(team.owner, 'Mill Lane')
+        const { id: itemId } = team.addItem({ siteId: site.id })
+        team.server.applyAction(team.owner, {
+            type: 'retire_item',
+            itemId,
+            payload: {},
+        })
+        const app = await renderSites(team)
+
+        await openArchiveDialog(app, /Mill Lane/)
+
+        expect(screen.getByText('Archive Mill Lane?')).toBeOnTheScreen()
+    })
+
+    it('leads from the last active site to a new site', async () => {
+        const app = await renderSites(createTeam())
+        await openArchiveDialog(app, /Harbour Street/)
+        expect(screen.getByText(/last active site/)).toBeOnTheScreen()
+
+        await app.pressButton('Add site')
+
+        expect(app.getPathname()).toBe('/sites/new')
+    })
+
+    it('leads from a site with an available item to moving it', async () => {
         const team = createTeam()
         const site = team.server.addSite(team.owner, 'Mill Lane')
         team.addItem({ siteId: site.id })
         const app = await renderSites(team)
+        await openArchiveDialog(app, /Mill Lane/)
+        expect(screen.getByText(/still has 1 item\./)).toBeOnTheScreen()
 
-        await archiveSite(app, /Mill Lane/)
+        await app.pressButton('Move all items')
 
-        expect(screen.getByText(/still has items/)).toBeOnTheScreen()
+        expect(app.getPathname()).toBe(`/sites/${site.id}/move-items`)
     })
 
-    it("is refused for a member's home site", async () => {
+    it('leads from a site with only assigned items to Inventory', async () => {
         const team = createTeam()
         const site = team.server.addSite(team.owner, 'Mill Lane')
-        team.server.addMember(team.owner, { role: 'site', homeSiteId: site.id })
+        team.addAssignedItem(team.siteWorker, { siteId: site.id })
         const app = await renderSites(team)
+        await openArchiveDialog(app, /Mill Lane/)
 
-        await archiveSite(app, /Mill Lane/)
+        await app.pressButton('Show in Inventory')
 
-        expect(screen.getByText(/member’s home site/)).toBeOnTheScreen()
+        expect(app.getPathname()).toBe('/inventory')
+    })
+
+    it('leads from a home site to its member', async () => {
+        const team = createTeam()
+        const site = team.server.addSite(team.owner, 'Mill Lane')
+        const member = team.server.addMember(team.owner, {
+            role: 'site',
+            displayName: 'Nora Neu',
+            homeSiteId: site.id,
+        })
+        const app = await renderSites(team)
+        await openArchiveDialog(app, /Mill Lane/)
+        expect(screen.getByText(/home site of Nora Neu/)).toBeOnTheScreen()
+
+        await app.pressButton('Open member')
+
+        expect(app.getPathname()).toBe(`/members/${member.id}`)
     })
 })
 

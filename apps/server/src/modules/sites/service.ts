@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import {
+    findArchiveBlocker,
     listFieldChanges,
     type CreateSiteInput,
     type Site,
@@ -99,31 +100,22 @@ async function assertNameUnused(
 }
 
 async function assertArchivable(db: Database, siteId: string): Promise<void> {
-    const activeSiteCount = await db.$count(sites, eq(sites.archived, false))
-    if (activeSiteCount === 1) {
-        throw new ConflictError(
-            'last_active_site',
-            'The last active site cannot be archived',
-        )
+    const usage = {
+        activeSiteCount: await db.$count(sites, eq(sites.archived, false)),
+        unretiredItemCount: await db.$count(
+            items,
+            and(eq(items.siteId, siteId), ne(items.status, 'retired')),
+        ),
+        memberCount: await db.$count(
+            members,
+            and(eq(members.homeSiteId, siteId), members.active),
+        ),
     }
-    const itemCount = await db.$count(
-        items,
-        and(eq(items.siteId, siteId), ne(items.status, 'retired')),
-    )
-    if (itemCount > 0) {
+    const blocker = findArchiveBlocker(usage)
+    if (blocker) {
         throw new ConflictError(
-            'site_has_items',
-            `The site has ${itemCount} unretired items`,
-        )
-    }
-    const memberCount = await db.$count(
-        members,
-        and(eq(members.homeSiteId, siteId), members.active),
-    )
-    if (memberCount > 0) {
-        throw new ConflictError(
-            'site_is_home_site',
-            `The site is the home site of ${memberCount} active members`,
+            blocker,
+            `The site cannot be archived: it is one of ${usage.activeSiteCount} active sites, with ${usage.unretiredItemCount} unretired items and ${usage.memberCount} active members`,
         )
     }
 }

@@ -25,6 +25,18 @@ export const sites: typeof english = {
         confirm: 'Archivieren',
         done: '{{name}} archiviert.',
     },
+    blocked: {
+        title: 'Archivieren ist noch nicht möglich',
+        items_one:
+            'Am Standort ist noch {{count}} Gerät. Lagere es zuerst um oder mustere es aus.',
+        items_other:
+            'Am Standort sind noch {{count, number}} Geräte. Lagere sie zuerst um oder mustere sie aus.',
+        members_one:
+            'Das ist der Stammstandort von {{name}}. Ändere das zuerst.',
+        members_other:
+            'Das ist der Stammstandort von {{count, number}} Mitgliedern. Ändere das zuerst und beginne mit {{name}}.',
+        openMember: 'Mitglied öffnen',
+    },
     restore: {
         title: '{{name}} ist archiviert',
         hint: 'Der Standort bleibt im Verlauf, nimmt aber keine Geräte und Mitglieder auf, bis du ihn wiederherstellst.',

@@ -23,6 +23,16 @@ export const sites = {
         confirm: 'Archive',
         done: '{{name}} archived.',
     },
+    blocked: {
+        title: 'This site cannot be archived yet',
+        items_one: 'It still has {{count}} item. Move or retire it first.',
+        items_other:
+            'It still has {{count, number}} items. Move or retire them first.',
+        members_one: 'It is the home site of {{name}}. Change that first.',
+        members_other:
+            'It is the home site of {{count, number}} members. Change that first, starting with {{name}}.',
+        openMember: 'Open member',
+    },
     restore: {
         title: '{{name}} is archived',
         hint: 'It stays in the history, but takes no items or members until you restore it.',
