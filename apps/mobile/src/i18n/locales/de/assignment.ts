@@ -9,7 +9,7 @@ export const assignment: typeof english = {
     holds_one: 'Hat {{count}} Gerät',
     holds_other: 'Hat {{count}} Geräte',
     overdueCount: '{{count}} überfällig',
-    oneWeek: '1 Woche',
+    oneWeek: '7 Tage',
     pickDate: 'Datum',
     assignTo: 'An {{member}} ausgeben',
     assigned: '{{item}} an {{member}} ausgegeben.',

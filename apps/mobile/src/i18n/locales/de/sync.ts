@@ -63,7 +63,7 @@ export const sync: typeof english = {
     },
     unsent: {
         title: 'Nicht gesendet',
-        text: 'Diese Änderungen sind bei deiner früheren Organisation nicht angekommen. Sag dort Bescheid, falls sie noch wichtig sind.',
+        text: 'Das kam bei deiner früheren Organisation nicht an. Sag dort bei Bedarf Bescheid.',
         photos_one: '{{count}} Foto',
         photos_other: '{{count}} Fotos',
         discard: 'Alles verwerfen',
