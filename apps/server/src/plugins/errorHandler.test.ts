@@ -78,7 +78,7 @@ describe.each([
                 sortKey: '\0',
                 id: randomUUID(),
                 at: NOW,
-                createdAt: NOW,
+                createdAt: '2027-02-30T09:00:00.000Z',
                 revision: 1,
                 ordinal: 2 ** 31,
             }),
