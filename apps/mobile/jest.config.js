@@ -23,6 +23,8 @@ const sharedConfig = {
 module.exports = {
     // With an empty cache, the first test also transforms React Native.
     testTimeout: 120_000,
+    // Without a limit a worker reaches 2 GB, and then exceeds Jest's exit timeout of 500 ms.
+    workerIdleMemoryLimit: '700MB',
     projects: [
         {
             ...sharedConfig,
